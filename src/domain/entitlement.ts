@@ -1,0 +1,28 @@
+export const PRO_PLANS = ['monthly', 'yearly', 'lifetime'] as const;
+
+export type ProPlan = (typeof PRO_PLANS)[number];
+
+/** The last answer of the app store, cached for offline use. */
+export interface Entitlement {
+  isPro: boolean;
+  product: ProPlan | null;
+  /** Null for lifetime and for the free tier. */
+  expiresAt: string | null;
+  checkedAt: string;
+}
+
+const GRACE_PERIOD_MS = 3 * 24 * 60 * 60 * 1000;
+
+/** A cached subscription holds until `expiresAt` plus the 3-day grace period. */
+export function isProActive(
+  entitlement: Entitlement | null,
+  now: Date,
+): boolean {
+  if (!entitlement?.isPro) {
+    return false;
+  }
+  return (
+    entitlement.expiresAt === null ||
+    now.getTime() <= Date.parse(entitlement.expiresAt) + GRACE_PERIOD_MS
+  );
+}

@@ -1,0 +1,65 @@
+const COMBINING_DIACRITICS = /[\u0300-\u036f]/g;
+
+/** Lowercase letters that Unicode decomposition does not reduce to a base letter. */
+const BASE_LETTERS: Record<string, string> = {
+  æ: 'ae',
+  đ: 'd',
+  ð: 'd',
+  ħ: 'h',
+  ł: 'l',
+  ø: 'o',
+  œ: 'oe',
+  þ: 'th',
+};
+const UNDECOMPOSED_LETTERS = /[æđðħłøœþ]/g;
+
+/** The key under which names, cuisines and people are equal: ignores case, spacing and Unicode form. */
+export function toMatchKey(text: string): string {
+  return (
+    text
+      .normalize('NFKC')
+      // Uppercasing first folds ß to ss.
+      .toUpperCase()
+      .toLowerCase()
+      .replace(/ς/g, 'σ')
+      .replace(/[‘’]/g, "'")
+      .replace(/\s+/g, ' ')
+      .trim()
+  );
+}
+
+/** The key that search compares: the match key without accents and apostrophes. */
+export function toSearchKey(text: string): string {
+  return toMatchKey(text)
+    .normalize('NFD')
+    .replace(COMBINING_DIACRITICS, '')
+    .replace(UNDECOMPOSED_LETTERS, letter => BASE_LETTERS[letter] ?? letter)
+    .replace(/'/g, '');
+}
+
+/** Splits `query` into search keys, all of which a result must contain. */
+export function toSearchTerms(query: string): string[] {
+  return toSearchKey(query).split(' ').filter(Boolean);
+}
+
+/** Trims `text` and removes NUL, at which the iOS bridge truncates a string. */
+export function cleanText(text: string): string {
+  return text.replaceAll('\0', '').trim();
+}
+
+/** Counts Unicode code points, the unit of every length limit. */
+export function countCharacters(text: string): number {
+  return Array.from(text).length;
+}
+
+/** Keeps the first of each group of values that share a match key. */
+export function removeDuplicateNames(names: readonly string[]): string[] {
+  const namesByKey = new Map<string, string>();
+  for (const name of names) {
+    const key = toMatchKey(name);
+    if (!namesByKey.has(key)) {
+      namesByKey.set(key, name);
+    }
+  }
+  return [...namesByKey.values()];
+}
