@@ -1,5 +1,5 @@
 import type { PlaceDraft } from './place';
-import { toMatchKey } from './text';
+import { removeDuplicateNames, toMatchKey } from './text';
 
 /** The built-in cuisines and their emoji. Users can add any other name. */
 const CUISINE_EMOJI = {
@@ -77,12 +77,51 @@ const builtInCuisinesByKey = new Map(
 
 /** Returns the built-in spelling of `name`, or null for a user's own cuisine. */
 export function findBuiltInCuisine(name: string): string | null {
-  return builtInCuisinesByKey.get(toMatchKey(name))?.name ?? null;
+  return builtInCuisinesByKey.get(getCuisineKey(name))?.name ?? null;
+}
+
+/** Gives built-in cuisines their built-in spelling and removes repeats. */
+export function normalizeCuisines(cuisines: readonly string[]): string[] {
+  return removeDuplicateNames(
+    cuisines.map(name => findBuiltInCuisine(name) ?? name),
+  );
+}
+
+const cuisineKeysByName = new Map<string, string>();
+
+/** The match key of `cuisine`, cached because filters compare it for every place. */
+export function getCuisineKey(cuisine: string): string {
+  let key = cuisineKeysByName.get(cuisine);
+  if (key === undefined) {
+    key = toMatchKey(cuisine);
+    cuisineKeysByName.set(cuisine, key);
+  }
+  return key;
+}
+
+/** The distinct cuisines of `places` with the number of places that have each, most common first. */
+export function countCuisines(
+  places: readonly Pick<PlaceDraft, 'cuisines'>[],
+): { name: string; placeCount: number }[] {
+  const countsByKey = new Map<string, { name: string; placeCount: number }>();
+  for (const place of places) {
+    for (const name of place.cuisines) {
+      const key = getCuisineKey(name);
+      const count = countsByKey.get(key) ?? { name, placeCount: 0 };
+      count.placeCount += 1;
+      countsByKey.set(key, count);
+    }
+  }
+  return [...countsByKey.values()].sort(
+    (first, second) =>
+      second.placeCount - first.placeCount ||
+      first.name.localeCompare(second.name),
+  );
 }
 
 export function getCuisineEmoji(cuisine: string): string {
   return (
-    builtInCuisinesByKey.get(toMatchKey(cuisine))?.emoji ??
+    builtInCuisinesByKey.get(getCuisineKey(cuisine))?.emoji ??
     CATEGORY_EMOJI.restaurant
   );
 }
@@ -92,7 +131,7 @@ export function getPlaceEmoji(
   place: Pick<PlaceDraft, 'cuisines' | 'category'>,
 ): string {
   for (const cuisine of place.cuisines) {
-    const builtIn = builtInCuisinesByKey.get(toMatchKey(cuisine));
+    const builtIn = builtInCuisinesByKey.get(getCuisineKey(cuisine));
     if (builtIn) {
       return builtIn.emoji;
     }

@@ -8,6 +8,8 @@ export const MAX_PLACE_NAME_LENGTH = 80;
 export const MAX_AREA_NAME_LENGTH = 120;
 export const MAX_CUISINE_LENGTH = 40;
 export const MAX_NOTE_LENGTH = 2000;
+/** Merging and importing can make a place's note longer than a typed one. Android cannot read a row over 2 MB. */
+export const MAX_STORED_NOTE_LENGTH = 100_000;
 
 export type Category = (typeof CATEGORIES)[number];
 export type PlaceStatus = (typeof PLACE_STATUSES)[number];

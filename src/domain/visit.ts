@@ -34,3 +34,7 @@ export interface Visit {
   media: Media[];
   createdAt: string;
 }
+
+export function getMediaFileNames(media: readonly Media[]): string[] {
+  return media.flatMap(item => [item.fileName, item.thumbnailFileName]);
+}

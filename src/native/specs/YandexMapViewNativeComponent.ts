@@ -14,6 +14,7 @@ type Marker = Readonly<{
   isBookmarked: boolean;
   isSelected: boolean;
   imageUri: string;
+  accessibilityLabel: string;
 }>;
 
 type InitialCamera = Readonly<{

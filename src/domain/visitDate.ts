@@ -1,0 +1,24 @@
+import dayjs from 'dayjs';
+
+/** Matches a visit's `date`: local time with its UTC offset. */
+export const VISIT_DATE_PATTERN =
+  /^\d{4}-\d{2}-\d{2}T\d{2}:\d{2}:\d{2}[+-]\d{2}:\d{2}$/;
+
+/** Formats `instant` in the device's current time zone. */
+export function toVisitDate(instant: Date): string {
+  return dayjs(instant).format('YYYY-MM-DDTHH:mm:ssZ');
+}
+
+/** The local date of a visit, `YYYY-MM-DD`, wherever the device is now. */
+export function getVisitDay(visitDate: string): string {
+  return visitDate.slice(0, 10);
+}
+
+/** The local month of a visit, `YYYY-MM`. */
+export function getVisitMonth(visitDate: string): string {
+  return visitDate.slice(0, 7);
+}
+
+export function isFutureVisitDate(visitDate: string, now: Date): boolean {
+  return Date.parse(visitDate) > now.getTime();
+}

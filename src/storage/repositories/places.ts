@@ -1,0 +1,186 @@
+import type { Coordinates } from '../../domain/geo';
+import type {
+  Avatar,
+  Category,
+  Place,
+  PlaceRecord,
+  PlaceStatus,
+  Price,
+} from '../../domain/place';
+import type { SqlConnection } from '../../services/database';
+import { insertRows, selectRows, selectRowsByIds, updateRow } from '../sql';
+
+interface PlaceRow {
+  id: string;
+  name: string;
+  lat: number | null;
+  lng: number | null;
+  hint_lat: number | null;
+  hint_lng: number | null;
+  category: Category;
+  cuisines: string;
+  price: Price | null;
+  status: PlaceStatus;
+  area_name: string | null;
+  source_ref: string | null;
+  source_url: string | null;
+  avatar_emoji: string | null;
+  avatar_file_name: string | null;
+  note: string | null;
+  created_at: string;
+  updated_at: string;
+  visit_count: number;
+  last_visit_date: string | null;
+  person_ids: string | null;
+  /** The cover's file name and its thumbnail's, joined by a slash. */
+  cover_file_names: string | null;
+}
+
+const SELECT_PLACES = `
+  SELECT places.*,
+    (SELECT count(*) FROM visits WHERE place_id = places.id) AS visit_count,
+    (SELECT max(date) FROM visits WHERE place_id = places.id) AS last_visit_date,
+    (SELECT group_concat(DISTINCT person_id)
+      FROM visits JOIN visit_people ON visit_id = visits.id
+      WHERE place_id = places.id) AS person_ids,
+    (SELECT file_name || '/' || thumbnail_file_name
+      FROM visits JOIN media ON visit_id = visits.id
+      WHERE place_id = places.id AND kind = 'photo'
+      ORDER BY date DESC, visits.id DESC, sort_index LIMIT 1) AS cover_file_names
+  FROM places`;
+
+function readCoordinates(
+  lat: number | null,
+  lng: number | null,
+): Coordinates | null {
+  return lat === null || lng === null ? null : { lat, lng };
+}
+
+function readAvatar(row: PlaceRow): Avatar | null {
+  if (row.avatar_file_name !== null) {
+    return { kind: 'photo', fileName: row.avatar_file_name };
+  }
+  return row.avatar_emoji === null
+    ? null
+    : { kind: 'emoji', emoji: row.avatar_emoji };
+}
+
+function readCover(row: PlaceRow): Place['cover'] {
+  const [fileName, thumbnailFileName] = row.cover_file_names?.split('/') ?? [];
+  return fileName && thumbnailFileName ? { fileName, thumbnailFileName } : null;
+}
+
+function readPlace(row: PlaceRow): Place {
+  return {
+    id: row.id,
+    name: row.name,
+    location: readCoordinates(row.lat, row.lng),
+    locationHint: readCoordinates(row.hint_lat, row.hint_lng),
+    category: row.category,
+    cuisines: JSON.parse(row.cuisines) as string[],
+    price: row.price,
+    status: row.status,
+    areaName: row.area_name,
+    sourceRef: row.source_ref,
+    sourceUrl: row.source_url,
+    avatar: readAvatar(row),
+    note: row.note ?? '',
+    createdAt: row.created_at,
+    updatedAt: row.updated_at,
+    visitCount: row.visit_count,
+    lastVisitDate: row.last_visit_date,
+    personIds: row.person_ids?.split(',') ?? [],
+    cover: readCover(row),
+  };
+}
+
+function toPlaceRow(place: PlaceRecord) {
+  return {
+    id: place.id,
+    name: place.name,
+    lat: place.location?.lat ?? null,
+    lng: place.location?.lng ?? null,
+    hint_lat: place.locationHint?.lat ?? null,
+    hint_lng: place.locationHint?.lng ?? null,
+    category: place.category,
+    cuisines: JSON.stringify(place.cuisines),
+    price: place.price,
+    status: place.status,
+    area_name: place.areaName,
+    source_ref: place.sourceRef,
+    source_url: place.sourceUrl,
+    avatar_emoji: place.avatar?.kind === 'emoji' ? place.avatar.emoji : null,
+    avatar_file_name:
+      place.avatar?.kind === 'photo' ? place.avatar.fileName : null,
+    note: place.note,
+    created_at: place.createdAt,
+    updated_at: place.updatedAt,
+  };
+}
+
+/** In the order in which they were added. */
+export async function selectAllPlaces(
+  connection: SqlConnection,
+): Promise<Place[]> {
+  const rows = await selectRows<PlaceRow>(
+    connection,
+    `${SELECT_PLACES} ORDER BY places.rowid`,
+  );
+  return rows.map(readPlace);
+}
+
+export async function selectPlacesByIds(
+  connection: SqlConnection,
+  placeIds: readonly string[],
+): Promise<Place[]> {
+  const rows = await selectRowsByIds<PlaceRow>(
+    connection,
+    placeholders =>
+      `${SELECT_PLACES} WHERE places.id IN (${placeholders}) ORDER BY places.rowid`,
+    placeIds,
+  );
+  return rows.map(readPlace);
+}
+
+export function insertPlaces(
+  connection: SqlConnection,
+  places: readonly PlaceRecord[],
+): Promise<void> {
+  return insertRows(connection, 'places', places.map(toPlaceRow));
+}
+
+export function updatePlaceRow(
+  connection: SqlConnection,
+  place: PlaceRecord,
+): Promise<void> {
+  return updateRow(connection, 'places', toPlaceRow(place));
+}
+
+/** Also deletes the place's visits, media rows and list entries. Remove its rank first. */
+export async function deletePlaceRow(
+  connection: SqlConnection,
+  placeId: string,
+): Promise<void> {
+  await connection.execute('DELETE FROM places WHERE id = ?', [placeId]);
+}
+
+/** Gives the visits, list entries and comparisons of `fromPlaceId` to `toPlaceId`, without repeats. */
+export async function reassignPlaceReferences(
+  connection: SqlConnection,
+  fromPlaceId: string,
+  toPlaceId: string,
+): Promise<void> {
+  const statements = [
+    'UPDATE visits SET place_id = ? WHERE place_id = ?',
+    'UPDATE OR IGNORE list_places SET place_id = ? WHERE place_id = ?',
+    'UPDATE comparisons SET winner_id = ? WHERE winner_id = ?',
+    'UPDATE comparisons SET loser_id = ? WHERE loser_id = ?',
+  ];
+  for (const statement of statements) {
+    await connection.execute(statement, [toPlaceId, fromPlaceId]);
+  }
+  await connection.execute(
+    'DELETE FROM comparisons WHERE winner_id = ? AND loser_id = winner_id',
+    [toPlaceId],
+  );
+}

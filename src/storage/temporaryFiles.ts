@@ -1,0 +1,19 @@
+import { v4 as createId } from 'uuid';
+import type { FileSystem } from '../services/files';
+
+function getTemporaryRoot(fileSystem: FileSystem): string {
+  return `${fileSystem.cacheDirectory}/temporary`;
+}
+
+/** Creates an empty directory that the share sheet can read and that lasts until the next launch. */
+export async function createTemporaryDirectory(
+  fileSystem: FileSystem,
+): Promise<string> {
+  const path = `${getTemporaryRoot(fileSystem)}/${createId()}`;
+  await fileSystem.makeDirectory(path);
+  return path;
+}
+
+export function removeTemporaryFiles(fileSystem: FileSystem): Promise<void> {
+  return fileSystem.remove(getTemporaryRoot(fileSystem));
+}

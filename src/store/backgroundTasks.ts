@@ -1,0 +1,19 @@
+import type { Unsubscribe } from '../services/device';
+import { resolveMissingAreas } from './actions/areas';
+import { removeUnreferencedMedia } from './actions/media';
+import type { Diary } from './diary';
+import { runInBackground } from './runInBackground';
+
+function watchConnectivity(diary: Diary): Unsubscribe {
+  return diary.services.connectivity.subscribe(isOnline => {
+    diary.store.setState({ isOnline });
+    runInBackground(resolveMissingAreas(diary));
+  });
+}
+
+/** Starts the work that needs no screen. Returns a function that stops it. */
+export function startBackgroundTasks(diary: Diary): Unsubscribe {
+  runInBackground(removeUnreferencedMedia(diary));
+  const subscriptions = [watchConnectivity(diary)];
+  return () => subscriptions.forEach(unsubscribe => unsubscribe());
+}
