@@ -1,6 +1,17 @@
 export const PRO_PLANS = ['monthly', 'yearly', 'lifetime'] as const;
 
+export const PRO_FEATURES = [
+  'media',
+  'spending',
+  'backup',
+  'export',
+  'avatars',
+  'themes',
+  'icons',
+] as const;
+
 export type ProPlan = (typeof PRO_PLANS)[number];
+export type ProFeature = (typeof PRO_FEATURES)[number];
 
 /** The last answer of the app store, cached for offline use. */
 export interface Entitlement {

@@ -1,0 +1,54 @@
+import fs from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
+import type { Diary, DiaryData } from '../src/store/diary';
+import { loadDiaryData } from '../src/store/loadDiaryData';
+import { openDiary } from '../src/store/openDiary';
+import { createNodeServices, type NodeServices } from './nodeServices';
+
+export interface TestDiary extends Diary {
+  services: NodeServices;
+}
+
+const cleanups: (() => void)[] = [];
+
+afterAll(() => cleanups.splice(0).forEach(cleanUp => cleanUp()));
+
+/** The services of a new installation, in a directory that is removed after the file's tests. */
+export function createTestServices(): NodeServices {
+  const rootDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'platemark-'));
+  const services = createNodeServices(rootDirectory);
+  cleanups.push(() => {
+    services.closeConnections();
+    fs.rmSync(rootDirectory, { recursive: true, force: true });
+  });
+  return services;
+}
+
+/** Pass the services of another diary to open it again, as after a restart. */
+export async function openTestDiary(
+  services: NodeServices = createTestServices(),
+): Promise<TestDiary> {
+  const result = await openDiary(services);
+  if (!result.ok) {
+    throw new Error(`openDiary failed with "${result.error}".`);
+  }
+  return { ...result.value, services };
+}
+
+/** What the next launch would load from the database. */
+export function loadStoredData(diary: Diary): Promise<DiaryData> {
+  return diary.database.runExclusive(connection =>
+    loadDiaryData(connection, diary.services.locale),
+  );
+}
+
+/** Makes SQLite reject every write, as a full disk does, or accept writes again. */
+export async function setWritesFailing(
+  diary: Diary,
+  isFailing: boolean,
+): Promise<void> {
+  await diary.database.runExclusive(connection =>
+    connection.execute(`PRAGMA query_only = ${Number(isFailing)}`),
+  );
+}
