@@ -13,8 +13,16 @@ const BASE_LETTERS: Record<string, string> = {
 };
 const UNDECOMPOSED_LETTERS = /[æđðħłøœþ]/g;
 
-/** The key under which names, cuisines and people are equal: ignores case, spacing and Unicode form. */
-export function toMatchKey(text: string): string {
+/** Without these characters, text needs no Unicode normalization, the slowest step of a key. */
+const NON_ASCII_CHARACTER = /[\u0080-\uffff]/;
+
+/** Any whitespace other than a single space. */
+const IRREGULAR_WHITESPACE = /\s{2,}|[^\S ]/g;
+
+function foldCase(text: string): string {
+  if (!NON_ASCII_CHARACTER.test(text)) {
+    return text.toLowerCase();
+  }
   return (
     text
       .normalize('NFKC')
@@ -23,18 +31,27 @@ export function toMatchKey(text: string): string {
       .toLowerCase()
       .replace(/ς/g, 'σ')
       .replace(/[‘’]/g, "'")
-      .replace(/\s+/g, ' ')
-      .trim()
   );
+}
+
+function removeAccents(text: string): string {
+  if (!NON_ASCII_CHARACTER.test(text)) {
+    return text;
+  }
+  return text
+    .normalize('NFD')
+    .replace(COMBINING_DIACRITICS, '')
+    .replace(UNDECOMPOSED_LETTERS, letter => BASE_LETTERS[letter] ?? letter);
+}
+
+/** The key under which names, cuisines and people are equal: ignores case, spacing and Unicode form. */
+export function toMatchKey(text: string): string {
+  return foldCase(text).replace(IRREGULAR_WHITESPACE, ' ').trim();
 }
 
 /** The key that search compares: the match key without accents and apostrophes. */
 export function toSearchKey(text: string): string {
-  return toMatchKey(text)
-    .normalize('NFD')
-    .replace(COMBINING_DIACRITICS, '')
-    .replace(UNDECOMPOSED_LETTERS, letter => BASE_LETTERS[letter] ?? letter)
-    .replace(/'/g, '');
+  return removeAccents(toMatchKey(text)).replaceAll("'", '');
 }
 
 /** Splits `query` into search keys, all of which a result must contain. */
