@@ -1,0 +1,3 @@
+import type { Clock } from '../services/device';
+
+export const clock: Clock = { now: () => new Date() };

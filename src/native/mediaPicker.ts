@@ -1,0 +1,53 @@
+import { launchImageLibrary, type Asset } from 'react-native-image-picker';
+import { fail, succeed } from '../domain/result';
+import type { MediaPicker, PickedMedia } from '../services/media';
+import { fileSystem } from './fileSystem';
+import { moveToCache } from './moveToCache';
+import { toPath } from './paths';
+
+/** Android leaves one or two unreported copies of each item in the cache under this prefix. */
+const LIBRARY_FILE_PREFIX = 'rn_image_picker_lib_temp_';
+
+async function toPickedMedia({ uri, duration }: Asset): Promise<PickedMedia> {
+  if (uri === undefined) {
+    throw new Error('The media picker returned an asset without a uri.');
+  }
+  const path = await moveToCache(toPath(uri));
+  // Only a video has a duration. Android truncates it, so iOS is truncated to match.
+  return duration === undefined
+    ? { kind: 'photo', path, durationSec: null }
+    : { kind: 'video', path, durationSec: Math.floor(duration) };
+}
+
+async function removeLibraryFiles(): Promise<void> {
+  const entries = await fileSystem.listDirectory(fileSystem.cacheDirectory);
+  await Promise.all(
+    entries
+      .filter(entry => entry.name.startsWith(LIBRARY_FILE_PREFIX))
+      .map(entry => fileSystem.remove(entry.path)),
+  );
+}
+
+export const mediaPicker: MediaPicker = {
+  async pickMedia({ selectionLimit, includesVideos }) {
+    const response = await launchImageLibrary({
+      mediaType: includesVideos ? 'mixed' : 'photo',
+      selectionLimit,
+      assetRepresentationMode: 'compatible',
+    });
+    try {
+      if (response.errorCode === 'permission') {
+        return fail('permissionDenied');
+      }
+      if (response.errorCode) {
+        throw new Error(
+          `The media picker failed: ${response.errorMessage ?? response.errorCode}`,
+        );
+      }
+      const assets = response.assets ?? [];
+      return succeed(await Promise.all(assets.map(toPickedMedia)));
+    } finally {
+      await removeLibraryFiles();
+    }
+  },
+};

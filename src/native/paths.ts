@@ -1,0 +1,16 @@
+/** Encodes each segment, because `encodeURI` leaves `#` and `?` as they are. */
+export function toFileUri(path: string): string {
+  return `file://${path.split('/').map(encodeURIComponent).join('/')}`;
+}
+
+export function toPath(fileUri: string): string {
+  return decodeURIComponent(fileUri.replace(/^file:\/\//, ''));
+}
+
+export function getFileName(path: string): string {
+  return path.slice(path.lastIndexOf('/') + 1);
+}
+
+export function getParentDirectory(path: string): string {
+  return path.slice(0, path.lastIndexOf('/'));
+}

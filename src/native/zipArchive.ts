@@ -1,0 +1,98 @@
+import { stat } from '@dr.pogodin/react-native-fs';
+import {
+  listContents,
+  NO_COMPRESSION,
+  subscribe,
+  unzip,
+  zip,
+} from 'react-native-zip-archive';
+import type { ProgressListener, ZipArchive, ZipEntry } from '../services/files';
+import { fileSystem } from './fileSystem';
+import { getFileName } from './paths';
+
+interface Source {
+  path: string;
+  isDirectory: boolean;
+  entries: ZipEntry[];
+}
+
+async function readSource(path: string): Promise<Source> {
+  const stats = await stat(path);
+  const isDirectory = stats.isDirectory();
+  const entries = isDirectory
+    ? await fileSystem.listDirectory(path)
+    : [{ name: getFileName(path), byteCount: stats.size }];
+  return { path, isDirectory, entries };
+}
+
+async function listEntries(archivePath: string): Promise<ZipEntry[]> {
+  const entries = await listContents(archivePath);
+  return entries.map(entry => ({ name: entry.path, byteCount: entry.size }));
+}
+
+/** iOS ignores write errors, so a resolved `zip` does not prove that the archive is complete. */
+async function verifyArchive(
+  archivePath: string,
+  expectedEntries: readonly ZipEntry[],
+): Promise<void> {
+  const entries = await listEntries(archivePath);
+  const byteCounts = new Map(
+    entries.map(entry => [entry.name, entry.byteCount]),
+  );
+  for (const { name, byteCount } of expectedEntries) {
+    if (byteCounts.get(name) !== byteCount) {
+      throw new Error(`${archivePath} lacks the complete entry ${name}.`);
+    }
+  }
+}
+
+/** Forwards the library's progress, which can decrease on Android, as an increasing fraction. */
+async function runWithProgress(
+  operation: () => Promise<unknown>,
+  onProgress: ProgressListener,
+): Promise<void> {
+  let fraction = 0;
+  const subscription = subscribe(({ progress }) => {
+    if (progress > fraction) {
+      fraction = Math.min(progress, 1);
+      onProgress(fraction);
+    }
+  });
+  try {
+    await operation();
+  } finally {
+    subscription.remove();
+  }
+}
+
+export const zipArchive: ZipArchive = {
+  async create(sourcePaths, archivePath, onProgress) {
+    const sources = await Promise.all(sourcePaths.map(readSource));
+    // Android counts only the sources that it has reached, so a leading file would report 100%.
+    const orderedPaths = [
+      ...sources.filter(source => source.isDirectory),
+      ...sources.filter(source => !source.isDirectory),
+    ].map(source => source.path);
+
+    // Android appends to an existing archive.
+    await fileSystem.remove(archivePath);
+    try {
+      await runWithProgress(
+        () => zip(orderedPaths, archivePath, NO_COMPRESSION),
+        onProgress,
+      );
+      await verifyArchive(
+        archivePath,
+        sources.flatMap(source => source.entries),
+      );
+    } catch (error) {
+      await fileSystem.remove(archivePath);
+      throw error;
+    }
+  },
+
+  listEntries,
+
+  extract: (archivePath, targetDirectory, onProgress) =>
+    runWithProgress(() => unzip(archivePath, targetDirectory), onProgress),
+};
