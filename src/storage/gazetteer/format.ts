@@ -4,7 +4,7 @@ import { cleanText, toSearchKey } from '../../domain/text';
 /** `lat` and `lng` are stored as integers, with a resolution of about 11 m. */
 export const UNITS_PER_DEGREE = 10_000;
 
-/** The first column of the `names` primary key. A one-letter prefix scans only `major`. */
+/** The first column of the `names` primary key. A short key scans only `major`. */
 export const NAME_TIERS = { major: 0, minor: 1, alternate: 2 } as const;
 
 export const MAX_CITY_RADIUS_METERS = 25_000;
@@ -19,6 +19,11 @@ export function toAreaKey(text: string): string {
     .replace(QUOTATION_MARKS, '')
     .replace(SEPARATORS, ' ')
     .trim();
+}
+
+/** One or two Latin letters are the prefix of thousands of names, too many to sort per keystroke. */
+export function isShortKey(key: string): boolean {
+  return /^[a-z]{1,2}$/.test(key);
 }
 
 /** Estimates the extent of a settlement, since the data has points and no boundaries. */

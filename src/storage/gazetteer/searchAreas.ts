@@ -2,7 +2,7 @@ import { METERS_PER_LATITUDE_DEGREE, type Coordinates } from '../../domain/geo';
 import type { SqlConnection, SqlValue } from '../../services/database';
 import type { Area } from '../../services/placeSearch';
 import { selectAreas, type AreaRecord } from './areaRows';
-import { NAME_TIERS, toAreaKey, UNITS_PER_DEGREE } from './format';
+import { isShortKey, NAME_TIERS, toAreaKey, UNITS_PER_DEGREE } from './format';
 
 const MAX_RESULT_COUNT = 10;
 
@@ -11,7 +11,7 @@ const MAX_QUALIFIED_TERM_COUNT = 8;
 
 // An area's score is its population multiplied by the weights below.
 const MIN_SCORED_POPULATION = 5000;
-const EXACT_MATCH_WEIGHT = 50;
+const EXACT_MATCH_WEIGHT = 30;
 const ALTERNATE_NAME_WEIGHT = 0.1;
 /** The weight of an area at the origin. It halves at `PROXIMITY_SCALE_METERS` and tends to 1. */
 const PROXIMITY_WEIGHT = 2000;
@@ -47,7 +47,7 @@ function buildProximityWeight(origin: Coordinates | null): SqlFragment {
 }
 
 function buildPrefixCondition(prefix: string): SqlFragment {
-  const tiers = prefix.length > 1 ? ALL_TIERS : NAME_TIERS.major;
+  const tiers = isShortKey(prefix) ? NAME_TIERS.major : ALL_TIERS;
   return {
     sql: `tier IN (${tiers}) AND name_key BETWEEN ? AND ? || char(${MAX_CODE_POINT})`,
     parameters: [prefix, prefix],
