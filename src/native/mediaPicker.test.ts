@@ -43,7 +43,7 @@ test.each([
   );
 });
 
-test('returns each kind with its duration in whole seconds', async () => {
+test('returns each kind with its duration', async () => {
   const items = await pickAssets(
     createAsset('a.jpg'),
     createAsset('b.mov', 60.4),
@@ -52,7 +52,7 @@ test('returns each kind with its duration in whole seconds', async () => {
 
   expect(items).toMatchObject([
     { kind: 'photo', durationSec: null },
-    { kind: 'video', durationSec: 60 },
+    { kind: 'video', durationSec: 60.4 },
     { kind: 'video', durationSec: 0 },
   ]);
 });

@@ -13,10 +13,10 @@ async function toPickedMedia({ uri, duration }: Asset): Promise<PickedMedia> {
     throw new Error('The media picker returned an asset without a uri.');
   }
   const path = await moveToCache(toPath(uri));
-  // Only a video has a duration. Android truncates it, so iOS is truncated to match.
+  // Only a video has a duration. Android truncates it to whole seconds.
   return duration === undefined
     ? { kind: 'photo', path, durationSec: null }
-    : { kind: 'video', path, durationSec: Math.floor(duration) };
+    : { kind: 'video', path, durationSec: duration };
 }
 
 async function removeLibraryFiles(): Promise<void> {
