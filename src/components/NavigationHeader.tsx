@@ -1,0 +1,83 @@
+import { faChevronLeft } from '@fortawesome/free-solid-svg-icons/faChevronLeft';
+import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { GUTTER, SPACING } from '../theme/tokens';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { TextButton } from './TextButton';
+
+const LEADING_ICONS = { back: faChevronLeft, close: faXmark };
+
+interface NavigationHeaderProps {
+  title?: string;
+  leading?: 'back' | 'cancel' | 'close' | 'none';
+  /** Defaults to going back. */
+  onLeadingPress?: () => void;
+  /** Trailing controls. */
+  children?: ReactNode;
+}
+
+/** The header of a pushed screen. */
+export function NavigationHeader({
+  title,
+  leading = 'back',
+  onLeadingPress,
+  children,
+}: NavigationHeaderProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const handleLeadingPress = onLeadingPress ?? (() => navigation.goBack());
+  return (
+    <View style={styles.header}>
+      <View style={styles.side}>
+        {leading === 'cancel' && (
+          <TextButton label={t('common.cancel')} onPress={handleLeadingPress} />
+        )}
+        {(leading === 'back' || leading === 'close') && (
+          <IconButton
+            icon={LEADING_ICONS[leading]}
+            label={t(`common.${leading}`)}
+            onPress={handleLeadingPress}
+            style={styles.leadingIcon}
+          />
+        )}
+      </View>
+      {title ? (
+        <Text
+          role="heading"
+          variant="headline"
+          align="center"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+          style={styles.title}
+        >
+          {title}
+        </Text>
+      ) : null}
+      <View style={[styles.side, styles.trailing]}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: GUTTER,
+  },
+  // Equal sides keep the title centred.
+  side: {
+    flexGrow: 1,
+    flexBasis: 88,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  trailing: { justifyContent: 'flex-end' },
+  leadingIcon: { marginLeft: -3 },
+  title: { flexShrink: 1, fontSize: 17 },
+});

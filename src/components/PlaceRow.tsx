@@ -1,0 +1,126 @@
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  StyleSheet,
+  View,
+  type AccessibilityProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import type { Place } from '../domain/place';
+import { useFormatters } from '../hooks/useFormatters';
+import { useLargeText } from '../hooks/useLargeText';
+import { SPACING } from '../theme/tokens';
+import { PlaceThumbnail } from './PlaceThumbnail';
+import { ScoreBadge } from './ScoreBadge';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const HIGHLIGHTED_RANK_COUNT = 3;
+
+interface PlaceRowProps extends Pick<
+  AccessibilityProps,
+  'accessibilityActions' | 'onAccessibilityAction' | 'role' | 'aria-checked'
+> {
+  place: Place;
+  /** Starts at 1. */
+  rank?: number | null;
+  score?: number | null;
+  /** Replaces the summary line. */
+  subtitle?: string;
+  /** A third line, such as the dish that matched a search. */
+  detail?: string;
+  /** Non-interactive content at the end of the row. */
+  trailing?: ReactNode;
+  onPress?: (placeId: string) => void;
+  onLongPress?: (placeId: string) => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A place in a list. Its container supplies the horizontal padding and the dividers. */
+export const PlaceRow = memo(function PlaceRowContent({
+  place,
+  rank = null,
+  score = null,
+  subtitle,
+  detail,
+  trailing,
+  onPress,
+  onLongPress,
+  style,
+  ...accessibilityProps
+}: PlaceRowProps) {
+  const { t } = useTranslation();
+  const { formatPlaceSummary, formatScore } = useFormatters();
+  const isLargeText = useLargeText();
+  const lineCount = isLargeText ? 3 : 1;
+  const summary = subtitle ?? formatPlaceSummary(place);
+
+  const content = (
+    <>
+      {rank !== null && (
+        <Text
+          variant="section"
+          color={rank <= HIGHLIGHTED_RANK_COUNT ? 'been' : 'muted'}
+          align="center"
+          isTabular
+          maxFontSizeMultiplier={1.3}
+          style={styles.rank}
+        >
+          {rank}
+        </Text>
+      )}
+      <PlaceThumbnail place={place} size={isLargeText ? 36 : 48} />
+      <View style={styles.text}>
+        <Text variant="headline" numberOfLines={lineCount}>
+          {place.name}
+        </Text>
+        <Text variant="caption" color="muted" numberOfLines={lineCount}>
+          {summary}
+        </Text>
+        {detail ? (
+          <Text variant="caption" numberOfLines={lineCount}>
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+      {score !== null && <ScoreBadge score={score} />}
+      {trailing}
+    </>
+  );
+  if (!onPress) {
+    return <View style={[styles.row, style]}>{content}</View>;
+  }
+
+  const label = [
+    place.name,
+    rank !== null && t('common.rank', { rank }),
+    summary,
+    detail,
+    score !== null && t('common.score', { score: formatScore(score) }),
+  ]
+    .filter(Boolean)
+    .join(', ');
+  return (
+    <Touchable
+      {...accessibilityProps}
+      aria-label={label}
+      onPress={() => onPress(place.id)}
+      onLongPress={onLongPress && (() => onLongPress(place.id))}
+      style={[styles.row, style]}
+    >
+      {content}
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.md,
+  },
+  rank: { minWidth: 24, marginHorizontal: -SPACING.xs / 2 },
+  text: { flex: 1 },
+});

@@ -1,0 +1,68 @@
+import { faCircleXmark } from '@fortawesome/free-solid-svg-icons/faCircleXmark';
+import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useTheme } from '../theme/ThemeProvider';
+import { CONTROL_HEIGHT, RADII, SHADOWS, SPACING } from '../theme/tokens';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { TextInput, type TextInputProps } from './TextInput';
+
+interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
+  /** Also the label for screen readers. */
+  placeholder: string;
+  value: string;
+  onChangeText: (text: string) => void;
+  /** A card fill with a shadow, for a field over the map. */
+  isFloating?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function SearchField({
+  isFloating = false,
+  style,
+  ...inputProps
+}: SearchFieldProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <View
+      style={[
+        styles.field,
+        isFloating && styles.floating,
+        { backgroundColor: isFloating ? colors.card : colors.surface },
+        style,
+      ]}
+    >
+      <Icon icon={faMagnifyingGlass} size={17} color="muted" />
+      <TextInput
+        role="searchbox"
+        aria-label={inputProps.placeholder}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        {...inputProps}
+      />
+      {inputProps.value !== '' && (
+        <IconButton
+          icon={faCircleXmark}
+          label={t('common.clearSearch')}
+          variant="plain"
+          color="muted"
+          onPress={() => inputProps.onChangeText('')}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingLeft: 14,
+    borderRadius: RADII.md,
+  },
+  floating: { minHeight: CONTROL_HEIGHT, boxShadow: SHADOWS.floating },
+});

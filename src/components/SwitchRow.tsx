@@ -1,0 +1,31 @@
+import { Switch, View } from 'react-native';
+import { useTheme } from '../theme/ThemeProvider';
+import { ROW_STYLE, RowContent, type RowContentProps } from './RowContent';
+
+interface SwitchRowProps extends RowContentProps {
+  value: boolean;
+  onChange: (value: boolean) => void;
+  isDisabled?: boolean;
+}
+
+export function SwitchRow({
+  value,
+  onChange,
+  isDisabled,
+  ...contentProps
+}: SwitchRowProps) {
+  const { colors } = useTheme();
+  return (
+    <View style={ROW_STYLE}>
+      <RowContent {...contentProps} />
+      <Switch
+        aria-label={contentProps.label}
+        value={value}
+        onValueChange={onChange}
+        disabled={isDisabled}
+        trackColor={{ false: colors.controlBorder, true: colors.primary }}
+        thumbColor={colors.onMedia}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,9 @@
+import { createContext } from 'react';
+
+export interface OverlayStack {
+  topOverlayId: string | undefined;
+  /** Puts `overlayId` on top of the stack and returns the function that removes it. */
+  registerOverlay: (overlayId: string) => () => void;
+}
+
+export const OverlayStackContext = createContext<OverlayStack | null>(null);

@@ -1,0 +1,111 @@
+import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
+import { faCircleExclamation } from '@fortawesome/free-solid-svg-icons/faCircleExclamation';
+import { faCircleInfo } from '@fortawesome/free-solid-svg-icons/faCircleInfo';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useTheme } from '../../theme/ThemeProvider';
+import {
+  CONTROL_HEIGHT,
+  GUTTER,
+  RADII,
+  SHADOWS,
+  SPACING,
+} from '../../theme/tokens';
+import type { ButtonAction } from '../Button';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { TextButton } from '../TextButton';
+
+const VARIANTS = {
+  success: { icon: faCircleCheck, fill: 'inverse', foreground: 'onInverse' },
+  info: { icon: faCircleInfo, fill: 'inverse', foreground: 'onInverse' },
+  error: { icon: faCircleExclamation, fill: 'error', foreground: 'onPrimary' },
+} as const;
+
+export interface ToastOptions {
+  tone?: keyof typeof VARIANTS;
+  action?: ButtonAction;
+}
+
+interface ToastProps extends ToastOptions {
+  message: string;
+  onClose: () => void;
+}
+
+/** Appears at the top, where neither the keyboard nor a footer covers it. */
+export function Toast({
+  message,
+  tone = 'success',
+  action,
+  onClose,
+}: ToastProps) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { icon, fill, foreground } = VARIANTS[tone];
+  const offset = useAnimatedNumber(0, -SPACING.xl);
+  const slideStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: offset.get() }],
+  }));
+  useAnnouncement(message);
+
+  return (
+    <View
+      style={[
+        styles.container,
+        action ? styles.interactive : styles.passive,
+        { top: insets.top + SPACING.xs },
+      ]}
+    >
+      <Animated.View
+        style={[styles.toast, { backgroundColor: colors[fill] }, slideStyle]}
+      >
+        <Icon icon={icon} size={18} color={foreground} />
+        <Text
+          role="alert"
+          variant="callout"
+          weight="medium"
+          color={foreground}
+          style={styles.message}
+        >
+          {message}
+        </Text>
+        {action && (
+          <TextButton
+            label={action.label}
+            color={foreground}
+            weight="bold"
+            onPress={() => {
+              onClose();
+              action.onPress();
+            }}
+          />
+        )}
+      </Animated.View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    position: 'absolute',
+    left: GUTTER,
+    right: GUTTER,
+    alignItems: 'center',
+  },
+  interactive: { pointerEvents: 'box-none' },
+  passive: { pointerEvents: 'none' },
+  toast: {
+    minHeight: CONTROL_HEIGHT,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADII.lg,
+    boxShadow: SHADOWS.overlay,
+  },
+  message: { flexShrink: 1, paddingVertical: SPACING.md },
+});

@@ -1,0 +1,58 @@
+import {
+  createContext,
+  useEffect,
+  useMemo,
+  useState,
+  type ReactNode,
+} from 'react';
+import { Toast, type ToastOptions } from './Toast';
+
+const SHORT_TIMEOUT_MS = 3000;
+/** For a toast that reports an error or offers an action. */
+const LONG_TIMEOUT_MS = 6000;
+
+export interface Toasts {
+  /** Replaces the visible toast, if there is one. */
+  showToast: (message: string, options?: ToastOptions) => void;
+}
+
+export const ToastContext = createContext<Toasts | null>(null);
+
+interface ToastProviderProps {
+  children: ReactNode;
+}
+
+export function ToastProvider({ children }: ToastProviderProps) {
+  const [toast, setToast] = useState<
+    (ToastOptions & { message: string }) | null
+  >(null);
+
+  const toasts = useMemo<Toasts>(
+    () => ({
+      showToast: (message, options) => setToast({ ...options, message }),
+    }),
+    [],
+  );
+
+  useEffect(() => {
+    if (!toast) {
+      return;
+    }
+    const timer = setTimeout(
+      () => setToast(null),
+      toast.tone === 'error' || toast.action
+        ? LONG_TIMEOUT_MS
+        : SHORT_TIMEOUT_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <ToastContext value={toasts}>
+      {children}
+      {toast && (
+        <Toast key={toast.message} {...toast} onClose={() => setToast(null)} />
+      )}
+    </ToastContext>
+  );
+}

@@ -1,0 +1,1 @@
+export const addPlace = {} as const;
