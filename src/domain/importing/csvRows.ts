@@ -1,0 +1,116 @@
+import { CSV_VALUE_SEPARATOR, removeFormulaGuard } from '../csvCells';
+import { MAX_CUISINE_LENGTH } from '../place';
+import { parseAngles, parseCoordinateText } from '../sharing/coordinateText';
+import { toSingleLine } from '../sharing/placeName';
+import type { Column, Header } from './csvColumns';
+import type { CsvRecord } from './csvTable';
+import { splitDates } from './dates';
+import { isPresent, type PlaceRow } from './placeRows';
+import type { TextFormat } from './types';
+import { findStatus, parsePrice, toCuisine } from './vocabulary';
+
+/** Returns the trimmed cells of `column` that are not blank. */
+function getCells(
+  { cells }: CsvRecord,
+  { columns }: Header,
+  column: Column,
+): string[] {
+  const indexes = columns.get(column);
+  return indexes
+    ? indexes.map(index => cells[index]?.trim() ?? '').filter(Boolean)
+    : [];
+}
+
+export function getCell(
+  record: CsvRecord,
+  header: Header,
+  column: Column,
+): string | undefined {
+  return header.columns.has(column)
+    ? getCells(record, header, column)[0]
+    : undefined;
+}
+
+function splitValues(
+  cell: string | undefined,
+  separator: string | RegExp,
+): string[] {
+  return cell
+    ? cell
+        .split(separator)
+        .map(value => value.trim())
+        .filter(Boolean)
+    : [];
+}
+
+function readCommonColumns(
+  record: CsvRecord,
+  header: Header,
+  format: TextFormat,
+): PlaceRow {
+  const read = (column: Column) => getCell(record, header, column);
+  // A Location column holds coordinates or an address, and a Visited column a yes or a date.
+  const locationCell = read('location');
+  const locationInCell = parseCoordinateText(
+    read('coordinates') ?? locationCell ?? '',
+  );
+  const visitedCell = read('visited') ?? '';
+  const visitedStatus = findStatus(visitedCell);
+  const hasExtraCells = record.cells
+    .slice(header.keys.length)
+    .some(cell => cell.trim() !== '');
+
+  return {
+    rowNumber: record.rowNumber,
+    skipReason: hasExtraCells ? 'tooManyCells' : undefined,
+    name: read('name') ?? read('title'),
+    address: read('address') ?? (locationInCell ? undefined : locationCell),
+    areaName: [read('area'), read('city')].filter(isPresent).join(', '),
+    location:
+      parseAngles(read('latitude') ?? '', read('longitude') ?? '') ??
+      locationInCell,
+    url: read('url') ?? read('website'),
+    notes: getCells(record, header, 'note'),
+    placeTypes: splitValues(read('category'), /[;,/|]/),
+    cuisines: splitValues(read('cuisines'), /[;,/|]/)
+      .map(toCuisine)
+      .filter(isPresent),
+    tags: splitValues(read('tags'), format === 'mapstr-csv' ? '#' : /[;,#|]/),
+    listNames: splitValues(read('lists'), /[;|]/),
+    price: parsePrice(read('price') ?? ''),
+    status: findStatus(read('status') ?? '') ?? visitedStatus,
+    visitDates: splitDates(
+      read('visitDates') ?? (visitedStatus ? '' : visitedCell),
+    ),
+    savedDate: read('savedDate'),
+  };
+}
+
+/** Our own export: the cells lose their formula guard, and cuisines and lists keep the user's spelling. */
+function readPlatemarkRow(
+  { rowNumber, cells }: CsvRecord,
+  header: Header,
+): PlaceRow {
+  const record = { rowNumber, cells: cells.map(removeFormulaGuard) };
+  const read = (column: Column) => getCell(record, header, column);
+  const platemarkId = read('platemarkId');
+  return {
+    ...readCommonColumns(record, header, 'platemark-csv'),
+    cuisines: splitValues(read('cuisines'), CSV_VALUE_SEPARATOR)
+      .map(cuisine => toSingleLine(cuisine, MAX_CUISINE_LENGTH))
+      .filter(isPresent),
+    listNames: splitValues(read('lists'), CSV_VALUE_SEPARATOR),
+    sourceRef: read('sourceRef') ?? (platemarkId && `platemark:${platemarkId}`),
+    platemarkId,
+  };
+}
+
+export function readCsvRow(
+  record: CsvRecord,
+  header: Header,
+  format: TextFormat,
+): PlaceRow {
+  return format === 'platemark-csv'
+    ? readPlatemarkRow(record, header)
+    : readCommonColumns(record, header, format);
+}

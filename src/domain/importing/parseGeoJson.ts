@@ -1,0 +1,165 @@
+import { z } from 'zod';
+import { toCoordinates, type Coordinates } from '../geo';
+import { fail, succeed, type Result } from '../result';
+import { parseAngles } from '../sharing/coordinateText';
+import { createParsedFile, isPresent, type PlaceRow } from './placeRows';
+import type { ImportError, ParsedFile, TextFormat } from './types';
+import { toCuisine } from './vocabulary';
+
+/** A value of another type counts as absent, so that one odd property does not lose the place. */
+function allowAbsent<Schema extends z.ZodType>(schema: Schema) {
+  return schema.optional().catch(undefined);
+}
+
+const text = allowAbsent(z.string());
+const angles = { Latitude: text, Longitude: text };
+
+const geometrySchema = z.object({ type: z.string(), coordinates: z.unknown() });
+const positionSchema = z.tuple([z.number(), z.number()], z.unknown());
+const collectionSchema = z.object({ features: z.array(z.unknown()) });
+const featureSchema = z
+  .object({
+    geometry: allowAbsent(geometrySchema),
+    properties: z.unknown().optional(),
+  })
+  .catch({});
+
+/** Takeout's current keys are lowercase; the capitalized ones are from its older schema. */
+const takeoutSchema = z
+  .object({
+    date: text,
+    google_maps_url: text,
+    location: allowAbsent(z.object({ name: text, address: text })),
+    five_star_rating_published: z.unknown().optional(),
+    review_text_published: text,
+    Title: text,
+    Published: text,
+    'Google Maps URL': text,
+    Location: allowAbsent(
+      z.object({
+        'Business Name': text,
+        Address: text,
+        'Geo Coordinates': allowAbsent(z.object(angles)),
+        ...angles,
+      }),
+    ),
+    'Star Rating': z.unknown().optional(),
+    'Review Comment': text,
+  })
+  .catch({});
+
+/** Mapstr's keys, and those that other GeoJSON files commonly use. */
+const namedSchema = z
+  .object({
+    name: text,
+    Name: text,
+    title: text,
+    address: text,
+    icon: text,
+    amenity: text,
+    cuisine: text,
+    userComment: text,
+    description: text,
+    tags: allowAbsent(
+      z.array(
+        z.union([z.object({ name: text }).transform(tag => tag.name), text]),
+      ),
+    ),
+  })
+  .catch({});
+
+type Feature = z.infer<typeof featureSchema>;
+
+function readTakeoutRow(properties: unknown, rowNumber: number): PlaceRow {
+  const values = takeoutSchema.parse(properties);
+  const { location: place, Location: oldPlace } = values;
+  const oldAngles = oldPlace?.['Geo Coordinates'] ?? oldPlace;
+  const address = place?.address ?? oldPlace?.Address;
+  const review = values.review_text_published ?? values['Review Comment'];
+  const isReviewed = [
+    review,
+    values.five_star_rating_published,
+    values['Star Rating'],
+  ].some(isPresent);
+  return {
+    rowNumber,
+    name: place?.name ?? oldPlace?.['Business Name'] ?? values.Title ?? address,
+    address,
+    location: parseAngles(
+      oldAngles?.Latitude ?? '',
+      oldAngles?.Longitude ?? '',
+    ),
+    url: values.google_maps_url ?? values['Google Maps URL'],
+    notes: [review],
+    status: isReviewed ? 'been' : null,
+    savedDate: values.date ?? values.Published,
+  };
+}
+
+function readNamedRow(properties: unknown, rowNumber: number): PlaceRow {
+  const values = namedSchema.parse(properties);
+  return {
+    rowNumber,
+    name: values.name ?? values.Name ?? values.title,
+    address: values.address,
+    notes: [values.userComment, values.description],
+    placeTypes: [values.icon, values.amenity].filter(isPresent),
+    cuisines: values.cuisine?.split(';').map(toCuisine).filter(isPresent),
+    tags: values.tags?.filter(isPresent),
+  };
+}
+
+function readLocation({ geometry }: Feature): Coordinates | null {
+  const position = positionSchema.safeParse(geometry?.coordinates).data;
+  return position ? toCoordinates(position[1], position[0]) : null;
+}
+
+function detectFormat(features: Feature[]): TextFormat {
+  const hasProperty = (...keys: string[]) =>
+    features.some(
+      ({ properties }) =>
+        typeof properties === 'object' &&
+        properties !== null &&
+        keys.some(key => key in properties),
+    );
+  if (hasProperty('google_maps_url', 'Google Maps URL')) {
+    return 'takeout-geojson';
+  }
+  return hasProperty('address') && hasProperty('icon', 'userComment', 'tags')
+    ? 'mapstr-geojson'
+    : 'generic-geojson';
+}
+
+export function parseGeoJson(
+  fileName: string,
+  json: string,
+  maxRowCount: number,
+): Result<ParsedFile, ImportError> {
+  let content: unknown;
+  try {
+    content = JSON.parse(json);
+  } catch {
+    return fail('damagedFile');
+  }
+  const collection = collectionSchema.safeParse(content).data;
+  if (!collection) {
+    return fail('unsupportedFormat');
+  }
+  if (collection.features.length > maxRowCount) {
+    return fail('tooManyRows');
+  }
+  const features = collection.features.map(feature =>
+    featureSchema.parse(feature),
+  );
+  const format = detectFormat(features);
+  const readRow = format === 'takeout-geojson' ? readTakeoutRow : readNamedRow;
+  const rows = features.map((feature, index) => {
+    const row = readRow(feature.properties, index + 1);
+    row.location = readLocation(feature) ?? row.location;
+    if (feature.geometry && feature.geometry.type !== 'Point') {
+      row.skipReason = 'notAPoint';
+    }
+    return row;
+  });
+  return succeed(createParsedFile(fileName, format, rows));
+}

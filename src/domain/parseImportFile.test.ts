@@ -1,0 +1,280 @@
+import fc from 'fast-check';
+import { strToU8 } from 'fflate';
+import {
+  parseImportFixture,
+  parseValidFile,
+  readImportFixture,
+} from '../../test/fixtures/import';
+import expectedFiles from '../../test/fixtures/import/expected.json';
+import { toCoordinates, type Coordinates } from './geo';
+import { MAX_IMPORT_BYTES, MAX_IMPORT_ROWS } from './importing/types';
+import { parseImportFile } from './parseImportFile';
+import { parseSharedPlace } from './parseSharedPlace';
+
+interface ExpectedPlace {
+  name: string | null;
+  lat: number | null;
+  lng: number | null;
+  note: string | null;
+  locationHint?: Coordinates;
+  tags?: string[];
+  list?: string;
+  city?: string;
+  visitDates?: string[];
+}
+
+const fixtures = Object.entries<{ format: string; places: ExpectedPlace[] }>(
+  expectedFiles,
+);
+
+function matchCoordinates(
+  lat: number | null = null,
+  lng: number | null = null,
+): Record<string, unknown> | null {
+  return lat === null || lng === null
+    ? null
+    : { lat: expect.closeTo(lat, 4), lng: expect.closeTo(lng, 4) };
+}
+
+describe('parseImportFile', () => {
+  it.each(fixtures)('reads the places of %s', (fileName, expected) => {
+    const { format, places } = parseImportFixture(fileName);
+
+    expect(format).toBe(expected.format);
+    expect(places).toMatchObject(
+      expected.places.map(place => ({
+        name: place.name,
+        note: place.note,
+        location: matchCoordinates(place.lat, place.lng),
+        locationHint: matchCoordinates(
+          place.locationHint?.lat,
+          place.locationHint?.lng,
+        ),
+        areaName: place.city ?? null,
+        visitDates: place.visitDates ?? [],
+        ...(place.tags && { listNames: place.tags }),
+        ...(place.list && { listNames: [place.list] }),
+      })),
+    );
+  });
+
+  it.each(fixtures)(
+    'chooses the format of %s by content',
+    (fileName, expected) => {
+      expect(
+        parseValidFile(readImportFixture(fileName), 'download.txt').format,
+      ).toBe(expected.format);
+    },
+  );
+
+  it.each([
+    ['takeout-saved-places-new.json', 4, 'noNameOrLocation', null],
+    ['takeout-list-want-to-go.csv', 7, 'webPage', 'Ten soups for winter'],
+    ['google-my-maps.kml', 3, 'notAPoint', 'Route to dinner'],
+  ])('reports the skipped row of %s', (fileName, rowNumber, reason, name) => {
+    expect(parseImportFixture(fileName).skippedRows).toEqual([
+      { fileName, rowNumber, reason, name },
+    ]);
+  });
+
+  it("merges Beli's categories by relative position", () => {
+    expect(parseImportFixture('beli-rankings.csv').places).toMatchObject([
+      {
+        rankPosition: 0.25,
+        status: 'been',
+        category: 'restaurant',
+        cuisines: [],
+      },
+      {
+        rankPosition: 0.75,
+        status: 'been',
+        category: 'restaurant',
+        cuisines: [],
+      },
+      {
+        rankPosition: 0.5,
+        status: 'been',
+        category: 'cafe',
+        cuisines: ['Bakery'],
+      },
+    ]);
+  });
+
+  it("gives the places of Mapstr's two files the same sourceRefs", () => {
+    const getRefs = (fileName: string) =>
+      parseImportFixture(fileName).places.map(place => place.sourceRef);
+
+    expect(getRefs('mapstr.csv')).toEqual(getRefs('mapstr.geojson'));
+    expect(getRefs('mapstr.csv')).not.toContain(null);
+  });
+
+  it('gives a Takeout row the sourceRef of a share of the same place', () => {
+    const share = parseSharedPlace({
+      url: 'https://maps.google.com/?cid=6637599975709292273',
+    });
+
+    expect(share.sourceRef).not.toBeNull();
+    expect(
+      parseImportFixture('takeout-saved-places-new.json').places[2]?.sourceRef,
+    ).toBe(share.sourceRef);
+  });
+
+  it('reads a Takeout review as a Been place with a note', () => {
+    const properties = {
+      date: '2025-03-14T11:02:09Z',
+      google_maps_url: 'https://maps.google.com/?cid=42',
+      location: { name: 'Fig' },
+      five_star_rating_published: 5,
+      review_text_published: 'Superb',
+    };
+
+    expect(
+      parseValidFile(JSON.stringify({ features: [{ properties }] })).places,
+    ).toMatchObject([
+      {
+        name: 'Fig',
+        status: 'been',
+        note: 'Superb',
+        savedAt: '2025-03-14T11:02:09.000Z',
+      },
+    ]);
+  });
+
+  it('reads the category of an Organic Maps bookmark', () => {
+    expect(parseImportFixture('organic-maps-backup.kmz').places).toMatchObject([
+      { category: 'bar', cuisines: [] },
+      { category: 'cafe', cuisines: ['Bakery'] },
+    ]);
+  });
+
+  it('decodes the entities of an HTML description', () => {
+    const kml =
+      '<kml><Placemark><name>Fig</name><description><![CDATA[Caf&eacute; &amp; 1 < 2]]></description></Placemark></kml>';
+
+    expect(parseValidFile(kml).places[0]?.note).toBe('Café & 1 < 2');
+  });
+
+  it('keeps a waypoint with unreadable coordinates, without a location', () => {
+    const gpx =
+      '<gpx><wpt lat="" lon="2"><name>Fig</name></wpt><wpt lat="1" lon="2"><name>Oak</name></wpt></gpx>';
+
+    expect(parseValidFile(gpx).places).toMatchObject([
+      { name: 'Fig', location: null },
+      { name: 'Oak', location: { lat: 1, lng: 2 } },
+    ]);
+  });
+
+  it('reads our own places CSV', () => {
+    expect(parseImportFixture('platemark-places.csv')).toMatchObject({
+      format: 'platemark-csv',
+      places: [
+        {
+          name: '+39 Trattoria',
+          status: 'been',
+          rankPosition: 0.75,
+          category: 'restaurant',
+          cuisines: ['Italian', 'Burger'],
+          price: 3,
+          areaName: 'Pilsen, Chicago',
+          location: { lat: 41.85612, lng: -87.65631 },
+          listNames: ['Date night', 'Cheap, cheerful'],
+          visitDates: ['2026-03-01'],
+          note: '=best tiramisu',
+          sourceUrl: 'https://maps.google.com/?cid=42',
+          sourceRef: 'google:42',
+          savedAt: '2025-08-17T02:11:45.503Z',
+          platemarkId: '0b6f1f0e-0001',
+        },
+        { name: "'t Zusje", rankPosition: 0.25, category: 'bar' },
+        {
+          name: 'Dropped pin',
+          status: 'want',
+          rankPosition: null,
+          sourceRef: 'platemark:0b6f1f0e-0003',
+        },
+      ],
+    });
+  });
+
+  const repeatPastRowLimit = (row: string) => row.repeat(MAX_IMPORT_ROWS + 1);
+
+  it.each([
+    ['an empty file', '', 'noPlaces'],
+    ['a header without rows', 'Name,Note\n,\n', 'noPlaces'],
+    ['prose', 'Dear diary,\ntoday I ate soup.', 'missingHeader'],
+    ['an unclosed quote', 'Name,Note\nFig,"Good\nOak,Fine\n', 'unclosedQuote'],
+    ['truncated JSON', '{"features": [', 'damagedFile'],
+    ['truncated KML', '<kml><Placemark><name>Fig', 'damagedFile'],
+    ['other JSON', '{"version": 1}', 'unsupportedFormat'],
+    ['a web page', '<html><body>Sign in</body></html>', 'unsupportedFormat'],
+    ['too many CSV rows', `Name\n${repeatPastRowLimit('a\n')}`, 'tooManyRows'],
+    [
+      'too many features',
+      `{"features":[${repeatPastRowLimit('{},')}{}]}`,
+      'tooManyRows',
+    ],
+    [
+      'too many placemarks',
+      `<kml>${repeatPastRowLimit('<Placemark/>')}</kml>`,
+      'tooManyRows',
+    ],
+  ])('refuses %s', (_description, text, error) => {
+    expect(parseImportFile('file', strToU8(text))).toEqual({
+      ok: false,
+      error,
+    });
+  });
+
+  it.each(['latin1', 'utf16le'] as const)('refuses text in %s', encoding => {
+    expect(
+      parseImportFile('file', Buffer.from('Name\nCafé Fig', encoding)),
+    ).toEqual({ ok: false, error: 'notUtf8' });
+  });
+
+  it('refuses a file over the size limit', () => {
+    expect(
+      parseImportFile('file', new Uint8Array(MAX_IMPORT_BYTES + 1)),
+    ).toEqual({ ok: false, error: 'fileTooLarge' });
+  });
+
+  it('accepts a file at the row limit', () => {
+    const rows = Array.from(
+      { length: MAX_IMPORT_ROWS },
+      (_, index) => `Place ${index}`,
+    );
+
+    expect(parseValidFile(`Name\n${rows.join('\n')}\n`).places).toHaveLength(
+      MAX_IMPORT_ROWS,
+    );
+  });
+
+  it.each(fixtures)(
+    'returns valid places or an error code for any mutation of %s',
+    fileName => {
+      const original = readImportFixture(fileName);
+      const edit = fc.tuple(
+        fc.nat(original.length),
+        fc.nat(20),
+        fc.array(fc.nat(127), { maxLength: 4 }),
+      );
+
+      fc.assert(
+        fc.property(fc.array(edit, { minLength: 1, maxLength: 3 }), edits => {
+          const bytes = [...original];
+          for (const [start, deleteCount, insertion] of edits) {
+            bytes.splice(start, deleteCount, ...insertion);
+          }
+
+          const result = parseImportFile(fileName, Uint8Array.from(bytes));
+
+          const invalidPlaces = (result.ok ? result.value.places : []).filter(
+            ({ name, location }) =>
+              location ? !toCoordinates(location.lat, location.lng) : !name,
+          );
+          expect(invalidPlaces).toEqual([]);
+        }),
+        { seed: 1, numRuns: 150 },
+      );
+    },
+  );
+});
