@@ -43,7 +43,7 @@ const importZones = [
   ...Object.entries(ALLOWED_IMPORTS).map(([directory, allowed]) => ({
     target: `./src/${directory}`,
     from: './src',
-    except: [directory, ...allowed].map(name => `./${name}`),
+    except: [...new Set([directory, ...allowed])].map(name => `./${name}`),
   })),
   { target: ['./src/navigation', './src/App.tsx'], from: './src/native' },
   { target: './src', from: ['./dev', './test'] },

@@ -40,11 +40,13 @@ export type NodeServices = ReturnType<typeof createNodeServices>;
 export function createNodeServices(rootDirectory: string) {
   const clock = createFakeClock(TEST_NOW);
   const fileSystem = createNodeFileSystem(rootDirectory);
-  const connections: TestSqlConnection[] = [];
+  const connections = new Map<string, TestSqlConnection>();
 
+  /** Like the phone's adapter, opens each file once. */
   function openConnection(filePath: string, readonly: boolean) {
-    const connection = openSqliteConnection(filePath, { readonly });
-    connections.push(connection);
+    const connection =
+      connections.get(filePath) ?? openSqliteConnection(filePath, { readonly });
+    connections.set(filePath, connection);
     return Promise.resolve(connection);
   }
 
@@ -100,7 +102,9 @@ export function createNodeServices(rootDirectory: string) {
     mediaProcessor: createFakeMediaProcessor(fileSystem),
     widget: createFakeWidget(),
     zipArchive: createFflateZipArchive(nodeByteStorage),
-    closeConnections: () =>
-      connections.forEach(connection => connection.close()),
+    closeConnections: () => {
+      connections.forEach(connection => connection.close());
+      connections.clear();
+    },
   };
 }
