@@ -1,0 +1,57 @@
+import type { PlaceStatus } from '../../../src/domain/place';
+import type { DiarySeed } from '../../sampleDiary/diarySeed';
+import type { FakeBilling } from '../../fakes/billing';
+import type { DeviceRecords } from './records';
+import type { DeviceSettings } from './settings';
+
+export const LOG_VISIT_URL = 'platemark://log-visit';
+
+/** The fields that the native share sheet collects. */
+export interface SharedPlace {
+  name?: string;
+  status?: PlaceStatus;
+  note?: string;
+  text?: string;
+  url?: string;
+  subject?: string;
+  lat?: number;
+  lng?: number;
+}
+
+export interface SharedFile {
+  name: string;
+  mimeType: string;
+  bytes: Uint8Array;
+}
+
+/** What the panel and the tests can do to the phone's document. */
+export interface PreviewControls {
+  updateSettings(changes: Partial<DeviceSettings>): void;
+  getRecords(): DeviceRecords;
+  /** The files shared or saved since the launch, oldest first. */
+  getSharedFiles(): SharedFile[];
+  /** Writes `seed` into the diary. The app must be closed. */
+  seedDiary(seed: DiarySeed): Promise<void>;
+  /** Starts the app, or brings it to the foreground if it is running. */
+  openApp(): Promise<void>;
+  /** Ends the app by loading the home screen in its place. */
+  quitApp(): void;
+  /** Delivers `url` to the app, as a cold start if the app is closed. */
+  openLink(url: string): Promise<void>;
+  /** Writes an inbox file as the native share sheet does. A running app then enters the foreground. */
+  sharePlace(place: SharedPlace): Promise<void>;
+  /** Writes `text` into the inbox unchanged, without notifying the app. */
+  writeInboxFile(fileName: string, text: string): Promise<void>;
+  /** Erases the app's files but keeps the store's purchases, then reloads. */
+  reinstallApp(): Promise<void>;
+  /** Returns the device to the initial state of its scenario, then reloads. */
+  resetDevice(): Promise<void>;
+  billing: FakeBilling;
+}
+
+declare global {
+  interface Window {
+    /** Resolves once the phone's document has loaded its files. Undefined in the panel's document. */
+    previewControls: Promise<PreviewControls>;
+  }
+}

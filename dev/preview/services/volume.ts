@@ -1,0 +1,89 @@
+import { clear, createStore, delMany, entries, setMany } from 'idb-keyval';
+import { STORAGE_PREFIX } from '../device/scenario';
+
+/** A file's bytes, or null for a directory. */
+export type VolumeEntry = Uint8Array | null;
+
+/** The simulated disk: read synchronously from memory, and written through to IndexedDB. */
+export interface Volume {
+  readonly entries: ReadonlyMap<string, VolumeEntry>;
+  /** Throws if `path` is not a file. */
+  readFile(path: string): Uint8Array;
+  /** Creates the missing parent directories of `path`. */
+  write(path: string, entry: VolumeEntry): Promise<void>;
+  /** Removes `path` and everything under it. */
+  remove(path: string): Promise<void>;
+  /** Runs `task` in memory, then writes the result to IndexedDB at once. */
+  runBatch(task: () => Promise<void>): Promise<void>;
+  /** Erases the disk. Later writes are not persisted, so the caller must reload. */
+  erase(): Promise<void>;
+}
+
+export function getParentPath(path: string): string {
+  return path.slice(0, path.lastIndexOf('/'));
+}
+
+export function getFileName(path: string): string {
+  return path.slice(path.lastIndexOf('/') + 1);
+}
+
+export function isWithinPath(path: string, rootPath: string): boolean {
+  return path === rootPath || path.startsWith(`${rootPath}/`);
+}
+
+export async function openVolume(): Promise<Volume> {
+  const store = createStore(STORAGE_PREFIX, 'files');
+  const entriesByPath = new Map(await entries<string, VolumeEntry>(store));
+  let isWriteThrough = true;
+
+  return {
+    entries: entriesByPath,
+
+    readFile(path) {
+      const bytes = entriesByPath.get(path);
+      if (!bytes) {
+        throw new Error(`ENOENT: no file at ${path}`);
+      }
+      return bytes;
+    },
+
+    async write(path, entry) {
+      const changes: [string, VolumeEntry][] = [[path, entry]];
+      let parentPath = getParentPath(path);
+      while (parentPath && !entriesByPath.has(parentPath)) {
+        changes.push([parentPath, null]);
+        parentPath = getParentPath(parentPath);
+      }
+      changes.forEach(change => entriesByPath.set(...change));
+      if (isWriteThrough) {
+        await setMany(changes, store);
+      }
+    },
+
+    async remove(rootPath) {
+      const paths = [...entriesByPath.keys()].filter(path =>
+        isWithinPath(path, rootPath),
+      );
+      paths.forEach(path => entriesByPath.delete(path));
+      if (isWriteThrough) {
+        await delMany(paths, store);
+      }
+    },
+
+    async runBatch(task) {
+      isWriteThrough = false;
+      try {
+        await task();
+      } finally {
+        isWriteThrough = true;
+      }
+      await clear(store);
+      await setMany([...entriesByPath], store);
+    },
+
+    erase() {
+      isWriteThrough = false;
+      return clear(store);
+    },
+  };
+}

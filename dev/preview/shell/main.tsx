@@ -1,0 +1,6 @@
+import { mountRoot } from '../mountRoot';
+import { Shell } from './Shell';
+import './shell.css';
+import './panel.css';
+
+mountRoot(<Shell />);
