@@ -3,7 +3,8 @@
     <style name="Theme.Platemark" parent="Theme.AppCompat.DayNight.NoActionBar">
         <item name="colorAccent">@color/palette_primary</item>
         <item name="android:windowBackground">@color/palette_background</item>
-        <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
+        <!-- Text inputs draw their own border and padding. -->
+        <item name="android:editTextBackground">@android:color/transparent</item>
     </style>
 
     <style name="Theme.Platemark.Launch" parent="Theme.SplashScreen">
