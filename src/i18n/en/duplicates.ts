@@ -1,1 +1,7 @@
-export const duplicates = {} as const;
+export const duplicates = {
+  title: 'You already have {{name}}',
+  message:
+    '{{summary}}\n\nMerging keeps its pin, rank and visits, and adds the new details.',
+  merge: 'Merge',
+  keepBoth: 'Keep both',
+} as const;
