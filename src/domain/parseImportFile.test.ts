@@ -6,10 +6,16 @@ import {
   readImportFixture,
 } from '../../test/fixtures/import';
 import expectedFiles from '../../test/fixtures/import/expected.json';
-import { toCoordinates, type Coordinates } from './geo';
-import { MAX_IMPORT_BYTES, MAX_IMPORT_ROWS } from './importing/types';
+import type { Coordinates } from './geo';
+import {
+  MAX_IMPORT_BYTES,
+  MAX_IMPORT_ROWS,
+  type ImportedPlace,
+} from './importing/types';
 import { parseImportFile } from './parseImportFile';
 import { parseSharedPlace } from './parseSharedPlace';
+import { MAX_STORED_NOTE_LENGTH } from './place';
+import { placeDraftSchema } from './schemas';
 
 interface ExpectedPlace {
   name: string | null;
@@ -34,6 +40,15 @@ function matchCoordinates(
   return lat === null || lng === null
     ? null
     : { lat: expect.closeTo(lat, 4), lng: expect.closeTo(lng, 4) };
+}
+
+function isStorable(place: ImportedPlace): boolean {
+  return placeDraftSchema.safeParse({
+    ...place,
+    name: place.name ?? (place.location && 'Dropped pin'),
+    status: place.status ?? 'want',
+    note: place.note ?? '',
+  }).success;
 }
 
 describe('parseImportFile', () => {
@@ -140,6 +155,14 @@ describe('parseImportFile', () => {
     ]);
   });
 
+  it('reads GeoJSON coordinates that are written as strings', () => {
+    const geometry = { type: 'point', coordinates: ['2.5', '48.5'] };
+
+    expect(
+      parseValidFile(JSON.stringify({ features: [{ geometry }] })).places,
+    ).toMatchObject([{ location: { lat: 48.5, lng: 2.5 } }]);
+  });
+
   it('reads the category of an Organic Maps bookmark', () => {
     expect(parseImportFixture('organic-maps-backup.kmz').places).toMatchObject([
       { category: 'bar', cuisines: [] },
@@ -203,6 +226,11 @@ describe('parseImportFile', () => {
     ['a header without rows', 'Name,Note\n,\n', 'noPlaces'],
     ['prose', 'Dear diary,\ntoday I ate soup.', 'missingHeader'],
     ['an unclosed quote', 'Name,Note\nFig,"Good\nOak,Fine\n', 'unclosedQuote'],
+    [
+      'a note too long to store',
+      `Name,Note\nFig,${'a'.repeat(MAX_STORED_NOTE_LENGTH + 1)}`,
+      'noteTooLong',
+    ],
     ['truncated JSON', '{"features": [', 'damagedFile'],
     ['truncated KML', '<kml><Placemark><name>Fig', 'damagedFile'],
     ['other JSON', '{"version": 1}', 'unsupportedFormat'],
@@ -249,7 +277,7 @@ describe('parseImportFile', () => {
   });
 
   it.each(fixtures)(
-    'returns valid places or an error code for any mutation of %s',
+    'returns storable places or an error code for any mutation of %s',
     fileName => {
       const original = readImportFixture(fileName);
       const edit = fc.tuple(
@@ -268,8 +296,7 @@ describe('parseImportFile', () => {
           const result = parseImportFile(fileName, Uint8Array.from(bytes));
 
           const invalidPlaces = (result.ok ? result.value.places : []).filter(
-            ({ name, location }) =>
-              location ? !toCoordinates(location.lat, location.lng) : !name,
+            place => !isStorable(place),
           );
           expect(invalidPlaces).toEqual([]);
         }),

@@ -21,14 +21,20 @@ function getCells(
     : [];
 }
 
+/** Returns the first trimmed cell of `column` that is not blank. */
 export function getCell(
   record: CsvRecord,
   header: Header,
   column: Column,
 ): string | undefined {
-  return header.columns.has(column)
-    ? getCells(record, header, column)[0]
-    : undefined;
+  const indexes = header.columns.get(column);
+  const index =
+    indexes?.length === 1
+      ? indexes[0]
+      : indexes?.find(candidate => record.cells[candidate]?.trim());
+  return index === undefined
+    ? undefined
+    : record.cells[index]?.trim() || undefined;
 }
 
 function splitValues(
@@ -94,15 +100,14 @@ function readPlatemarkRow(
   const record = { rowNumber, cells: cells.map(removeFormulaGuard) };
   const read = (column: Column) => getCell(record, header, column);
   const platemarkId = read('platemarkId');
-  return {
-    ...readCommonColumns(record, header, 'platemark-csv'),
+  return Object.assign(readCommonColumns(record, header, 'platemark-csv'), {
     cuisines: splitValues(read('cuisines'), CSV_VALUE_SEPARATOR)
       .map(cuisine => toSingleLine(cuisine, MAX_CUISINE_LENGTH))
       .filter(isPresent),
     listNames: splitValues(read('lists'), CSV_VALUE_SEPARATOR),
     sourceRef: read('sourceRef') ?? (platemarkId && `platemark:${platemarkId}`),
     platemarkId,
-  };
+  });
 }
 
 export function readCsvRow(

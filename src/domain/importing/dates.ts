@@ -4,14 +4,8 @@ import { createTermLookup } from './vocabulary';
 
 export type DateOrder = 'dayFirst' | 'monthFirst';
 
-export interface ParsedDate {
-  /** The calendar date as written, as `YYYY-MM-DD`. */
-  localDate: string;
-  /** ISO 8601 in UTC. Without a time and an offset it is noon UTC, which is the same date in most time zones. */
-  timestamp: string;
-}
-
-type DateResult = Result<ParsedDate, SkippedDate['reason']>;
+/** The calendar date as written, as `YYYY-MM-DD`. */
+type DateResult = Result<string, SkippedDate['reason']>;
 
 const MAX_DATE_LENGTH = 60;
 const MILLISECONDS_PER_DAY = 86_400_000;
@@ -45,21 +39,15 @@ const findMonth = createTermLookup({
   '12': 'dec, december, décembre, dez, dezember, dic, diciembre, dicembre, dezembro',
 });
 
-function createDate(text: string, year = '', month = '', day = ''): DateResult {
-  const century = Number(year) < 70 ? '20' : '19';
-  const localDate = `${year.padStart(4, century)}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
-  const noon = new Date(`${localDate}T12:00:00Z`);
-  if (noon.getUTCDate() !== Number(day) || noon.getUTCFullYear() < 1900) {
-    return fail('invalidDate');
-  }
-  const [, time, offsetHours = '+00', offsetMinutes = '00'] =
-    ZONED_TIME.exec(text) ?? [];
-  const instant = time
-    ? new Date(`${localDate}T${time}${offsetHours}:${offsetMinutes}`)
-    : noon;
-  return Number.isNaN(instant.getTime())
-    ? fail('invalidDate')
-    : succeed({ localDate, timestamp: instant.toISOString() });
+function createDate(year = '', month = '', day = ''): DateResult {
+  const fullYear = year.padStart(4, Number(year) < 70 ? '20' : '19');
+  // An out-of-range day or month rolls over into another month.
+  const date = new Date(
+    Date.UTC(Number(fullYear), Number(month) - 1, Number(day)),
+  );
+  return date.getUTCMonth() === Number(month) - 1 && Number(fullYear) >= 1900
+    ? succeed(`${fullYear}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`)
+    : fail('invalidDate');
 }
 
 /** The order that `text` proves by a number over 12. */
@@ -94,23 +82,18 @@ function parseYearLast(
     return fail('ambiguousDate');
   }
   return order === 'dayFirst'
-    ? createDate(text, year, second, first)
-    : createDate(text, year, first, second);
+    ? createDate(year, second, first)
+    : createDate(year, first, second);
 }
 
 function parseMonthName(text: string): DateResult {
   const [, day, monthAfterDay = '', year] = DAY_THEN_MONTH.exec(text) ?? [];
   const month = findMonth(monthAfterDay);
   if (month) {
-    return createDate(text, year, month, day);
+    return createDate(year, month, day);
   }
   const match = MONTH_THEN_DAY.exec(text);
-  return createDate(
-    text,
-    match?.[3],
-    findMonth(match?.[1] ?? '') ?? '',
-    match?.[2],
-  );
+  return createDate(match?.[3], findMonth(match?.[1] ?? '') ?? '', match?.[2]);
 }
 
 /** Reads a date in ISO 8601, with numbers, with a month name or as a spreadsheet's serial number. */
@@ -123,7 +106,7 @@ export function parseDate(
   }
   const yearFirst = YEAR_FIRST.exec(text) ?? COMPACT.exec(text);
   if (yearFirst) {
-    return createDate(text, yearFirst[1], yearFirst[2], yearFirst[3]);
+    return createDate(yearFirst[1], yearFirst[2], yearFirst[3]);
   }
   if (/^[3-6]\d{4}(?:[.,]\d+)?$/.test(text)) {
     const date = new Date(
@@ -148,4 +131,19 @@ export function splitDates(cell: string): string[] {
     .split(DATE_SEPARATOR)
     .map(text => text.trim())
     .filter(Boolean);
+}
+
+/**
+ * The instant of `text`, whose date is `localDate`, as ISO 8601 in UTC. Without a valid time and
+ * an offset it is noon UTC, which is the same date in most time zones.
+ */
+export function toTimestamp(text: string, localDate: string): string {
+  const [, time, offsetHours = '+00', offsetMinutes = '00'] =
+    ZONED_TIME.exec(text) ?? [];
+  const instant = time
+    ? Date.parse(`${localDate}T${time}${offsetHours}:${offsetMinutes}`)
+    : NaN;
+  return Number.isNaN(instant)
+    ? `${localDate}T12:00:00.000Z`
+    : new Date(instant).toISOString();
 }

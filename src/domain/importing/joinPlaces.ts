@@ -39,38 +39,52 @@ function mergeInto(target: ImportedPlace, other: ImportedPlace): void {
   ].sort();
 }
 
-function getBranchKey({ sourceRef, location }: ImportedPlace): string {
-  return JSON.stringify([sourceRef, location?.lat, location?.lng]);
+function getBranchKey({
+  sourceRef,
+  name,
+  location,
+}: ImportedPlace): string | null {
+  return (
+    location && `${sourceRef ?? name ?? ''}@${location.lat},${location.lng}`
+  );
 }
 
 /**
- * Joins the places that share a `sourceRef`, in order of first appearance. Places that share only
- * a name and a locality stay apart when their locations differ, because they are branches.
+ * Joins the rows that describe one place, in order of first appearance: those that share a `sourceRef`,
+ * or a name and an exact location. Branches, which share a name and a locality but not a location, stay apart.
  */
 export function joinPlaces(places: ImportedPlace[]): ImportedPlace[] {
   const joinedPlaces: ImportedPlace[] = [];
   const firstPlacesByRef = new Map<string, ImportedPlace>();
   const branchesByKey = new Map<string, ImportedPlace>();
 
-  for (const place of places) {
-    const { sourceRef } = place;
-    // Each row of our own export is a distinct place.
-    if (sourceRef === null || place.platemarkId !== null) {
-      joinedPlaces.push(place);
-      continue;
+  function findMatch(place: ImportedPlace): ImportedPlace | undefined {
+    const { sourceRef, location } = place;
+    if (sourceRef !== null) {
+      const first = firstPlacesByRef.get(sourceRef);
+      if (!first?.location || !location || !isNameRef(sourceRef)) {
+        return first;
+      }
     }
-    const first = firstPlacesByRef.get(sourceRef);
-    const canBeBranch =
-      first?.location && place.location && isNameRef(sourceRef);
-    const match = canBeBranch ? branchesByKey.get(getBranchKey(place)) : first;
+    return branchesByKey.get(getBranchKey(place) ?? '');
+  }
+
+  for (const place of places) {
+    // Each row of our own export is a distinct place.
+    const match = place.platemarkId === null ? findMatch(place) : undefined;
     const joined = match ?? { ...place };
     if (match) {
       mergeInto(match, place);
     } else {
       joinedPlaces.push(joined);
     }
-    firstPlacesByRef.set(sourceRef, first ?? joined);
-    branchesByKey.set(getBranchKey(joined), joined);
+    if (joined.sourceRef !== null && !firstPlacesByRef.has(joined.sourceRef)) {
+      firstPlacesByRef.set(joined.sourceRef, joined);
+    }
+    const branchKey = getBranchKey(joined);
+    if (branchKey !== null) {
+      branchesByKey.set(branchKey, joined);
+    }
   }
   return joinedPlaces;
 }

@@ -29,6 +29,10 @@ describe("a spreadsheet's CSV", () => {
       'Name,Coordinates,Note\nFig,"48.5, -2.25","Good, cheap"\nOak,,',
     ],
     [
+      'an exponent and fullwidth digits',
+      'Name,Lat,Lon,Note\nFig,４８.５,-2.25E+00,"Good, cheap"\nOak,,,',
+    ],
+    [
       'degrees and minutes',
       `Name,Lat,Lon,Note\nFig,48°30'N,2°15'W,"Good, cheap"\nOak,,,`,
     ],
@@ -126,6 +130,14 @@ describe("a spreadsheet's CSV", () => {
         note: 'Soup\nPie',
       },
     ]);
+  });
+
+  it('joins rows with the same name and location', () => {
+    expect(
+      parseValidFile(
+        'Name,Lat,Lng,List\nFig,53.9,-1.1,Lunch\nFig,53.9,-1.1,Dinner',
+      ).places,
+    ).toMatchObject([{ listNames: ['Lunch', 'Dinner'] }]);
   });
 
   it('keeps the branches in one city apart', () => {

@@ -7,6 +7,7 @@ import { parseCsvTable, type CsvRecord, type CsvTable } from './csvTable';
 import { getFileStem } from './fileNames';
 import { createParsedFile, type PlaceRow } from './placeRows';
 import type { ImportError, ParsedFile, TextFormat } from './types';
+import { toTermKey } from './vocabulary';
 
 /** The columns of a Takeout list, whose header is localized except for `URL`. */
 const TAKEOUT_COLUMNS: Column[] = ['title', 'note', 'url', 'tags', 'note'];
@@ -61,20 +62,17 @@ function getRankPositions(
   { header, records }: CsvTable,
   format: TextFormat,
 ): Map<number, number> {
-  const rankings = new Map<
-    string | undefined,
-    { rowNumber: number; rank: number }[]
-  >();
+  const rankings = new Map<string, { rowNumber: number; rank: number }[]>();
   for (const record of records) {
     const rank = parseInt(
-      getCell(record, header, 'rank')?.replace('#', '') ?? '',
+      getCell(record, header, 'rank')?.normalize('NFKC').replace('#', '') ?? '',
       10,
     );
     if (rank > 0) {
       const category =
         format === 'beli-csv'
-          ? getCell(record, header, 'category')?.toUpperCase()
-          : undefined;
+          ? toTermKey(getCell(record, header, 'category') ?? '')
+          : '';
       const ranking = rankings.get(category) ?? [];
       ranking.push({ rowNumber: record.rowNumber, rank });
       rankings.set(category, ranking);

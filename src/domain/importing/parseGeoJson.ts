@@ -4,7 +4,7 @@ import { fail, succeed, type Result } from '../result';
 import { parseAngles } from '../sharing/coordinateText';
 import { createParsedFile, isPresent, type PlaceRow } from './placeRows';
 import type { ImportError, ParsedFile, TextFormat } from './types';
-import { toCuisine } from './vocabulary';
+import { toCuisine, toTermKey } from './vocabulary';
 
 /** A value of another type counts as absent, so that one odd property does not lose the place. */
 function allowAbsent<Schema extends z.ZodType>(schema: Schema) {
@@ -14,8 +14,11 @@ function allowAbsent<Schema extends z.ZodType>(schema: Schema) {
 const text = allowAbsent(z.string());
 const angles = { Latitude: text, Longitude: text };
 
-const geometrySchema = z.object({ type: z.string(), coordinates: z.unknown() });
-const positionSchema = z.tuple([z.number(), z.number()], z.unknown());
+const geometrySchema = z.object({
+  type: z.string(),
+  coordinates: z.unknown().optional(),
+});
+
 const collectionSchema = z.object({ features: z.array(z.unknown()) });
 const featureSchema = z
   .object({
@@ -109,9 +112,19 @@ function readNamedRow(properties: unknown, rowNumber: number): PlaceRow {
   };
 }
 
+/** Some exporters write numbers as strings. */
+function toDegrees(value: unknown): number {
+  if (typeof value === 'string' && value.trim() !== '') {
+    return Number(value);
+  }
+  return typeof value === 'number' ? value : NaN;
+}
+
 function readLocation({ geometry }: Feature): Coordinates | null {
-  const position = positionSchema.safeParse(geometry?.coordinates).data;
-  return position ? toCoordinates(position[1], position[0]) : null;
+  const position: unknown[] = Array.isArray(geometry?.coordinates)
+    ? geometry.coordinates
+    : [];
+  return toCoordinates(toDegrees(position[1]), toDegrees(position[0]));
 }
 
 function detectFormat(features: Feature[]): TextFormat {
@@ -156,7 +169,7 @@ export function parseGeoJson(
   const rows = features.map((feature, index) => {
     const row = readRow(feature.properties, index + 1);
     row.location = readLocation(feature) ?? row.location;
-    if (feature.geometry && feature.geometry.type !== 'Point') {
+    if (feature.geometry && toTermKey(feature.geometry.type) !== 'point') {
       row.skipReason = 'notAPoint';
     }
     return row;

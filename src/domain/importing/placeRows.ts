@@ -14,9 +14,10 @@ import { cleanText, removeDuplicateNames } from '../text';
 import {
   detectDateOrder,
   parseDate,
+  toTimestamp,
   type DateOrder,
-  type ParsedDate,
 } from './dates';
+import { memoize } from './memoize';
 import type {
   ImportedPlace,
   ParsedFile,
@@ -61,7 +62,7 @@ export function isPresent<Value>(
 /** Joins the distinct `notes` into one, or returns null when all are blank. */
 export function joinNotes(notes: (string | null | undefined)[]): string | null {
   const texts = notes.filter(isPresent).map(cleanText).filter(Boolean);
-  return [...new Set(texts)].join('\n') || null;
+  return texts.length > 1 ? [...new Set(texts)].join('\n') : (texts[0] ?? null);
 }
 
 function toDistinctNames(names: (string | null)[]): string[] {
@@ -70,6 +71,8 @@ function toDistinctNames(names: (string | null)[]): string[] {
     ? removeDuplicateNames(presentNames)
     : presentNames;
 }
+
+const toListName = memoize(name => toSingleLine(name, MAX_LIST_NAME_LENGTH));
 
 type Labels = Pick<
   ImportedPlace,
@@ -92,17 +95,15 @@ function createLabels({
       ...cuisines,
       ...[...tags, ...placeTypes].map(findCuisine),
     ]),
-    listNames: toDistinctNames(
-      listsAndTags.map(name => toSingleLine(name, MAX_LIST_NAME_LENGTH)),
-    ),
+    listNames: toDistinctNames(listsAndTags.map(toListName)),
     status: listsAndTags.map(findListStatus).find(isPresent) ?? null,
   };
 }
 
 function createPlace(
   row: PlaceRow,
-  visitDates: ParsedDate[],
-  savedDate: ParsedDate | undefined,
+  visitDates: string[],
+  savedDate: string | undefined,
 ): ImportedPlace {
   const url = cleanText(row.url ?? '');
   const linked = url ? parseMapLink(url) : null;
@@ -139,8 +140,9 @@ function createPlace(
     sourceRef: row.sourceRef ?? linked?.providerId ?? nameRef,
     sourceUrl: linked || parseLink(url) ? url : null,
     listNames: labels.listNames,
-    visitDates: [...new Set(visitDates.map(date => date.localDate))].sort(),
-    savedAt: savedDate?.timestamp ?? null,
+    visitDates:
+      visitDates.length > 1 ? [...new Set(visitDates)].sort() : visitDates,
+    savedAt: savedDate ? toTimestamp(row.savedDate ?? '', savedDate) : null,
     rankPosition: row.rankPosition ?? null,
     platemarkId: row.platemarkId ?? null,
   };
@@ -167,7 +169,7 @@ export function createParsedFile(
     values: string[],
     order: DateOrder | null,
     rowNumber: number,
-  ): ParsedDate[] {
+  ): string[] {
     return values.flatMap(value => {
       const date = parseDate(value, order);
       if (!date.ok) {

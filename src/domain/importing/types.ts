@@ -28,6 +28,8 @@ export type ImportFormat =
 export type ImportError =
   | 'fileTooLarge'
   | 'tooManyRows'
+  /** A place's note is longer than `MAX_STORED_NOTE_LENGTH`. */
+  | 'noteTooLong'
   | 'notUtf8'
   /** Truncated or malformed JSON, XML or ZIP. */
   | 'damagedFile'

@@ -8,6 +8,7 @@ import {
 } from '../place';
 import { toSingleLine } from '../sharing/placeName';
 import { toSearchKey } from '../text';
+import { memoize } from './memoize';
 
 /** The key under which headers and tags are equal: ignores case, accents and word separators. */
 export function toTermKey(term: string): string {
@@ -24,7 +25,7 @@ export function createTermLookup<Value extends string>(
       valuesByKey.set(toTermKey(synonym), value);
     }
   }
-  return term => (term ? (valuesByKey.get(toTermKey(term)) ?? null) : null);
+  return memoize(term => valuesByKey.get(toTermKey(term)) ?? null);
 }
 
 /** Includes OpenStreetMap's amenity values and Beli's category codes. */
@@ -75,13 +76,13 @@ export function findStatus(cell: string): PlaceStatus | null {
 }
 
 /** Returns the built-in cuisine that a tag such as `coffee_shop` or "🍕 Pizza" stands for. */
-export function findCuisine(tag: string): string | null {
+export const findCuisine = memoize(tag => {
   const words = tag.replace(/[\p{Extended_Pictographic}\ufe0f_-]/gu, ' ');
   return findBuiltInCuisine(words) ?? findCuisineBySynonym(words);
-}
+});
 
 /** Returns the built-in spelling of `tag`, else `tag` as the user's own cuisine: `sri_lankan` becomes "Sri lankan". */
-export function toCuisine(tag: string): string | null {
+export const toCuisine = memoize(tag => {
   const words = tag.replaceAll('_', ' ').trim();
   return (
     findCuisine(tag) ??
@@ -90,12 +91,12 @@ export function toCuisine(tag: string): string | null {
       MAX_CUISINE_LENGTH,
     )
   );
-}
+});
 
 /** Reads a level from 1 to 4, or as many currency symbols. */
 export function parsePrice(cell: string): Price | null {
   const level = /^[$€£¥₽₩₹]+$/.test(cell)
     ? cell.length
-    : Number(cell.replace(',', '.'));
+    : Number(cell.normalize('NFKC').replace(',', '.'));
   return PRICES.find(price => price === level) ?? null;
 }

@@ -5,6 +5,8 @@ import {
   type Node,
 } from '@xmldom/xmldom';
 
+/** Without the text nodes of its indentation, a document has half as many nodes to build and search. */
+const CDATA_OR_INDENTATION = /(<!\[CDATA\[[^]*?(?:\]\]>|$))|(>)\n\s*(?=<)/g;
 const LINE_BREAK_TAG = /<(?:br|\/p|\/div|\/li|\/tr)\b[^<>]*>/gi;
 const HTML_TAG = /<\/?[a-z][^<>]*>/gi;
 const HTML_ENTITY = /&#?\w{1,30};/g;
@@ -14,7 +16,10 @@ const parser = new DOMParser({ locator: false, onError: () => undefined });
 
 /** Throws when `text` is not well-formed. */
 export function parseXmlDocument(text: string): Document {
-  return parser.parseFromString(text.trim(), 'text/xml');
+  return parser.parseFromString(
+    text.trim().replace(CDATA_OR_INDENTATION, '$1$2'),
+    'text/xml',
+  );
 }
 
 export function findChild(

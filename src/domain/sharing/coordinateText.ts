@@ -5,6 +5,10 @@ const MAX_COORDINATE_TEXT_LENGTH = 80;
 const DECIMAL_PAIR =
   /^\s*([+-]?\d+(?:\.\d+)?)\s*,\s*([+-]?\d+(?:\.\d+)?)\s*(?:[,;].*)?$/;
 
+/** Spreadsheets write a longitude near Greenwich with an exponent. */
+const PLAIN_NUMBER = /^[+-]?\d+(?:[.,]\d+)?(?:e[+-]?\d+)?$/i;
+const FULLWIDTH_CHARACTER = /[\uff01-\uff5e]/g;
+
 const NUMBER = String.raw`(\d+(?:[.,]\d+)?)`;
 const ANGLE = new RegExp(
   String.raw`^([NSEW])? ?([+\-−–])?${NUMBER} ?(?:[°º] ?(?:${NUMBER} ?['′’] ?(?:${NUMBER} ?(?:["″”]|'') ?)?)?)?([NSEW])?$`,
@@ -22,7 +26,12 @@ function toNumber(digits = '0'): number {
 }
 
 function parseAngle(text: string): Angle | null {
-  const match = ANGLE.exec(text);
+  if (PLAIN_NUMBER.test(text)) {
+    return { degrees: toNumber(text), axis: null };
+  }
+  const match = ANGLE.exec(
+    text.replace(FULLWIDTH_CHARACTER, character => character.normalize('NFKC')),
+  );
   if (!match) {
     return null;
   }
@@ -46,6 +55,9 @@ export function parseAngles(
   latText: string,
   lngText: string,
 ): Coordinates | null {
+  if (latText === '' || lngText === '') {
+    return null;
+  }
   const first = parseAngle(latText);
   const second = parseAngle(lngText);
   if (!first || !second || (first.axis && first.axis === second.axis)) {
