@@ -1,5 +1,3 @@
-@import '@fontsource/noto-color-emoji/400.css';
-
 @font-face {
   font-family: Inter-Regular;
   src: url('../../assets/fonts/Inter-Regular.ttf');

@@ -1,6 +1,7 @@
 import type { PreviewControls } from '../device/controls';
 import { useDeviceRecords } from '../device/records';
 import { scenario } from '../device/scenario';
+import { installEmojiFont } from '../emojiFont';
 import { mountRoot } from '../mountRoot';
 import { createPreviewServices } from '../services/createPreviewServices';
 import { openVolume } from '../services/volume';
@@ -25,6 +26,7 @@ function loadFonts(): Promise<unknown> {
 }
 
 async function bootPhone(): Promise<PreviewControls> {
+  installEmojiFont();
   installTextScaling();
   const [volume] = await Promise.all([openVolume(), loadFonts()]);
   const services = createPreviewServices(volume);

@@ -16,6 +16,18 @@ body,
   overflow: clip;
 }
 
+/* The launch screen, shown until the phone has booted. */
+body:not(:has(#root))::before {
+  content: '';
+  position: absolute;
+  inset: 0;
+  width: 96px;
+  height: 96px;
+  margin: auto;
+  border-radius: 22%;
+  background: url('../../../assets/icons/classic.png') center / cover;
+}
+
 #root {
   position: relative;
   display: flex;

@@ -68,7 +68,7 @@ async function openDiary(volume: Volume): Promise<SqlConnection> {
       }
       if (hasUnsavedChanges && !isInTransaction) {
         hasUnsavedChanges = false;
-        await volume.write(DIARY_PATH, exportDatabase(database));
+        await volume.writeLazily(DIARY_PATH, () => exportDatabase(database));
       }
       return rows;
     },

@@ -11,6 +11,8 @@ export interface Volume {
   readFile(path: string): Uint8Array;
   /** Creates the missing parent directories of `path`. */
   write(path: string, entry: VolumeEntry): Promise<void>;
+  /** Like `write`, but within a batch only the last `createBytes` for `path` is called. */
+  writeLazily(path: string, createBytes: () => Uint8Array): Promise<void>;
   /** Removes `path` and everything under it. */
   remove(path: string): Promise<void>;
   /** Runs `task` in memory, then writes the result to IndexedDB at once. */
@@ -34,9 +36,10 @@ export function isWithinPath(path: string, rootPath: string): boolean {
 export async function openVolume(): Promise<Volume> {
   const store = createStore(STORAGE_PREFIX, 'files');
   const entriesByPath = new Map(await entries<string, VolumeEntry>(store));
+  const deferredFiles = new Map<string, () => Uint8Array>();
   let isWriteThrough = true;
 
-  return {
+  const volume: Volume = {
     entries: entriesByPath,
 
     readFile(path) {
@@ -60,6 +63,14 @@ export async function openVolume(): Promise<Volume> {
       }
     },
 
+    async writeLazily(path, createBytes) {
+      if (isWriteThrough) {
+        await volume.write(path, createBytes());
+      } else {
+        deferredFiles.set(path, createBytes);
+      }
+    },
+
     async remove(rootPath) {
       const paths = [...entriesByPath.keys()].filter(path =>
         isWithinPath(path, rootPath),
@@ -74,7 +85,11 @@ export async function openVolume(): Promise<Volume> {
       isWriteThrough = false;
       try {
         await task();
+        for (const [path, createBytes] of deferredFiles) {
+          await volume.write(path, createBytes());
+        }
       } finally {
+        deferredFiles.clear();
         isWriteThrough = true;
       }
       await clear(store);
@@ -86,4 +101,5 @@ export async function openVolume(): Promise<Volume> {
       return clear(store);
     },
   };
+  return volume;
 }

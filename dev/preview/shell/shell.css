@@ -34,14 +34,17 @@ body {
   width: 100%;
   height: 100%;
   border: 0;
-  border-radius: 48px;
   background: light-dark(#fff, #000);
+  /* With `border-radius`, Chromium ignores the clip paths of the status bar. */
+  clip-path: inset(0 round 48px);
+  filter: opacity(1);
 }
 
 /* The camera housing. */
 .phone::before {
   content: '';
   position: absolute;
+  z-index: 1;
   top: 20px;
   left: 37%;
   width: 26%;
@@ -72,7 +75,7 @@ body {
   }
 
   .phone iframe {
-    border-radius: 0;
+    clip-path: none;
   }
 
   .phone::before,

@@ -7,7 +7,7 @@ import { runOnPhone } from './phoneFrame';
 import { SAMPLE_LIST_LINK } from './sampleListLink';
 
 const SAMPLE_SHARED_TEXT =
-  'Pierrot Noodle Bar\nhttps://maps.apple.com/?ll=41.9107,-87.6712&q=Pierrot%20Noodle%20Bar';
+  'Pierrot Noodle Bar\nhttps://maps.apple.com/?ll=41.9107,-87.6712';
 
 export function ShortcutsSection() {
   const [linkUrl, setLinkUrl] = useState(SAMPLE_LIST_LINK);
