@@ -1,6 +1,7 @@
 import { addPlace } from './en/addPlace';
 import { backup } from './en/backup';
 import { common } from './en/common';
+import { currencies } from './en/currencies';
 import { decide } from './en/decide';
 import { diary } from './en/diary';
 import { duplicates } from './en/duplicates';
@@ -29,6 +30,7 @@ export const en = {
   addPlace,
   backup,
   common,
+  currencies,
   decide,
   diary,
   duplicates,
