@@ -1,16 +1,15 @@
 import { defineConfig } from '@playwright/test';
-import { env } from 'node:process';
 import { BROWSER_OPTIONS, PHONE_OPTIONS } from './e2e/support/browser';
+import { environment } from './e2e/support/environment';
 
 const PREVIEW_PORT = 4173;
 
-/** The address of a running preview. Without it, the tests build and serve their own. */
-const previewUrl = env.PREVIEW_URL;
+const previewUrl = environment.PREVIEW_URL;
 
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
-  forbidOnly: Boolean(env.CI),
+  forbidOnly: Boolean(environment.CI),
   reporter: 'list',
   timeout: 90_000,
   expect: { timeout: 15_000 },

@@ -1,12 +1,12 @@
 import type { BrowserContextOptions, LaunchOptions } from '@playwright/test';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
-import { env } from 'node:process';
+import { environment } from './environment';
 
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium(): string {
-  const directories = (env.PATH ?? '').split(path.delimiter);
+  const directories = environment.PATH.split(path.delimiter);
   const executablePath = CHROMIUM_NAMES.flatMap(name =>
     directories.map(directory => path.join(directory, name)),
   ).find(existsSync);
@@ -17,7 +17,7 @@ function findChromium(): string {
 }
 
 export const BROWSER_OPTIONS = {
-  executablePath: env.CHROMIUM_PATH ?? findChromium(),
+  executablePath: environment.CHROMIUM_PATH ?? findChromium(),
   args: [
     '--disable-background-networking',
     '--disable-component-update',

@@ -69,11 +69,14 @@ export function createMediaProcessor(volume: Volume): MediaProcessor {
 
     async captureView(view, size, targetPath) {
       const { captureRef } = await import('react-native-view-shot');
-      const base64 = await captureRef(view, {
-        ...size,
-        format: 'png',
-        result: 'base64',
-      });
+      const base64 = await captureRef(
+        { current: view },
+        {
+          ...size,
+          format: 'png',
+          result: 'base64',
+        },
+      );
       await volume.write(targetPath, Base64.toUint8Array(base64));
     },
   };

@@ -3,7 +3,11 @@ import { areCoordinatesEqual } from '../../../src/domain/geo';
 import { BILLING_MODES } from '../../fakes/billing';
 import { DEFAULT_COORDINATES, LOCATION_SIGNALS } from '../../fakes/geolocation';
 import { useDeviceRecords } from '../device/records';
-import { LOCALES, useDeviceSettings } from '../device/settings';
+import {
+  LOCALES,
+  useDeviceSettings,
+  type DeviceSettings,
+} from '../device/settings';
 import { COLOR_SCHEMES, SCREEN_SIZES, useDisplay } from './display';
 import {
   CommandButton,
@@ -22,7 +26,9 @@ const POSITIONS = {
   'Shibuya, Tokyo': { lat: 35.6595, lng: 139.7005 },
 };
 
-const updateSettings = useDeviceSettings.setState;
+function updateSettings(changes: Partial<DeviceSettings>): void {
+  useDeviceSettings.setState(changes);
+}
 
 export function DeviceSection() {
   const display = useDisplay();

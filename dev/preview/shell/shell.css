@@ -35,7 +35,7 @@ body {
   height: 100%;
   border: 0;
   background: light-dark(#fff, #000);
-  /* With `border-radius`, Chromium ignores the clip paths of the status bar. */
+  /* The filter composites the frame as one layer. With a plain `border-radius`, Chromium ignores the status bar's clip paths. */
   clip-path: inset(0 round 48px);
   filter: opacity(1);
 }

@@ -1,0 +1,12 @@
+import { z } from 'zod';
+
+export const environment = z
+  .object({
+    CI: z.string().optional(),
+    PATH: z.string(),
+    /** The browser's executable. Without it, Chromium is looked up on `PATH`. */
+    CHROMIUM_PATH: z.string().optional(),
+    /** The address of a running preview. Without it, the tests build and serve their own. */
+    PREVIEW_URL: z.string().optional(),
+  })
+  .parse(process.env);
