@@ -19,7 +19,8 @@ export function SwitchRow({
     <View style={ROW_STYLE}>
       <RowContent {...contentProps} />
       <Switch
-        aria-label={contentProps.label}
+        // The native Switch does not read aria-label.
+        accessibilityLabel={contentProps.label}
         value={value}
         onValueChange={onChange}
         disabled={isDisabled}

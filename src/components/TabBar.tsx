@@ -1,5 +1,5 @@
 import {
-  BottomTabBarHeightCallbackContext,
+  TabBarLayoutCallbackContext,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import { BlurView } from 'expo-blur';
@@ -20,13 +20,13 @@ export function TabBar({
   insets,
 }: BottomTabBarProps) {
   const { colors, scheme } = useTheme();
-  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+  const reportLayout = useContext(TabBarLayoutCallbackContext);
   // Android can blur only a dedicated target view, so its bar is opaque.
   const fill = Platform.OS === 'android' ? colors.card : colors.glass;
 
   return (
     <View
-      onLayout={event => reportHeight?.(event.nativeEvent.layout.height)}
+      onLayout={event => reportLayout?.(event.nativeEvent.layout)}
       style={[
         styles.bar,
         { paddingBottom: insets.bottom, borderTopColor: colors.divider },

@@ -10,6 +10,8 @@ import { Touchable } from './Touchable';
 interface TextButtonProps extends ButtonAction {
   color?: ColorName;
   weight?: FontWeight;
+  /** The side that a label narrower than the touch target keeps to. */
+  align?: 'start' | 'end';
   isDisabled?: boolean;
   /** Defaults to `label`. */
   'aria-label'?: string;
@@ -22,6 +24,7 @@ export function TextButton({
   icon,
   color = 'primary',
   weight = 'medium',
+  align = 'start',
   isDisabled,
   'aria-label': accessibleLabel = label,
 }: TextButtonProps) {
@@ -30,7 +33,7 @@ export function TextButton({
       aria-label={accessibleLabel}
       onPress={onPress}
       isDisabled={isDisabled}
-      style={styles.button}
+      style={[styles.button, align === 'end' && styles.end]}
     >
       {icon && <Icon icon={icon} size={15} color={color} />}
       <Text
@@ -48,5 +51,6 @@ export function TextButton({
 
 const styles = StyleSheet.create({
   button: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  label: { flexGrow: 1, flexShrink: 1 },
+  end: { justifyContent: 'flex-end' },
+  label: { flexShrink: 1 },
 });

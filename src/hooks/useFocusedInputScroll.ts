@@ -2,6 +2,7 @@ import { useEffect, useRef, type RefObject } from 'react';
 import {
   Keyboard,
   TextInput,
+  type HostInstance,
   type NativeScrollEvent,
   type NativeSyntheticEvent,
   type ScrollView,
@@ -21,24 +22,21 @@ export function useFocusedInputScroll(scrollRef: RefObject<ScrollView | null>) {
   useEffect(() => {
     const subscription = Keyboard.addListener('keyboardDidShow', () => {
       const scrollView = scrollRef.current;
+      const viewport = scrollView?.getNativeScrollRef();
       // The declared type omits the null that is returned when no input has focus.
-      const input = TextInput.State.currentlyFocusedInput() as ReturnType<
-        typeof TextInput.State.currentlyFocusedInput
-      > | null;
-      scrollView
-        ?.getNativeScrollRef()
-        ?.measureInWindow((_left, viewportTop, _width, viewportHeight) => {
-          input?.measureInWindow((_x, inputTop, _inputWidth, inputHeight) => {
-            const overlap =
-              inputTop +
-              inputHeight +
-              INPUT_MARGIN -
-              (viewportTop + viewportHeight);
-            if (overlap > 0) {
-              scrollView.scrollTo({ y: scrollOffset.current + overlap });
-            }
-          });
-        });
+      const input =
+        TextInput.State.currentlyFocusedInput() as HostInstance | null;
+      // The input can belong to an overlay or to another screen in the stack.
+      if (!scrollView || !input || !viewport?.contains(input)) {
+        return;
+      }
+      const overlap =
+        input.getBoundingClientRect().bottom +
+        INPUT_MARGIN -
+        viewport.getBoundingClientRect().bottom;
+      if (overlap > 0) {
+        scrollView.scrollTo({ y: scrollOffset.current + overlap });
+      }
     });
     return () => subscription.remove();
   }, [scrollRef]);

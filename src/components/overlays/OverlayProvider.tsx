@@ -11,7 +11,7 @@ interface OverlayProviderProps {
 
 /**
  * Hosts dialogs, sheets and toasts above `children`. Overlay content sees only
- * the contexts that enclose this provider, so it has no navigation context.
+ * the contexts that enclose this provider, not its screen's navigation or route.
  */
 export function OverlayProvider({ children }: OverlayProviderProps) {
   const [overlayIds, setOverlayIds] = useState<string[]>([]);

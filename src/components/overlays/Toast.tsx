@@ -77,6 +77,7 @@ export function Toast({
             label={action.label}
             color={foreground}
             weight="bold"
+            align="end"
             onPress={() => {
               onClose();
               action.onPress();
