@@ -4,4 +4,5 @@ export const duplicates = {
     '{{summary}}\n\nMerging keeps its pin, rank and visits, and adds the new details.',
   merge: 'Merge',
   keepBoth: 'Keep both',
+  merged: 'Merged with {{name}}',
 } as const;

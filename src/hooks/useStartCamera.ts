@@ -1,0 +1,18 @@
+import { useMemo } from 'react';
+import type { Camera } from '../domain/geo';
+import { getStartCamera } from '../domain/pinCamera';
+import type { PlaceDraft } from '../domain/place';
+import { useDiaryState } from '../store/DiaryContext';
+import { useKnownPosition } from './useKnownPosition';
+
+/** Where a map for pinning this place opens. It can change once the device's position is known. */
+export function useStartCamera(
+  place: Pick<PlaceDraft, 'location' | 'locationHint'>,
+): Camera {
+  const lastCamera = useDiaryState(state => state.settings.mapCamera);
+  const devicePosition = useKnownPosition();
+  const { center, zoom } = getStartCamera(place, lastCamera, devicePosition);
+  const { lat, lng } = center;
+  // A new object moves the map, so equal values keep their identity.
+  return useMemo(() => ({ center: { lat, lng }, zoom }), [lat, lng, zoom]);
+}

@@ -1,0 +1,72 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { PinPicker } from '../../components/pin/PinPicker';
+import { PlaceRow } from '../../components/PlaceRow';
+import type { Coordinates } from '../../domain/geo';
+import type { Place } from '../../domain/place';
+import { usePlaceWriter } from '../../hooks/usePlaceWriter';
+import { useStartCamera } from '../../hooks/useStartCamera';
+import { useSubmit } from '../../hooks/useSubmit';
+import { formatPlaceSummary, joinDetails } from '../../i18n/placeFormatters';
+import { useServices } from '../../services/ServicesContext';
+
+/** Long enough that the second tap of a double tap cannot confirm the next place. */
+const SAVED_STATE_MS = 500;
+
+interface PinStepProps {
+  place: Place;
+  /** Receives the id of the place that has the pin, which differs from `place.id` after a merge. */
+  onSaved: (placeId: string) => void;
+}
+
+export function PinStep({ place, onSaved }: PinStepProps) {
+  const { t } = useTranslation();
+  const { haptics } = useServices();
+  const startCamera = useStartCamera(place);
+  const { savePlaceEdits } = usePlaceWriter();
+  const [savedPlaceId, setSavedPlaceId] = useState<string | null>(null);
+  const handleSaved = useEffectEvent(onSaved);
+
+  const { submit } = useSubmit(async (location: Coordinates) => {
+    if (savedPlaceId !== null) {
+      return;
+    }
+    const placeId = await savePlaceEdits(place.id, { location });
+    if (placeId !== null) {
+      haptics.trigger('success');
+      setSavedPlaceId(placeId);
+    }
+  });
+
+  useEffect(() => {
+    if (savedPlaceId === null) {
+      return;
+    }
+    const timer = setTimeout(() => handleSaved(savedPlaceId), SAVED_STATE_MS);
+    return () => clearTimeout(timer);
+  }, [savedPlaceId]);
+
+  return (
+    <PinPicker
+      place={place}
+      startCamera={startCamera}
+      confirmLabel={t(savedPlaceId === null ? 'pin.confirm' : 'pin.saved')}
+      onConfirm={submit}
+    >
+      <PlaceRow
+        place={place}
+        subtitle={joinDetails([
+          formatPlaceSummary(place),
+          place.location ? null : place.areaName,
+        ])}
+        detail={place.note}
+        style={styles.place}
+      />
+    </PinPicker>
+  );
+}
+
+const styles = StyleSheet.create({
+  place: { paddingVertical: 0 },
+});
