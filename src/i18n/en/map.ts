@@ -1,5 +1,5 @@
 export const map = {
-  pinLabel: '{{name}}, {{status}}',
+  clusterNoun: 'places',
   filter: {
     status: 'Status',
     cuisine: 'Cuisine',
@@ -9,6 +9,7 @@ export const map = {
     summary: '{{firstLabel}} +{{otherCount}}',
     selection: '{{title}}: {{labels}}',
     clear: 'Clear filters',
+    showAll: 'Show all places',
     searchCuisines: 'Search cuisines',
     searchPeople: 'Search people',
     searchLists: 'Search lists',
@@ -24,7 +25,7 @@ export const map = {
     placeholder: 'Search your places',
     noResultsTitle: 'Not on your map yet',
     noResultsMessage: 'None of your places matches “{{query}}”.',
-    addQuery: 'Add “{{query}}”',
+    addQuery: 'Add it as a new place',
     recent: 'Recently added',
     emptyTitle: 'Nothing to search yet',
     emptyMessage: 'Save a place and find it here by name, cuisine or area.',
@@ -34,6 +35,7 @@ export const map = {
     close: 'Close preview',
     details: 'Details',
     directions: 'Directions',
+    addPin: 'Add a pin',
     wantToTry: 'Want to try',
     unranked: 'Not ranked yet',
   },

@@ -1,0 +1,107 @@
+import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ChipRow } from '../../components/ChipRow';
+import { CuisineFilterChip } from '../../components/CuisineFilterChip';
+import { FilterChip } from '../../components/FilterChip';
+import { IconButton } from '../../components/IconButton';
+import { PersonAvatar } from '../../components/PersonAvatar';
+import { PLACE_STATUSES, PRICES } from '../../domain/place';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useDiaryState } from '../../store/DiaryContext';
+import { getAllPlaces } from '../../store/selectors';
+import { GUTTER, SPACING } from '../../theme/tokens';
+import { EMPTY_FILTER, isFilterActive, type MapFilter } from './useMapFilter';
+
+interface FilterBarProps {
+  filter: MapFilter;
+  onChange: (filter: MapFilter) => void;
+}
+
+export const FilterBar = memo(function FilterBarContent({
+  filter,
+  onChange,
+}: FilterBarProps) {
+  const { t } = useTranslation();
+  const { formatCount, formatPrice } = useFormatters();
+  const places = useDiaryState(getAllPlaces);
+  const people = useDiaryState(state => state.people);
+  const lists = useDiaryState(state => state.lists);
+
+  return (
+    <View style={styles.bar}>
+      <ChipRow style={styles.chips}>
+        <FilterChip
+          title={t('map.filter.status')}
+          options={PLACE_STATUSES.map(status => ({
+            value: status,
+            label: t(`common.status.${status}`),
+          }))}
+          values={filter.statuses}
+          onChange={statuses => onChange({ ...filter, statuses })}
+          isFloating
+        />
+        <CuisineFilterChip
+          places={places}
+          selectedCuisines={filter.cuisines}
+          onChange={cuisines => onChange({ ...filter, cuisines })}
+          isFloating
+        />
+        <FilterChip
+          title={t('map.filter.price')}
+          options={PRICES.map(price => ({
+            value: price,
+            label: formatPrice(price),
+          }))}
+          values={filter.prices}
+          onChange={prices => onChange({ ...filter, prices })}
+          isFloating
+        />
+        <FilterChip
+          title={t('map.filter.person')}
+          searchPlaceholder={t('map.filter.searchPeople')}
+          emptyMessage={t('map.filter.noPeople')}
+          options={people.map(({ id, name }) => ({
+            value: id,
+            label: name,
+            leading: <PersonAvatar name={name} size={28} />,
+          }))}
+          values={filter.personIds}
+          onChange={personIds => onChange({ ...filter, personIds })}
+          isFloating
+        />
+        <FilterChip
+          title={t('map.filter.list')}
+          searchPlaceholder={t('map.filter.searchLists')}
+          emptyMessage={t('map.filter.noLists')}
+          options={lists.map(({ id, name, placeIds }) => ({
+            value: id,
+            label: name,
+            detail: formatCount(placeIds.length),
+          }))}
+          values={filter.listIds}
+          onChange={listIds => onChange({ ...filter, listIds })}
+          isFloating
+        />
+      </ChipRow>
+      {isFilterActive(filter) && (
+        <IconButton
+          icon={faXmark}
+          label={t('map.filter.clear')}
+          variant="floating"
+          color="primary"
+          size={34}
+          onPress={() => onChange(EMPTY_FILTER)}
+          style={styles.clearButton}
+        />
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center', marginTop: SPACING.xs },
+  chips: { flexShrink: 1 },
+  clearButton: { marginRight: GUTTER - SPACING.xs },
+});

@@ -1,0 +1,118 @@
+import { faDiamondTurnRight } from '@fortawesome/free-solid-svg-icons/faDiamondTurnRight';
+import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
+import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { PlaceThumbnail } from '../../components/PlaceThumbnail';
+import { ScoreBadge } from '../../components/ScoreBadge';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { getDistanceMeters, type Coordinates } from '../../domain/geo';
+import type { Place } from '../../domain/place';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useDirections } from '../../hooks/useDirections';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useLargeText } from '../../hooks/useLargeText';
+import { useDiaryState } from '../../store/DiaryContext';
+import { getPlaceRank, getPlaceScore } from '../../store/selectors';
+import { CONTROL_HEIGHT, SPACING } from '../../theme/tokens';
+
+/** "#2 of 38 · 6 visits". */
+function useStatusText(place: Place): string {
+  const { t } = useTranslation();
+  const { joinDetails } = useFormatters();
+  const rank = useDiaryState(state => getPlaceRank(state, place.id));
+  const total = useDiaryState(state => state.ranking.length);
+  const rankText =
+    rank === null
+      ? t('map.preview.unranked')
+      : t('common.rankOfTotal', { rank, total });
+  return joinDetails([
+    place.status === 'want' ? t('map.preview.wantToTry') : rankText,
+    place.visitCount > 0
+      ? t('common.visitCount', { count: place.visitCount })
+      : null,
+  ]);
+}
+
+interface PlacePreviewProps {
+  place: Place;
+  /** The device's position, if it is known. */
+  position: Coordinates | null;
+}
+
+export function PlacePreview({ place, position }: PlacePreviewProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDistance, formatPlaceSummary, joinDetails } = useFormatters();
+  const isLargeText = useLargeText();
+  const openDirections = useDirections();
+  const score = useDiaryState(state => getPlaceScore(state, place.id));
+  const statusText = useStatusText(place);
+  const { id: placeId, location } = place;
+  const distanceText =
+    position &&
+    location &&
+    formatDistance(getDistanceMeters(position, location));
+  const openDetail = () => navigation.navigate('PlaceDetail', { placeId });
+  useAnnouncement(place.name);
+
+  return (
+    <>
+      <Touchable role="link" onPress={openDetail} style={styles.summary}>
+        {!isLargeText && <PlaceThumbnail place={place} size={72} />}
+        <View style={styles.text}>
+          <Text variant="section" numberOfLines={2}>
+            {place.name}
+          </Text>
+          <Text variant="caption" color="muted" numberOfLines={2}>
+            {joinDetails([formatPlaceSummary(place), distanceText])}
+          </Text>
+          <Text variant="subhead" weight="semibold" color={place.status}>
+            {statusText}
+          </Text>
+        </View>
+        {score !== null && !isLargeText && (
+          <ScoreBadge score={score} size={46} />
+        )}
+      </Touchable>
+      <View style={styles.buttons}>
+        <Button
+          label={t('common.logVisit')}
+          icon={faPen}
+          onPress={() => navigation.navigate('VisitEditor', { placeId })}
+          style={styles.button}
+        />
+        <Button
+          label={t('map.preview.details')}
+          variant="tinted"
+          onPress={openDetail}
+          style={styles.button}
+        />
+        <IconButton
+          icon={location ? faDiamondTurnRight : faLocationDot}
+          label={t(location ? 'map.preview.directions' : 'map.preview.addPin')}
+          variant="tinted"
+          shape="square"
+          size={CONTROL_HEIGHT}
+          onPress={() => openDirections(place)}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  text: { flex: 1, gap: 2 },
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACING.sm,
+    marginTop: SPACING.lg,
+  },
+  button: { flexGrow: 1 },
+});

@@ -1,0 +1,81 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Touchable } from '../../components/Touchable';
+import { MAP_LOGO_HEIGHT } from '../../services/views';
+import { useTheme } from '../../theme/ThemeProvider';
+import {
+  DURATIONS_MS,
+  GUTTER,
+  RADII,
+  SHADOWS,
+  SPACING,
+} from '../../theme/tokens';
+
+const ANIMATION_CONFIG = { duration: DURATIONS_MS.normal };
+const MAX_HEIGHT_FRACTION = 0.5;
+
+interface PreviewSheetProps {
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A card that floats above the provider's logo and leaves the map usable. It is open while mounted. */
+export function PreviewSheet({ onClose, children }: PreviewSheetProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { height } = useWindowDimensions();
+  return (
+    <BottomSheet
+      detached
+      bottomInset={MAP_LOGO_HEIGHT}
+      maxDynamicContentSize={height * MAX_HEIGHT_FRACTION}
+      enablePanDownToClose
+      animationConfigs={ANIMATION_CONFIG}
+      onClose={onClose}
+      // By default the sheet is one adjustable element, which hides its content from VoiceOver.
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      backgroundComponent={null}
+      handleComponent={null}
+      style={[styles.sheet, { backgroundColor: colors.card }]}
+    >
+      <BottomSheetScrollView bounces={false}>
+        <View
+          role="region"
+          aria-label={t('map.preview.label')}
+          onAccessibilityEscape={onClose}
+          style={styles.content}
+        >
+          <Touchable
+            aria-label={t('map.preview.close')}
+            hitSlop={SPACING.md}
+            onPress={onClose}
+            style={styles.handleTarget}
+          >
+            <View style={[styles.handle, { backgroundColor: colors.border }]} />
+          </Touchable>
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: {
+    marginHorizontal: SPACING.sm,
+    borderRadius: RADII.lg,
+    boxShadow: SHADOWS.floating,
+  },
+  content: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
+  handleTarget: {
+    minHeight: SPACING.xl,
+    alignSelf: 'center',
+    paddingTop: SPACING.sm,
+    paddingHorizontal: GUTTER,
+  },
+  handle: { width: 36, height: 5, borderRadius: RADII.pill },
+});

@@ -1,0 +1,65 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  clusterPlaces,
+  hasPin,
+  projectPlaces,
+} from '../../domain/clusterPlaces';
+import {
+  createMarkers,
+  createPinMarker,
+  type MarkerStyle,
+} from '../../domain/createMarkers';
+import type { Viewport } from '../../domain/geo';
+import type { Place } from '../../domain/place';
+import { useMediaUri } from '../../store/useMediaUri';
+import { useTheme } from '../../theme/ThemeProvider';
+
+function useMarkerStyle(): MarkerStyle {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const getMediaUri = useMediaUri();
+  return useMemo(
+    () => ({
+      statusColors: { been: colors.beenPin, want: colors.wantPin },
+      statusLabels: {
+        been: t('common.status.been'),
+        want: t('common.status.want'),
+      },
+      clusterColor: colors.primary,
+      clusterLabelColor: colors.onPrimary,
+      clusterNoun: t('map.clusterNoun'),
+      getMediaUri,
+    }),
+    [colors, getMediaUri, t],
+  );
+}
+
+/** The clusters of `places` around `viewport`, and their markers. `selectedPlace` always has its own pin. */
+export function useMarkers(
+  places: readonly Place[],
+  selectedPlace: Place | undefined,
+  viewport: Viewport | null,
+) {
+  const style = useMarkerStyle();
+  const allPoints = useMemo(() => projectPlaces(places), [places]);
+  const points = useMemo(
+    () =>
+      selectedPlace
+        ? allPoints.filter(point => point.place !== selectedPlace)
+        : allPoints,
+    [allPoints, selectedPlace],
+  );
+  const clusters = useMemo(
+    () => (viewport ? clusterPlaces(points, viewport) : []),
+    [points, viewport],
+  );
+  const markers = useMemo(() => {
+    const clusterMarkers = createMarkers(clusters, style);
+    return selectedPlace && hasPin(selectedPlace)
+      ? [...clusterMarkers, createPinMarker(selectedPlace, style, true)]
+      : clusterMarkers;
+  }, [clusters, selectedPlace, style]);
+
+  return { clusters, markers };
+}
