@@ -22,3 +22,20 @@ export function getVisitMonth(visitDate: string): string {
 export function isFutureVisitDate(visitDate: string, now: Date): boolean {
   return Date.parse(visitDate) > now.getTime();
 }
+
+const WALL_CLOCK_LENGTH = 'YYYY-MM-DDTHH:mm:ss'.length;
+
+/** The instant at which the device's clock reads the visit's local time, for a date picker. */
+export function toPickerDate(visitDate: string): Date {
+  return dayjs(visitDate.slice(0, WALL_CLOCK_LENGTH)).toDate();
+}
+
+/** Sets a visit to the local time of `pickerDate`. A visit from another time zone keeps its offset. */
+export function applyPickerDate(visitDate: string, pickerDate: Date): string {
+  const pickedDate = toVisitDate(dayjs(pickerDate).second(0).toDate());
+  const isInDeviceZone = toVisitDate(new Date(visitDate)) === visitDate;
+  return isInDeviceZone
+    ? pickedDate
+    : pickedDate.slice(0, WALL_CLOCK_LENGTH) +
+        visitDate.slice(WALL_CLOCK_LENGTH);
+}
