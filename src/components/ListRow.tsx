@@ -1,6 +1,7 @@
 import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLargeText } from '../hooks/useLargeText';
 import { Icon } from './Icon';
 import { ROW_STYLE, RowContent, type RowContentProps } from './RowContent';
 import { Text } from './Text';
@@ -25,20 +26,28 @@ export function ListRow({
   isDisabled,
   ...contentProps
 }: ListRowProps) {
-  const content = (
+  const isLargeText = useLargeText();
+  const accessories = (
     <>
-      <RowContent {...contentProps} />
       {value ? (
         <Text
           variant="callout"
           color="muted"
-          align="right"
-          style={styles.value}
+
+          style={!isLargeText && styles.inlineValue}
         >
           {value}
         </Text>
       ) : null}
       {trailing}
+    </>
+  );
+  const content = isLargeText ? (
+    <RowContent {...contentProps}>{accessories}</RowContent>
+  ) : (
+    <>
+      <RowContent {...contentProps} />
+      {accessories}
     </>
   );
   if (!onPress) {
@@ -55,5 +64,5 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
-  value: { maxWidth: '50%' },
+  inlineValue: { maxWidth: '50%', textAlign: 'right' },
 });

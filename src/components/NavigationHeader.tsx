@@ -50,7 +50,7 @@ export function NavigationHeader({
           role="heading"
           variant="headline"
           align="center"
-          numberOfLines={1}
+          numberOfLines={2}
           maxFontSizeMultiplier={1.3}
           style={styles.title}
         >

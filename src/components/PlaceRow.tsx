@@ -56,6 +56,24 @@ export const PlaceRow = memo(function PlaceRowContent({
   const lineCount = isLargeText ? 3 : 1;
   const summary = subtitle ?? formatPlaceSummary(place);
 
+  const rowStyle = [styles.row, isLargeText && styles.wrappingRow, style];
+
+  // Large text gets the row's full width, below the thumbnail and the score.
+  const text = (
+    <View style={isLargeText ? styles.fullWidthText : styles.text}>
+      <Text variant="headline" numberOfLines={lineCount}>
+        {place.name}
+      </Text>
+      <Text variant="caption" color="muted" numberOfLines={lineCount}>
+        {summary}
+      </Text>
+      {detail ? (
+        <Text variant="caption" numberOfLines={lineCount}>
+          {detail}
+        </Text>
+      ) : null}
+    </View>
+  );
   const content = (
     <>
       {rank !== null && (
@@ -70,26 +88,15 @@ export const PlaceRow = memo(function PlaceRowContent({
           {rank}
         </Text>
       )}
-      <PlaceThumbnail place={place} size={isLargeText ? 36 : 48} />
-      <View style={styles.text}>
-        <Text variant="headline" numberOfLines={lineCount}>
-          {place.name}
-        </Text>
-        <Text variant="caption" color="muted" numberOfLines={lineCount}>
-          {summary}
-        </Text>
-        {detail ? (
-          <Text variant="caption" numberOfLines={lineCount}>
-            {detail}
-          </Text>
-        ) : null}
-      </View>
+      <PlaceThumbnail place={place} />
+      {isLargeText ? <View style={styles.text} /> : text}
       {score !== null && <ScoreBadge score={score} />}
       {trailing}
+      {isLargeText && text}
     </>
   );
   if (!onPress) {
-    return <View style={[styles.row, style]}>{content}</View>;
+    return <View style={rowStyle}>{content}</View>;
   }
 
   const label = [
@@ -107,7 +114,7 @@ export const PlaceRow = memo(function PlaceRowContent({
       aria-label={label}
       onPress={() => onPress(place.id)}
       onLongPress={onLongPress && (() => onLongPress(place.id))}
-      style={[styles.row, style]}
+      style={rowStyle}
     >
       {content}
     </Touchable>
@@ -122,5 +129,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   rank: { minWidth: 24, marginHorizontal: -SPACING.xs / 2 },
+  wrappingRow: { flexWrap: 'wrap', rowGap: SPACING.xs },
   text: { flex: 1 },
+  fullWidthText: { width: '100%' },
 });

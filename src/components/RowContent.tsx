@@ -1,5 +1,5 @@
 import type { IconDefinition } from '@fortawesome/fontawesome-svg-core';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { SPACING } from '../theme/tokens';
 import { Icon } from './Icon';
@@ -30,7 +30,8 @@ export function RowContent({
   icon,
   leading,
   isDestructive = false,
-}: RowContentProps) {
+  children,
+}: PropsWithChildren<RowContentProps>) {
   return (
     <>
       {icon && (
@@ -48,11 +49,12 @@ export function RowContent({
             {description}
           </Text>
         ) : null}
+        {children}
       </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  text: { flex: 1 },
+  text: { flex: 1, alignItems: 'flex-start' },
 });
