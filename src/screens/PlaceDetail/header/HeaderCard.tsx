@@ -1,0 +1,138 @@
+import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { GlassCard } from '../../../components/GlassCard';
+import { PlaceThumbnail } from '../../../components/PlaceThumbnail';
+import { ScoreBadge } from '../../../components/ScoreBadge';
+import { StatusTag } from '../../../components/StatusTag';
+import { Text } from '../../../components/Text';
+import type { Place } from '../../../domain/place';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useLargeText } from '../../../hooks/useLargeText';
+import { useSubmit } from '../../../hooks/useSubmit';
+import { updatePlace } from '../../../store/actions/places';
+import { useDiary, useDiaryState } from '../../../store/DiaryContext';
+import { getPlaceRank, getPlaceScore } from '../../../store/selectors';
+import { GUTTER, RADII, SPACING } from '../../../theme/tokens';
+import { ActionBar } from './ActionBar';
+import { CARD_OVERLAP } from './metrics';
+
+interface HeaderCardProps {
+  place: Place;
+  onLogVisit: () => void;
+  onAddToList: () => void;
+}
+
+export function HeaderCard({
+  place,
+  onLogVisit,
+  onAddToList,
+}: HeaderCardProps) {
+  const { t } = useTranslation();
+  const { formatCount, formatPrice, joinDetails } = useFormatters();
+  const navigation = useNavigation();
+  const diary = useDiary();
+  const isLargeText = useLargeText();
+  const rank = useDiaryState(state => getPlaceRank(state, place.id));
+  const score = useDiaryState(state => getPlaceScore(state, place.id));
+  const rankedCount = useDiaryState(state => state.ranking.length);
+  const needsRank = place.status === 'been' && rank === null;
+
+  const { submit: startRanking } = useSubmit(async () => {
+    if (place.status === 'want') {
+      await updatePlace(diary, place.id, { status: 'been' });
+    }
+    navigation.navigate('Ranking', { placeIds: [place.id] });
+  });
+
+  return (
+    <GlassCard style={styles.card}>
+      <View style={isLargeText ? styles.stackedSummary : styles.summary}>
+        {/* Without a visit photo, the cover already shows the avatar. */}
+        {place.avatar && place.cover && <PlaceThumbnail place={place} />}
+        <View style={isLargeText ? styles.stackedText : styles.text}>
+          <Text role="heading" variant="title">
+            {place.name}
+          </Text>
+          <Text variant="subhead" color="muted">
+            {joinDetails([
+              place.cuisines[0] ?? t(`common.category.${place.category}`),
+              place.price && formatPrice(place.price),
+              place.areaName,
+            ])}
+          </Text>
+          <View style={styles.status}>
+            <StatusTag status={place.status} />
+            {rank !== null && (
+              <Text
+                variant="subhead"
+                weight="semibold"
+                color="primary"
+                isTabular
+              >
+                {t('common.rankOfTotal', {
+                  rank: formatCount(rank),
+                  total: formatCount(rankedCount),
+                })}
+              </Text>
+            )}
+            {needsRank && (
+              <Text variant="subhead" color="muted">
+                {t('placeDetail.notRanked')}
+              </Text>
+            )}
+          </View>
+        </View>
+        {score !== null && <ScoreBadge score={score} size={54} />}
+        {needsRank && (
+          <Button
+            label={t('placeDetail.rankIt')}
+            variant="tinted"
+            isCompact
+            onPress={startRanking}
+            style={styles.rankButton}
+          />
+        )}
+      </View>
+      {!place.location && (
+        <Banner
+          variant="warning"
+          icon={faLocationDot}
+          title={t('common.needsPin')}
+          onPress={() => navigation.navigate('Pin', { placeId: place.id })}
+        />
+      )}
+      <ActionBar
+        place={place}
+        isRanked={rank !== null}
+        onLogVisit={onLogVisit}
+        onRank={startRanking}
+        onAddToList={onAddToList}
+      />
+    </GlassCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    gap: SPACING.lg,
+    marginTop: -CARD_OVERLAP,
+    marginBottom: SPACING.sm,
+    marginHorizontal: GUTTER,
+  },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  stackedSummary: { alignItems: 'flex-start', gap: SPACING.md },
+  text: { flex: 1 },
+  stackedText: { alignSelf: 'stretch' },
+  status: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    marginTop: SPACING.sm,
+  },
+  rankButton: { borderRadius: RADII.pill, paddingHorizontal: SPACING.lg },
+});
