@@ -23,6 +23,7 @@ export const diary = {
     locating: 'Finding where you are…',
     locationDeniedTitle: 'Location is off',
     locationDeniedMessage: 'Allow it to see the nearest places first.',
+    openSettingsFailed: 'Couldn’t open your phone’s settings.',
     locationFailedTitle: 'Couldn’t find where you are',
     locationFailedMessage: 'Showing the latest additions first for now.',
   },

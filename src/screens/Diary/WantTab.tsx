@@ -1,0 +1,121 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Chip } from '../../components/Chip';
+import { ChipRow } from '../../components/ChipRow';
+import { PlaceRow } from '../../components/PlaceRow';
+import { Text } from '../../components/Text';
+import { filterPlaces } from '../../domain/filterPlaces';
+import { getDistanceMeters } from '../../domain/geo';
+import { sortByDateAdded, sortByDistance } from '../../domain/sortPlaces';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useDiaryState } from '../../store/DiaryContext';
+import { getAllPlaces } from '../../store/selectors';
+import { SPACING } from '../../theme/tokens';
+import { CardSegment } from './CardSegment';
+import { DiaryList } from './DiaryList';
+import { EmptyTab } from './EmptyTab';
+import { LocationBanner } from './LocationBanner';
+import { useDistanceOrigin } from './useDistanceOrigin';
+import { useOpenPlace } from './useOpenPlace';
+
+const SORT_ORDERS = ['dateAdded', 'distance'] as const;
+
+export type WantSortOrder = (typeof SORT_ORDERS)[number];
+
+interface WantTabProps {
+  sortOrder: WantSortOrder;
+  onSortOrderChange: (sortOrder: WantSortOrder) => void;
+}
+
+export function WantTab({ sortOrder, onSortOrderChange }: WantTabProps) {
+  const { t } = useTranslation();
+  const { formatDistance } = useFormatters();
+  const { openPlace } = useOpenPlace();
+  const allPlaces = useDiaryState(getAllPlaces);
+  const isByDistance = sortOrder === 'distance';
+  const { origin, error, retry } = useDistanceOrigin(isByDistance);
+  const sortOrigin = isByDistance ? origin : null;
+  const places = useMemo(() => {
+    const wantPlaces = filterPlaces(allPlaces, { statuses: ['want'] });
+    return sortOrigin
+      ? sortByDistance(wantPlaces, sortOrigin)
+      : sortByDateAdded(wantPlaces);
+  }, [allPlaces, sortOrigin]);
+
+  if (places.length === 0) {
+    return (
+      <EmptyTab
+        emojis={['🌮', '🔖', '☕']}
+        title={t('diary.want.emptyTitle')}
+        message={t('diary.want.emptyMessage')}
+      />
+    );
+  }
+
+  const header = (
+    <View style={styles.header}>
+      <View style={styles.sortRow}>
+        <ChipRow layout="wrap" style={styles.chips}>
+          {SORT_ORDERS.map(order => (
+            <Chip
+              key={order}
+              role="radio"
+              label={t(`diary.want.sort.${order}`)}
+              isSelected={order === sortOrder}
+              onPress={() => onSortOrderChange(order)}
+            />
+          ))}
+        </ChipRow>
+        <Text variant="caption" color="muted">
+          {t('common.placeCount', { count: places.length })}
+        </Text>
+      </View>
+      {isByDistance && !origin && (
+        <LocationBanner error={error} onRetry={retry} />
+      )}
+    </View>
+  );
+
+  return (
+    <DiaryList
+      data={places}
+      keyExtractor={place => place.id}
+      ListHeaderComponent={header}
+      renderItem={({ item: place, index }) => (
+        <CardSegment isFirst={index === 0} isLast={index === places.length - 1}>
+          <PlaceRow
+            place={place}
+            detail={place.note}
+            onPress={openPlace}
+            trailing={
+              origin &&
+              place.location && (
+                <Text
+                  variant="caption"
+                  weight="medium"
+                  color="muted"
+                  isTabular
+                  maxFontSizeMultiplier={1.3}
+                >
+                  {formatDistance(getDistanceMeters(origin, place.location))}
+                </Text>
+              )
+            }
+          />
+        </CardSegment>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.sm, paddingVertical: SPACING.sm },
+  sortRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+  },
+  chips: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,143 @@
+import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
+import { useCallback, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+import Animated, {
+  interpolate,
+  useAnimatedStyle,
+} from 'react-native-reanimated';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import type { Place } from '../../domain/place';
+import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useLargeText } from '../../hooks/useLargeText';
+import type { Diary } from '../../store/diary';
+import { getLatestPlaceVisit } from '../../store/queries/visitPages';
+import { useVisitQuery } from '../../store/useVisitQuery';
+import { useTheme } from '../../theme/ThemeProvider';
+import { DURATIONS_MS, RADII, SPACING } from '../../theme/tokens';
+import { CoverCard } from './CoverCard';
+
+const EMPHASIS = { rejected: -1, undecided: 0, chosen: 1 };
+
+export type CardOutcome = keyof typeof EMPHASIS;
+
+interface ComparisonCardProps {
+  place: Place;
+  badge: ReactNode;
+  outcome: CardOutcome;
+  isDisabled: boolean;
+  onPress: () => void;
+}
+
+/** "12 Nov · Mushroom pizza", or an empty string for a place without visits. */
+function useLatestVisitSummary({ id, lastVisitDate }: Place): string {
+  const { formatShortDate, joinDetails } = useFormatters();
+  const latestVisit = useVisitQuery(
+    useCallback((diary: Diary) => getLatestPlaceVisit(diary, id), [id]),
+  );
+  const dishes =
+    latestVisit.status === 'success' ? latestVisit.data?.dishes : undefined;
+  return joinDetails([
+    lastVisitDate && formatShortDate(lastVisitDate),
+    dishes?.map(dish => dish.name).join(', '),
+  ]);
+}
+
+export function ComparisonCard({
+  place,
+  badge,
+  outcome,
+  isDisabled,
+  onPress,
+}: ComparisonCardProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { formatPlaceSummary } = useFormatters();
+  const lineCount = useLargeText() ? 3 : 1;
+  const summary = formatPlaceSummary(place);
+  const visitSummary = useLatestVisitSummary(place);
+
+  const emphasis = useAnimatedNumber(EMPHASIS[outcome], 0, DURATIONS_MS.fast);
+  const cardStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(emphasis.get(), [-1, 0, 1], [0.35, 1, 1]),
+    transform: [
+      { scale: interpolate(emphasis.get(), [-1, 0, 1], [0.95, 1, 1.02]) },
+    ],
+  }));
+  const selectionStyle = useAnimatedStyle(() => ({
+    opacity: Math.max(0, emphasis.get()),
+  }));
+
+  return (
+    <Animated.View style={[styles.fill, cardStyle]}>
+      {/* Touchable would dim the chosen card while it is disabled. */}
+      <Pressable
+        role="button"
+        aria-label={[
+          t('ranking.prefer', { name: place.name }),
+          summary,
+          visitSummary,
+        ]
+          .filter(Boolean)
+          .join(', ')}
+        disabled={isDisabled}
+        onPress={onPress}
+        style={({ pressed }) => [styles.fill, pressed && styles.pressed]}
+      >
+        <CoverCard place={place}>
+          <View style={styles.details}>
+            <View style={styles.text}>
+              <Text variant="section" numberOfLines={lineCount + 1}>
+                {place.name}
+              </Text>
+              <Text variant="caption" color="muted" numberOfLines={lineCount}>
+                {summary}
+              </Text>
+              {visitSummary ? (
+                <Text variant="caption" numberOfLines={lineCount}>
+                  {visitSummary}
+                </Text>
+              ) : null}
+            </View>
+            {badge}
+          </View>
+        </CoverCard>
+      </Pressable>
+      <Animated.View
+        style={[
+          StyleSheet.absoluteFill,
+          styles.selection,
+          { borderColor: colors.primary },
+          selectionStyle,
+        ]}
+      >
+        <View style={[styles.checkMark, { backgroundColor: colors.primary }]}>
+          <Icon icon={faCheck} color="onPrimary" />
+        </View>
+      </Animated.View>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flexGrow: 1 },
+  pressed: { transform: [{ scale: 0.98 }] },
+  details: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+  },
+  text: { flex: 1 },
+  selection: {
+    alignItems: 'flex-end',
+    padding: SPACING.sm,
+    borderWidth: 3,
+    borderRadius: RADII.lg,
+    pointerEvents: 'none',
+  },
+  checkMark: { padding: SPACING.sm, borderRadius: RADII.pill },
+});

@@ -1,0 +1,135 @@
+import { faArrowDown } from '@fortawesome/free-solid-svg-icons/faArrowDown';
+import { faArrowUp } from '@fortawesome/free-solid-svg-icons/faArrowUp';
+import { faTrophy } from '@fortawesome/free-solid-svg-icons/faTrophy';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Tag } from '../../components/Tag';
+import { Text } from '../../components/Text';
+import { filterPlaces } from '../../domain/filterPlaces';
+import type { Place } from '../../domain/place';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useDiaryState } from '../../store/DiaryContext';
+import { getRankedPlaces } from '../../store/selectors';
+import { useTheme } from '../../theme/ThemeProvider';
+import { DURATIONS_MS, RADII, SPACING } from '../../theme/tokens';
+import { TEXT_STYLES } from '../../theme/typography';
+import { CoverCard } from './CoverCard';
+import { Reveal } from './Reveal';
+
+const MAX_SHOWN_CUISINE_RANK = 3;
+
+interface RankCardProps {
+  place: Place;
+  rank: number;
+  previousRank: number | null;
+}
+
+/** The rank of `place` within its first cuisine, if it is near the top and beats another place. */
+function findCuisineRank(rankedPlaces: readonly Place[], place: Place) {
+  const [cuisine] = place.cuisines;
+  if (!cuisine) {
+    return null;
+  }
+  const peers = filterPlaces(rankedPlaces, { cuisines: [cuisine] });
+  const rank = peers.indexOf(place) + 1;
+  const isNotable = rank <= MAX_SHOWN_CUISINE_RANK && rank < peers.length;
+  return isNotable ? { cuisine, rank } : null;
+}
+
+export function RankCard({ place, rank, previousRank }: RankCardProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { formatPlaceSummary } = useFormatters();
+  const rankedPlaces = useDiaryState(getRankedPlaces);
+  const cuisineRank = useMemo(
+    () => findCuisineRank(rankedPlaces, place),
+    [place, rankedPlaces],
+  );
+  const hasMoved = previousRank !== null && previousRank !== rank;
+
+  return (
+    <CoverCard place={place}>
+      <View style={styles.details}>
+        <Reveal delayMs={DURATIONS_MS.fast} initialScale={0.3}>
+          <View
+            style={[
+              styles.rankBadge,
+              { backgroundColor: colors.primary, borderColor: colors.card },
+            ]}
+          >
+            <Text variant="display" color="onPrimary" align="center" isTabular>
+              {t('ranking.result.rank', { rank })}
+              <Text
+                variant="section"
+                color="onPrimary"
+                maxFontSizeMultiplier={1}
+                style={styles.total}
+              >
+                {t('ranking.result.ofTotal', { total: rankedPlaces.length })}
+              </Text>
+            </Text>
+          </View>
+        </Reveal>
+        <Text variant="title" align="center">
+          {place.name}
+        </Text>
+        <Text variant="subhead" color="muted" align="center">
+          {formatPlaceSummary(place)}
+        </Text>
+        {(cuisineRank !== null || hasMoved) && (
+          <View style={styles.tags}>
+            {cuisineRank && (
+              <Tag
+                label={t('ranking.result.cuisineRank', cuisineRank)}
+                icon={faTrophy}
+                tone="want"
+              />
+            )}
+            {hasMoved && rank < previousRank && (
+              <Tag
+                label={t('ranking.result.movedUp', { rank: previousRank })}
+                icon={faArrowUp}
+                tone="been"
+              />
+            )}
+            {hasMoved && rank > previousRank && (
+              <Tag
+                label={t('ranking.result.movedDown', { rank: previousRank })}
+                icon={faArrowDown}
+              />
+            )}
+          </View>
+        )}
+      </View>
+    </CoverCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: {
+    alignItems: 'center',
+    gap: 2,
+    // The rank badge overlaps the cover by half its height.
+    marginTop: -SPACING.xxl,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.lg,
+  },
+  rankBadge: {
+    marginBottom: SPACING.xs,
+    paddingVertical: SPACING.xs,
+    paddingHorizontal: SPACING.xl,
+    borderWidth: 4,
+    borderRadius: RADII.pill,
+  },
+  // On a phone, a nested Text's line height applies to the whole line.
+  total: { lineHeight: TEXT_STYLES.display.lineHeight },
+  tags: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    marginTop: SPACING.sm,
+  },
+});
