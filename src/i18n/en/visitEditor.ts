@@ -10,10 +10,9 @@ export const visitEditor = {
     locating: 'Finding where you are…',
     choose: 'Choose a place',
     change: 'Change',
-    changeLabel: 'Change place',
+    changeLabel: 'Change place: {{name}}, {{subtitle}}',
     distance: '{{distance}} away',
     here: 'You’re here',
-    required: 'Choose where you went.',
   },
   date: {
     label: 'When: {{dateTime}}',
@@ -25,7 +24,6 @@ export const visitEditor = {
     count: '{{count}} of {{limit}}',
     addPhotos: 'Add photos',
     addMedia: 'Add photos or videos',
-    morePhotos: 'More',
     photo: 'Photo {{number}}',
     video: 'Video {{number}}',
     remove: {
@@ -76,7 +74,7 @@ export const visitEditor = {
     again: 'Order again',
     againLabel: 'Order again: {{name}}',
     remove: 'Remove {{name}}',
-    earlier: 'You’ve had here',
+    earlier: 'Had here before',
   },
   companions: {
     title: 'Who came?',

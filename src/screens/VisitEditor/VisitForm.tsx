@@ -1,0 +1,151 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
+import type { FieldErrors } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type ScrollView } from 'react-native';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Divider } from '../../components/Divider';
+import { NavigationHeader } from '../../components/NavigationHeader';
+import { Sheet } from '../../components/overlays/Sheet';
+import { Screen } from '../../components/Screen';
+import type { Visit } from '../../domain/visit';
+import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
+import { useSubmit } from '../../hooks/useSubmit';
+import type { RootScreenProps } from '../../navigation/types';
+import { saveVisit } from '../../store/actions/visits';
+import { useDiary } from '../../store/DiaryContext';
+import { getPlaceRank } from '../../store/selectors';
+import { SPACING } from '../../theme/tokens';
+import { AmountField } from './AmountField';
+import { CompanionsField } from './CompanionsField';
+import { DateField } from './DateField';
+import { DeleteVisitButton } from './DeleteVisitButton';
+import { DishesField } from './DishesField';
+import { MediaField } from './MediaField';
+import { NoteField } from './NoteField';
+import { PlaceField } from './PlaceField';
+import { PlacePicker } from './PlacePicker';
+import { showSavedVisit } from './showSavedVisit';
+import { useVisitForm } from './useVisitForm';
+import { useVisitMedia } from './useVisitMedia';
+import { useVisitPlace } from './useVisitPlace';
+import type { VisitFormOutput, VisitFormValues } from './visitFormValues';
+
+interface VisitFormProps {
+  /** Null logs a new visit. */
+  visit: Visit | null;
+}
+
+export function VisitForm({ visit }: VisitFormProps) {
+  const { t } = useTranslation();
+  const navigation =
+    useNavigation<RootScreenProps<'VisitEditor'>['navigation']>();
+  const diary = useDiary();
+  const scrollRef = useRef<ScrollView>(null);
+  const { control, formState, handleSubmit, setFocus } = useVisitForm(visit);
+  const media = useVisitMedia(visit?.media ?? []);
+  const visitPlace = useVisitPlace(visit?.placeId);
+  const { place } = visitPlace;
+  const isNewToPlace = place?.id !== visit?.placeId;
+  const { allowLeaving } = useDiscardPrompt(
+    formState.isDirty || media.hasChanges || (visit !== null && isNewToPlace),
+  );
+
+  async function saveFields(fields: VisitFormOutput) {
+    if (!place) {
+      visitPlace.openPicker();
+      return;
+    }
+    await saveVisit(diary, {
+      ...fields,
+      id: visit?.id,
+      placeId: place.id,
+      media: media.items,
+    });
+    diary.services.haptics.trigger('success');
+    const isNewlyBeen =
+      isNewToPlace && (place.status === 'want' || visitPlace.isJustAdded);
+    const isRanked = getPlaceRank(diary.store.getState(), place.id) !== null;
+    // The user can leave while the write is in progress.
+    if (navigation.isFocused()) {
+      allowLeaving();
+      showSavedVisit(navigation, place.id, isNewlyBeen && !isRanked);
+    }
+  }
+
+  /** The form focuses an invalid text field by itself, but the date has no input. */
+  function revealDateError(errors: FieldErrors<VisitFormValues>) {
+    if (errors.date) {
+      scrollRef.current?.scrollTo({ y: 0 });
+    }
+  }
+
+  const { submit, isBusy } = useSubmit(() =>
+    handleSubmit(saveFields, revealDateError)(),
+  );
+
+  function handleDeleted() {
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  return (
+    <Screen
+      scrollRef={scrollRef}
+      header={
+        <NavigationHeader
+          leading="cancel"
+          title={t(visit ? 'visitEditor.editTitle' : 'common.logVisit')}
+        />
+      }
+      footer={
+        <Button
+          label={t('visitEditor.save')}
+          isBusy={isBusy}
+          isDisabled={visitPlace.isLocating || media.isAdding}
+          onPress={submit}
+        />
+      }
+    >
+      <Card padding="none">
+        <PlaceField
+          place={place}
+          position={visit ? null : visitPlace.position}
+          isLocating={visitPlace.isLocating}
+          onPress={visitPlace.openPicker}
+        />
+        <View style={styles.divider}>
+          <Divider />
+        </View>
+        <DateField control={control} />
+      </Card>
+      <MediaField media={media} />
+      <DishesField control={control} setFocus={setFocus} placeId={place?.id} />
+      <CompanionsField control={control} />
+      <AmountField control={control} />
+      <NoteField control={control} />
+      {visit && (
+        <DeleteVisitButton visitId={visit.id} onDeleted={handleDeleted} />
+      )}
+      <Sheet
+        isOpen={visitPlace.isPickerOpen}
+        onClose={visitPlace.closePicker}
+        title={t('placePicker.title')}
+        layout="fixed"
+        isFullHeight
+      >
+        <PlacePicker
+          position={visitPlace.position}
+          reason={visitPlace.pickerReason}
+          onSelect={visitPlace.selectPlace}
+          onAddPlace={visitPlace.openAddPlace}
+        />
+      </Sheet>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  divider: { paddingHorizontal: SPACING.md },
+});
