@@ -3,7 +3,7 @@ import { useTheme } from '../theme/ThemeProvider';
 
 interface PhotoProps extends Pick<
   ImageProps,
-  'contentFit' | 'onError' | 'onLoad' | 'style'
+  'allowDownscaling' | 'contentFit' | 'onError' | 'onLoad' | 'style'
 > {
   uri: string;
   /** Read by screen readers. Without it, the photo is decorative. */
