@@ -21,8 +21,8 @@ export default defineConfig({
   ],
   server: { host: 'localhost' },
   optimizeDeps: {
-    // Pre-bundled dependencies bypass Babel, and this library requires the worklets plugin.
-    exclude: ['react-native-reorderable-list'],
+    // Pre-bundled dependencies bypass Babel, and these libraries require the worklets plugin.
+    exclude: ['react-native-reorderable-list', 'react-native-zoom-toolkit'],
     // Vite's scan of the entries finds the other dependencies, but skips an excluded library.
     include: [
       'react/jsx-runtime',
