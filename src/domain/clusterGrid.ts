@@ -2,11 +2,11 @@ import type { Viewport } from './geo';
 import { getWorldSize, projectLatitude, projectLongitude } from './mercator';
 
 /** The smallest side of a cell on screen, in dp. */
-const MIN_CELL_SIZE = 52;
+const MIN_CELL_SIZE = 40;
 /** The grid changes only at multiples of this zoom difference. */
 const ZOOM_STEP = 0.5;
 /** Cells beyond each edge of the viewport, so that a short pan reveals markers that are already drawn. */
-const MARGIN_CELL_COUNT = 4;
+const MARGIN_CELL_COUNT = 3;
 
 /** A window onto a grid that is fixed to the world, so that panning never moves a cell. */
 export interface ClusterGrid {

@@ -11,8 +11,11 @@ import type { Place } from './place';
 /** With the selected pin, the map view receives at most 300 markers. */
 export const MAX_CLUSTER_COUNT = 299;
 
-/** Adjacent cells whose centres are closer than this fraction of a cell would draw overlapping markers. */
-const OVERLAP_DISTANCE = 0.75;
+/** Adjacent cells whose markers are closer than this fraction of a cell overlap. */
+const OVERLAP_DISTANCE = 0.9;
+
+/** A pin's head is this fraction of a cell above its location; a cluster's disc is centred on it. */
+const PIN_HEAD_OFFSET = 0.6;
 
 export type PinnedPlace = Place & { location: Coordinates };
 
@@ -98,6 +101,9 @@ function mergeOverlappingCells(
 ): Cell[] {
   const occupiedCells = cells.filter(cell => cell !== undefined);
   const maxSquaredDistance = (OVERLAP_DISTANCE / cellsPerWorldSide) ** 2;
+  const pinHeadOffset = PIN_HEAD_OFFSET / cellsPerWorldSide;
+  const getMarkerY = ({ y, places }: Cell) =>
+    places.length === 1 ? y - pinHeadOffset : y;
   // The neighbour to the east and the three to the south cover each adjacent pair once.
   for (const offset of [1, columnCount - 1, columnCount, columnCount + 1]) {
     occupiedCells.forEach(cell => {
@@ -106,7 +112,7 @@ function mergeOverlappingCells(
         return;
       }
       const deltaX = cell.x - neighbor.x;
-      const deltaY = cell.y - neighbor.y;
+      const deltaY = getMarkerY(cell) - getMarkerY(neighbor);
       if (deltaX * deltaX + deltaY * deltaY < maxSquaredDistance) {
         updateParent(cell, neighbor);
         updateParent(neighbor, cell);

@@ -46,7 +46,8 @@ export const map = {
     deniedTitle: 'Location is off for Platemark',
     deniedMessage:
       'Allow location access in Settings to see where you are and what’s nearby.',
-    failed: 'Couldn’t find your location. Try again in a moment.',
+    failedTitle: 'Couldn’t find your location',
+    failedMessage: 'Check that location is on for your phone, then try again.',
   },
   offline: 'Offline. The map may be blank.',
   needPin_one: '{{count, number}} place needs a pin',

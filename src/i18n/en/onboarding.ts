@@ -3,14 +3,14 @@ export const onboarding = {
   getStarted: 'Get started',
   pageOfTotal: 'Page {{page}} of {{total}}',
   map: {
-    title: 'Every good table, on one map',
+    title: 'Your own food map',
     message:
-      'Pin the places you’ve been and the ones you want to try, straight from your maps app.',
+      'Pin the places you’ve been and the ones you want to try. You can save them straight from your maps app.',
   },
   ranking: {
-    title: 'Forget stars. Pick a favourite.',
+    title: 'Rank, don’t rate',
     message:
-      'Answer a few quick this-or-that questions and your own ranking takes shape.',
+      'No stars to agonise over. Say which of two places you preferred, and your ranking takes shape.',
   },
   journal: {
     title: 'Remember every meal',
@@ -20,7 +20,7 @@ export const onboarding = {
   location: {
     title: 'See what’s around you',
     message:
-      'Your location centres the map and finds the place you’re at, so logging a visit takes two taps. It’s up to you: everything works without it.',
+      'With your location, the map opens where you are and logging a visit takes two taps. Everything works without it, too.',
   },
   /** The text inside the illustrations. */
   art: {

@@ -2,14 +2,12 @@ import { faLocationArrow } from '@fortawesome/free-solid-svg-icons/faLocationArr
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '../../components/IconButton';
+import { Dialog } from '../../components/overlays/Dialog';
 import type { Coordinates } from '../../domain/geo';
-import { useDialogs } from '../../hooks/useDialogs';
-import { useSubmit } from '../../hooks/useSubmit';
-import { useToast } from '../../hooks/useToast';
+import { useLocateDevice } from '../../hooks/useLocateDevice';
 import { useServices } from '../../services/ServicesContext';
+import { runInBackground } from '../../store/runInBackground';
 import { MIN_TOUCH_SIZE } from '../../theme/tokens';
-
-const POSITION_TIMEOUT_MS = 8000;
 
 interface LocateButtonProps {
   hasPosition: boolean;
@@ -18,46 +16,41 @@ interface LocateButtonProps {
 
 export function LocateButton({ hasPosition, onLocate }: LocateButtonProps) {
   const { t } = useTranslation();
-  const { geolocation, links } = useServices();
-  const { confirm } = useDialogs();
-  const { showToast } = useToast();
+  const { links } = useServices();
+  const { locate, reset, isLocating, error } = useLocateDevice(onLocate);
+  const isDenied = error === 'permissionDenied';
+  const errorKey = isDenied ? 'denied' : 'failed';
 
-  async function offerDeviceSettings() {
-    const isConfirmed = await confirm({
-      title: t('map.locate.deniedTitle'),
-      message: t('map.locate.deniedMessage'),
-      confirmLabel: t('common.openSettings'),
-      cancelLabel: t('common.notNow'),
-    });
-    if (isConfirmed) {
-      await links.openDeviceSettings();
-    }
+  function openDeviceSettings() {
+    reset();
+    runInBackground(links.openDeviceSettings());
   }
 
-  const { submit: locateUser, isBusy } = useSubmit(async () => {
-    if (!(await geolocation.requestPermission())) {
-      await offerDeviceSettings();
-      return;
-    }
-    const result = await geolocation.getPosition(POSITION_TIMEOUT_MS);
-    if (result.ok) {
-      onLocate(result.value.coordinates);
-    } else {
-      showToast(t('map.locate.failed'), { tone: 'info' });
-    }
-  }, t('map.locate.failed'));
-
   return (
-    <IconButton
-      icon={faLocationArrow}
-      label={t('map.locate.label')}
-      variant="floating"
-      color={hasPosition ? 'primary' : 'muted'}
-      size={MIN_TOUCH_SIZE}
-      isDisabled={isBusy}
-      onPress={locateUser}
-      style={styles.button}
-    />
+    <>
+      <IconButton
+        icon={faLocationArrow}
+        label={t('map.locate.label')}
+        variant="floating"
+        color={hasPosition ? 'primary' : 'muted'}
+        size={MIN_TOUCH_SIZE}
+        isDisabled={isLocating}
+        onPress={locate}
+        style={styles.button}
+      />
+      <Dialog
+        isOpen={error !== null}
+        onClose={reset}
+        title={t(`map.locate.${errorKey}Title`)}
+        message={t(`map.locate.${errorKey}Message`)}
+        actions={[
+          isDenied
+            ? { label: t('common.openSettings'), onPress: openDeviceSettings }
+            : { label: t('common.retry'), onPress: locate },
+          { label: t('common.notNow'), onPress: reset, variant: 'neutral' },
+        ]}
+      />
+    </>
   );
 }
 

@@ -4,12 +4,12 @@ import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { PlaceThumbnail } from '../../components/PlaceThumbnail';
 import { ScoreBadge } from '../../components/ScoreBadge';
 import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
 import { getDistanceMeters, type Coordinates } from '../../domain/geo';
 import type { Place } from '../../domain/place';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -19,6 +19,9 @@ import { useLargeText } from '../../hooks/useLargeText';
 import { useDiaryState } from '../../store/DiaryContext';
 import { getPlaceRank, getPlaceScore } from '../../store/selectors';
 import { CONTROL_HEIGHT, SPACING } from '../../theme/tokens';
+
+/** Keeps the card, which does not scroll, below the filters on a small phone. */
+const MAX_TEXT_SCALE = 1.5;
 
 /** "#2 of 38 · 6 visits". */
 function useStatusText(place: Place): string {
@@ -58,27 +61,48 @@ export function PlacePreview({ place, position }: PlacePreviewProps) {
     location &&
     formatDistance(getDistanceMeters(position, location));
   const openDetail = () => navigation.navigate('PlaceDetail', { placeId });
+  // Unlike a press, a tap gesture fails when the user drags the card.
+  const tapGesture = Gesture.Tap()
+    .runOnJS(true)
+    .maxDistance(SPACING.md)
+    .onStart(openDetail);
   useAnnouncement(place.name);
 
   return (
     <>
-      <Touchable role="link" onPress={openDetail} style={styles.summary}>
-        {!isLargeText && <PlaceThumbnail place={place} size={72} />}
-        <View style={styles.text}>
-          <Text variant="section" numberOfLines={2}>
-            {place.name}
-          </Text>
-          <Text variant="caption" color="muted" numberOfLines={2}>
-            {joinDetails([formatPlaceSummary(place), distanceText])}
-          </Text>
-          <Text variant="subhead" weight="semibold" color={place.status}>
-            {statusText}
-          </Text>
+      <GestureDetector gesture={tapGesture}>
+        <View collapsable={false} style={styles.summary}>
+          {!isLargeText && <PlaceThumbnail place={place} size={64} />}
+          <View style={styles.text}>
+            <Text
+              variant="section"
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_TEXT_SCALE}
+            >
+              {place.name}
+            </Text>
+            <Text
+              variant="caption"
+              color="muted"
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_TEXT_SCALE}
+            >
+              {formatPlaceSummary(place)}
+            </Text>
+            <Text
+              variant="subhead"
+              weight="semibold"
+              color={place.status}
+              maxFontSizeMultiplier={MAX_TEXT_SCALE}
+            >
+              {joinDetails([statusText, distanceText])}
+            </Text>
+          </View>
+          {score !== null && !isLargeText && (
+            <ScoreBadge score={score} size={44} />
+          )}
         </View>
-        {score !== null && !isLargeText && (
-          <ScoreBadge score={score} size={46} />
-        )}
-      </Touchable>
+      </GestureDetector>
       <View style={styles.buttons}>
         <Button
           label={t('common.logVisit')}

@@ -1,7 +1,7 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Touchable } from '../../components/Touchable';
 import { MAP_LOGO_HEIGHT } from '../../services/views';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -14,7 +14,6 @@ import {
 } from '../../theme/tokens';
 
 const ANIMATION_CONFIG = { duration: DURATIONS_MS.normal };
-const MAX_HEIGHT_FRACTION = 0.5;
 
 interface PreviewSheetProps {
   onClose: () => void;
@@ -25,12 +24,10 @@ interface PreviewSheetProps {
 export function PreviewSheet({ onClose, children }: PreviewSheetProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { height } = useWindowDimensions();
   return (
     <BottomSheet
       detached
       bottomInset={MAP_LOGO_HEIGHT}
-      maxDynamicContentSize={height * MAX_HEIGHT_FRACTION}
       enablePanDownToClose
       animationConfigs={ANIMATION_CONFIG}
       onClose={onClose}
@@ -42,7 +39,7 @@ export function PreviewSheet({ onClose, children }: PreviewSheetProps) {
       handleComponent={null}
       style={[styles.sheet, { backgroundColor: colors.card }]}
     >
-      <BottomSheetScrollView bounces={false}>
+      <BottomSheetView>
         <View
           role="region"
           aria-label={t('map.preview.label')}
@@ -59,7 +56,7 @@ export function PreviewSheet({ onClose, children }: PreviewSheetProps) {
           </Touchable>
           {children}
         </View>
-      </BottomSheetScrollView>
+      </BottomSheetView>
     </BottomSheet>
   );
 }

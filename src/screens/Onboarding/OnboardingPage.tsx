@@ -33,5 +33,5 @@ export function OnboardingPage({ topic, children }: OnboardingPageProps) {
 const styles = StyleSheet.create({
   page: { flexGrow: 1, gap: SPACING.xl, paddingHorizontal: GUTTER },
   // The minimum height keeps the illustrations of all pages the same size.
-  text: { minHeight: 150, gap: SPACING.sm, paddingHorizontal: SPACING.md },
+  text: { minHeight: 128, gap: SPACING.sm, paddingHorizontal: SPACING.md },
 });

@@ -93,7 +93,11 @@ export function OnboardingScreen() {
             {t('common.appName')}
           </Text>
           {!hasSeenCards && (
-            <TextButton label={t('common.skip')} onPress={finishCards} />
+            <TextButton
+              label={t('common.skip')}
+              align="end"
+              onPress={finishCards}
+            />
           )}
         </View>
       }
@@ -113,8 +117,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    paddingLeft: SPACING.xl,
-    paddingRight: SPACING.md,
+    paddingHorizontal: SPACING.xl,
   },
   pager: { flex: 1 },
   footer: {

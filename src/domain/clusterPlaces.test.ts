@@ -1,0 +1,125 @@
+import fc from 'fast-check';
+import { createPlace } from '../../test/createPlace';
+import { createViewport } from '../../test/createViewport';
+import {
+  clusterPlaces,
+  MAX_CLUSTER_COUNT,
+  projectPlaces,
+  type Cluster,
+} from './clusterPlaces';
+import type { Coordinates } from './geo';
+import { isWithinBounds } from './mapCamera';
+
+const SEED = 7;
+const CHICAGO = { lat: 41.9, lng: -87.66 };
+const ANTIMERIDIAN = { lat: -16.8, lng: 180 };
+
+function createPoints(locations: readonly Coordinates[]) {
+  return projectPlaces(
+    locations.map((location, index) => createPlace(`${index}`, { location })),
+  );
+}
+
+/** 2,000 points within 0.1 degrees of `center`. */
+function scatterPoints(center: Coordinates) {
+  const offset = fc.noBias(fc.integer({ min: -100_000, max: 100_000 }));
+  const offsets = fc.sample(fc.tuple(offset, offset), {
+    seed: SEED,
+    numRuns: 2000,
+  });
+  return createPoints(
+    offsets.map(([latOffset, lngOffset]) => ({
+      lat: center.lat + latOffset / 1e6,
+      lng: ((center.lng + lngOffset / 1e6 + 540) % 360) - 180,
+    })),
+  );
+}
+
+function getPlaceIds(clusters: readonly Cluster[]): string[] {
+  return clusters.flatMap(({ places }) => places.map(place => place.id));
+}
+
+it('leaves out a place without a pin', () => {
+  expect(projectPlaces([createPlace('Osteria')])).toEqual([]);
+});
+
+it.each([
+  [10, 1],
+  [16, 2],
+])('at zoom %d, draws places 200 m apart as %d markers', (zoom, expected) => {
+  const points = createPoints([CHICAGO, { ...CHICAGO, lat: 41.9018 }]);
+  const viewport = createViewport({ center: CHICAGO, zoom });
+
+  expect(clusterPlaces(points, viewport)).toHaveLength(expected);
+});
+
+it('merges two close places on either side of a cell boundary', () => {
+  const points = createPoints([
+    { lat: 0.0001, lng: 10 },
+    { lat: -0.0001, lng: 10 },
+  ]);
+  const viewport = createViewport({ center: { lat: 0, lng: 10 }, zoom: 4 });
+
+  expect(clusterPlaces(points, viewport)).toHaveLength(1);
+});
+
+describe.each([
+  ['in a city', CHICAGO],
+  ['across the antimeridian', ANTIMERIDIAN],
+])('with many places %s', (_, center) => {
+  const points = scatterPoints(center);
+  const zooms = fc.integer({ min: 0, max: 180 }).map(tenths => tenths / 10);
+
+  it('never exceeds the cluster limit, even on a large screen', () => {
+    fc.assert(
+      fc.property(zooms, fc.integer({ min: 320, max: 1400 }), (zoom, side) => {
+        const size = { width: side, height: side };
+        const viewport = createViewport({ center, zoom }, size);
+
+        expect(clusterPlaces(points, viewport).length).toBeLessThanOrEqual(
+          MAX_CLUSTER_COUNT,
+        );
+      }),
+      { seed: SEED },
+    );
+  });
+
+  it('puts each visible place in exactly one cluster', () => {
+    fc.assert(
+      fc.property(zooms, zoom => {
+        const viewport = createViewport({ center, zoom });
+        const visibleIds = new Set(
+          points
+            .filter(({ place }) =>
+              isWithinBounds(place.location, viewport.bounds),
+            )
+            .map(({ place }) => place.id),
+        );
+
+        const clusteredIds = getPlaceIds(clusterPlaces(points, viewport));
+
+        expect(clusteredIds.filter(id => visibleIds.has(id)).sort()).toEqual(
+          [...visibleIds].sort(),
+        );
+      }),
+      { seed: SEED },
+    );
+  });
+
+  it('keeps the clusters that stay in view during a pan', () => {
+    const before = createViewport({ center, zoom: 13 });
+    const after = createViewport({
+      center: { lat: center.lat + 0.021, lng: center.lng - 0.013 },
+      zoom: 13,
+    });
+    const isInBoth = ({ location }: Cluster) =>
+      isWithinBounds(location, before.bounds) &&
+      isWithinBounds(location, after.bounds);
+    const expected = clusterPlaces(points, before).filter(isInBoth);
+
+    const actual = clusterPlaces(points, after).filter(isInBoth);
+
+    expect(expected.length).toBeGreaterThan(20);
+    expect(actual).toEqual(expected);
+  });
+});
