@@ -1,7 +1,7 @@
 import { groupByKey } from '../../domain/collections';
 import type { PlaceList } from '../../domain/placeList';
 import type { SqlConnection } from '../../services/database';
-import { insertRows, selectRows } from '../sql';
+import { insertRows, selectRows, updateRow } from '../sql';
 
 /** In the order in which they were created. */
 export async function selectLists(
@@ -60,4 +60,20 @@ export async function replaceListPlaces(
     listId,
   ]);
   await insertRows(connection, 'list_places', toEntryRows(listId, placeIds));
+}
+
+export function updateListName(
+  connection: SqlConnection,
+  listId: string,
+  name: string,
+): Promise<void> {
+  return updateRow(connection, 'lists', { id: listId, name });
+}
+
+/** Also deletes the list's entries. */
+export async function deleteListRow(
+  connection: SqlConnection,
+  listId: string,
+): Promise<void> {
+  await connection.execute('DELETE FROM lists WHERE id = ?', [listId]);
 }
