@@ -4,6 +4,9 @@ export const CATEGORIES = ['restaurant', 'cafe', 'bar'] as const;
 export const PLACE_STATUSES = ['been', 'want'] as const;
 export const PRICES = [1, 2, 3, 4] as const;
 
+/** The name of a shared or imported place that has none. */
+export const UNNAMED_PLACE_NAME = 'Dropped pin';
+
 export const MAX_PLACE_NAME_LENGTH = 80;
 export const MAX_AREA_NAME_LENGTH = 120;
 export const MAX_CUISINE_LENGTH = 40;

@@ -3,6 +3,7 @@ import { resolveMissingAreas } from './actions/areas';
 import { removeUnreferencedMedia } from './actions/media';
 import type { Diary } from './diary';
 import { runInBackground } from './runInBackground';
+import { watchWidget } from './watchWidget';
 
 function watchConnectivity(diary: Diary): Unsubscribe {
   return diary.services.connectivity.subscribe(isOnline => {
@@ -14,6 +15,6 @@ function watchConnectivity(diary: Diary): Unsubscribe {
 /** Starts the work that needs no screen. Returns a function that stops it. */
 export function startBackgroundTasks(diary: Diary): Unsubscribe {
   runInBackground(removeUnreferencedMedia(diary));
-  const subscriptions = [watchConnectivity(diary)];
+  const subscriptions = [watchConnectivity(diary), watchWidget(diary)];
   return () => subscriptions.forEach(unsubscribe => unsubscribe());
 }

@@ -12,7 +12,7 @@ import {
 } from '../../storage/repositories/places';
 import { deleteRank, insertRanks } from '../../storage/repositories/ranking';
 import { selectPlaceVisits } from '../../storage/repositories/visits';
-import { commitChange } from '../commitChange';
+import { commitChange, type Transaction } from '../commitChange';
 import type { Diary, DiaryData } from '../diary';
 import { getPlaceRank, requirePlace } from '../selectors';
 import { findArea } from './areas';
@@ -47,21 +47,45 @@ export async function completeDraft(
   return { ...validDraft, areaName: await findArea(diary, validDraft) };
 }
 
+/** Inserts `draft` within `transaction` and resolves to the new place's id. */
+export async function writeNewPlace(
+  diary: Diary,
+  { connection, timestamp }: Transaction,
+  draft: PlaceDraft,
+): Promise<string> {
+  const place = createPlaceRecord(await completeDraft(diary, draft), timestamp);
+  await insertPlaces(connection, [place]);
+  return place.id;
+}
+
+/** Merges `draft` into the place `placeId` within `transaction`. */
+export async function writeMergedDraft(
+  diary: Diary,
+  { connection, state, timestamp }: Transaction,
+  placeId: string,
+  draft: PlaceDraft,
+): Promise<void> {
+  const merged = mergePlace(
+    requirePlace(state, placeId),
+    placeDraftSchema.parse(draft),
+  );
+  await updatePlaceRow(connection, {
+    ...merged,
+    ...(await completeDraft(diary, merged)),
+    updatedAt: timestamp,
+  });
+}
+
 /** Resolves to the new place's id. The caller checks for a duplicate first. */
 export async function addPlace(
   diary: Diary,
   draft: PlaceDraft,
 ): Promise<string> {
-  const completedDraft = await completeDraft(diary, draft);
-  const { placeId } = await commitChange(
-    diary,
-    async ({ connection, timestamp }) => {
-      const place = createPlaceRecord(completedDraft, timestamp);
-      await insertPlaces(connection, [place]);
-      return { placeIds: [place.id], placeId: place.id };
-    },
-  );
-  return placeId;
+  const change = await commitChange(diary, async transaction => {
+    const placeId = await writeNewPlace(diary, transaction, draft);
+    return { placeIds: [placeId], placeId };
+  });
+  return change.placeId;
 }
 
 /** A moved pin discards the old area, unless the same edit names another one. */
@@ -103,14 +127,8 @@ export async function mergeDraftIntoPlace(
   placeId: string,
   draft: PlaceDraft,
 ): Promise<void> {
-  const validDraft = placeDraftSchema.parse(draft);
-  await commitChange(diary, async ({ connection, state, timestamp }) => {
-    const merged = mergePlace(requirePlace(state, placeId), validDraft);
-    await updatePlaceRow(connection, {
-      ...merged,
-      ...(await completeDraft(diary, merged)),
-      updatedAt: timestamp,
-    });
+  await commitChange(diary, async transaction => {
+    await writeMergedDraft(diary, transaction, placeId, draft);
     return { placeIds: [placeId] };
   });
 }
