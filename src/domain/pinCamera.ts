@@ -4,17 +4,14 @@ import {
   type Camera,
   type Coordinates,
 } from './geo';
+import { PLACE_ZOOM, WORLD_CAMERA } from './mapCamera';
 import type { PlaceDraft } from './place';
-
-export const STREET_ZOOM = 16;
 
 /** Further out than this, one dp covers more than about 40 m. */
 const MIN_PIN_ZOOM = 12;
 
 /** A map view reports its centre with a rounding error below this distance. */
 const CENTER_TOLERANCE_METERS = 0.5;
-
-const WORLD_CAMERA: Camera = { center: { lat: 30, lng: 0 }, zoom: 2 };
 
 /** Where a map for placing a pin opens: the pin, the hint, the last map camera, the device or the world. */
 export function getStartCamera(
@@ -27,7 +24,7 @@ export function getStartCamera(
     locationHint ??
     (lastCamera && getPinLocation(lastCamera)) ??
     devicePosition;
-  return center ? { center, zoom: STREET_ZOOM } : (lastCamera ?? WORLD_CAMERA);
+  return center ? { center, zoom: PLACE_ZOOM } : (lastCamera ?? WORLD_CAMERA);
 }
 
 /** The centre of `camera`, or null if the camera is too far out to mean one building. */

@@ -4,9 +4,11 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import type { Camera, Coordinates } from '../../domain/geo';
-import { getPinLocation, STREET_ZOOM } from '../../domain/pinCamera';
+import { PLACE_ZOOM } from '../../domain/mapCamera';
+import { getPinLocation } from '../../domain/pinCamera';
 import type { PlaceDraft } from '../../domain/place';
 import { isPaste, parsePlaceQuery } from '../../domain/placeQuery';
+import { useLargeText } from '../../hooks/useLargeText';
 import { useLocateDevice } from '../../hooks/useLocateDevice';
 import { MAP_LOGO_HEIGHT } from '../../services/views';
 import { useDiaryState } from '../../store/DiaryContext';
@@ -46,13 +48,14 @@ export function PinPicker({
 }: PinPickerProps) {
   const { t } = useTranslation();
   const isOnline = useDiaryState(state => state.isOnline);
+  const isLargeText = useLargeText();
   const [searchText, setSearchText] = useState('');
   const [showsUserLocation, setShowsUserLocation] = useState(false);
   const { camera, targetCamera, moveCamera, handleViewportChange } =
     usePinCamera(startCamera);
   const locator = useLocateDevice(center => {
     setShowsUserLocation(true);
-    moveCamera({ center, zoom: STREET_ZOOM });
+    moveCamera({ center, zoom: PLACE_ZOOM });
   });
   const query = parsePlaceQuery(searchText);
   const location = getPinLocation(camera);
@@ -69,11 +72,25 @@ export function PinPicker({
   function handleSearchChange(text: string) {
     const pasted = isPaste(searchText, text) ? parsePlaceQuery(text) : null;
     if (pasted?.kind === 'sharedPlace' && pasted.place.location) {
-      selectCamera({ center: pasted.place.location, zoom: STREET_ZOOM });
+      selectCamera({ center: pasted.place.location, zoom: PLACE_ZOOM });
     } else {
       setSearchText(text);
     }
   }
+
+  const actions = (
+    <View style={styles.actions}>
+      <Button
+        label={confirmLabel}
+        icon={faCheck}
+        isDisabled={!location}
+        onPress={() => location && onConfirm(location)}
+      />
+      {secondaryAction && (
+        <Button {...secondaryAction} variant="plain" isCompact />
+      )}
+    </View>
+  );
 
   return (
     <View style={styles.picker}>
@@ -118,36 +135,26 @@ export function PinPicker({
       {/* The results need this space while the keyboard is open. */}
       {!isSearching && (
         <>
-          <ScrollView
-            alwaysBounceVertical={false}
-            style={styles.details}
-            contentContainerStyle={styles.detailsContent}
-          >
-            {locator.error && (
-              <PositionErrorBanner
-                error={locator.error}
-                onRetry={locator.locate}
-              />
-            )}
-            {children}
-            <Text variant="subhead" color="muted">
-              {location ? instruction : t('pin.zoomIn')}
-            </Text>
-            {place.sourceUrl ? (
-              <SourceLinkButton url={place.sourceUrl} />
-            ) : null}
+          <ScrollView alwaysBounceVertical={false} style={styles.details}>
+            <View style={styles.detailsContent}>
+              {locator.error && (
+                <PositionErrorBanner
+                  error={locator.error}
+                  onRetry={locator.locate}
+                />
+              )}
+              {children}
+              <Text variant="subhead" color="muted">
+                {location ? instruction : t('pin.zoomIn')}
+              </Text>
+              {place.sourceUrl ? (
+                <SourceLinkButton url={place.sourceUrl} />
+              ) : null}
+            </View>
+            {/* Large buttons would leave no room for the details. */}
+            {isLargeText && actions}
           </ScrollView>
-          <View style={styles.actions}>
-            <Button
-              label={confirmLabel}
-              icon={faCheck}
-              isDisabled={!location}
-              onPress={() => location && onConfirm(location)}
-            />
-            {secondaryAction && (
-              <Button {...secondaryAction} variant="plain" isCompact />
-            )}
-          </View>
+          {!isLargeText && actions}
         </>
       )}
     </View>
@@ -156,7 +163,7 @@ export function PinPicker({
 
 const styles = StyleSheet.create({
   picker: { flex: 1 },
-  map: { flex: 1, minHeight: 220, overflow: 'hidden' },
+  map: { flex: 1, minHeight: 240, overflow: 'hidden' },
   searchOverlay: {
     position: 'absolute',
     top: SPACING.md,

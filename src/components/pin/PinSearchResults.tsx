@@ -2,7 +2,7 @@ import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import type { Camera, Coordinates } from '../../domain/geo';
-import { STREET_ZOOM } from '../../domain/pinCamera';
+import { PLACE_ZOOM } from '../../domain/mapCamera';
 import type { Place } from '../../domain/place';
 import type { PlaceQuery } from '../../domain/placeQuery';
 import { usePlaceSearch } from '../../hooks/usePlaceSearch';
@@ -42,14 +42,17 @@ export function PinSearchResults({
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      style={[styles.card, { backgroundColor: colors.card }]}
+      style={[
+        styles.card,
+        { backgroundColor: colors.card, borderColor: colors.border },
+      ]}
       contentContainerStyle={styles.content}
     >
       {center && (
         <ListRow
           label={t(linked?.location ? 'pin.goToPosition' : 'pin.goToHint')}
           leading={<IconCircle icon={faLocationDot} />}
-          onPress={() => onSelect({ center, zoom: STREET_ZOOM })}
+          onPress={() => onSelect({ center, zoom: PLACE_ZOOM })}
         />
       )}
       {areas.map(area => (
@@ -71,7 +74,12 @@ export function PinSearchResults({
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 0, borderRadius: RADII.md, boxShadow: SHADOWS.floating },
+  card: {
+    flexGrow: 0,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderRadius: RADII.md,
+    boxShadow: SHADOWS.floating,
+  },
   content: { paddingVertical: SPACING.xs, paddingHorizontal: SPACING.md },
   message: { paddingVertical: SPACING.sm },
 });

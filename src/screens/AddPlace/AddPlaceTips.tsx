@@ -3,10 +3,11 @@ import { faFileImport } from '@fortawesome/free-solid-svg-icons/faFileImport';
 import { faHandPointer } from '@fortawesome/free-solid-svg-icons/faHandPointer';
 import { faLink } from '@fortawesome/free-solid-svg-icons/faLink';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { IconCircle } from '../../components/IconCircle';
 import { ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
+import { SPACING } from '../../theme/tokens';
 
 const TIPS = [
   { key: 'paste', icon: faLink, tone: 'pro' },
@@ -22,7 +23,7 @@ interface AddPlaceTipsProps {
 export function AddPlaceTips({ onImportPress }: AddPlaceTipsProps) {
   const { t } = useTranslation();
   return (
-    <View>
+    <View style={styles.tips}>
       <SectionHeader title={t('addPlace.tips.title')} size="small" />
       {TIPS.map(({ key, icon, tone }) => (
         <ListRow
@@ -36,3 +37,7 @@ export function AddPlaceTips({ onImportPress }: AddPlaceTipsProps) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  tips: { gap: SPACING.sm, paddingTop: SPACING.sm },
+});

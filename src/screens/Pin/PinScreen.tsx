@@ -34,7 +34,13 @@ export function PinScreen({ navigation, route }: RootScreenProps<'Pin'>) {
       contentStyle={{ paddingBottom: bottomInset + SPACING.md }}
       header={
         <NavigationHeader title={title} leading="close">
-          {isQueue && <TextButton label={t('common.skip')} onPress={advance} />}
+          {isQueue && (
+            <TextButton
+              align="end"
+              label={t('common.skip')}
+              onPress={advance}
+            />
+          )}
         </NavigationHeader>
       }
     >

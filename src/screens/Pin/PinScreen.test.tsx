@@ -1,0 +1,100 @@
+import { screen } from '@testing-library/react-native';
+import { dragMap, loadStoredPlaces } from '../../../test/placeFlows';
+import { pressButton, renderApp } from '../../../test/renderApp';
+import { seedPlace, WICKER_PARK } from '../../../test/seed';
+import { openTestDiary, type TestDiary } from '../../../test/testDiary';
+
+const SOURCE_URL = 'https://maps.app.goo.gl/abc123';
+const SEARCH_LABEL = 'Search an area or paste a link';
+
+let diary: TestDiary;
+
+beforeEach(async () => {
+  diary = await openTestDiary();
+  await seedPlace(diary, 'Lula', {
+    locationHint: WICKER_PARK,
+    sourceUrl: SOURCE_URL,
+  });
+});
+
+async function openPinScreen() {
+  const user = await renderApp(diary);
+  await pressButton(user, /needs? a pin/);
+  return user;
+}
+
+it('opens on the hint and finishes after the last place', async () => {
+  await pressButton(await openPinScreen(), 'Confirm pin');
+
+  expect(await screen.findByText('Everything’s on the map')).toBeOnTheScreen();
+  expect(await loadStoredPlaces(diary)).toMatchObject([
+    { location: WICKER_PARK },
+  ]);
+});
+
+it('stores no location for a skipped place', async () => {
+  await pressButton(await openPinScreen(), 'Skip');
+
+  expect(screen.getByText(/^1 place still needs a pin/)).toBeOnTheScreen();
+});
+
+it('pins only the current place on a double tap', async () => {
+  await seedPlace(diary, 'Fig & Tinder', { locationHint: WICKER_PARK });
+  const user = await openPinScreen();
+
+  await pressButton(user, 'Confirm pin');
+  await pressButton(user, /^(Confirm pin|Pin saved)$/);
+
+  expect(await screen.findByText('Pin 2 of 2')).toBeOnTheScreen();
+  expect(await loadStoredPlaces(diary)).toMatchObject([
+    { location: WICKER_PARK },
+    { location: null },
+  ]);
+});
+
+it('opens the source link', async () => {
+  await pressButton(await openPinScreen(), 'Open in maps app');
+
+  expect(diary.services.links.getOutgoingLinks()).toEqual([
+    { kind: 'url', url: SOURCE_URL },
+  ]);
+});
+
+it('moves the pin to pasted coordinates', async () => {
+  const user = await openPinScreen();
+
+  await user.paste(screen.getByLabelText(SEARCH_LABEL), '48.8566, 2.3522');
+  await pressButton(user, 'Confirm pin');
+
+  expect(await loadStoredPlaces(diary)).toMatchObject([
+    { location: { lat: 48.8566, lng: 2.3522 } },
+  ]);
+});
+
+it('explains a pasted link that has no position', async () => {
+  const user = await openPinScreen();
+
+  await user.paste(screen.getByLabelText(SEARCH_LABEL), SOURCE_URL);
+
+  expect(screen.getByText(/^This link has no position/)).toBeOnTheScreen();
+});
+
+it('cannot confirm while the map is far out', async () => {
+  await openPinScreen();
+
+  dragMap(WICKER_PARK, 5);
+
+  expect(screen.getByRole('button', { name: 'Confirm pin' })).toBeDisabled();
+});
+
+it('merges into a duplicate at the confirmed position', async () => {
+  const keptId = await seedPlace(diary, 'lula', { location: WICKER_PARK });
+  const user = await openPinScreen();
+
+  await pressButton(user, 'Confirm pin');
+  await pressButton(user, 'Merge');
+
+  expect(await loadStoredPlaces(diary)).toMatchObject([
+    { id: keptId, sourceUrl: SOURCE_URL },
+  ]);
+});
