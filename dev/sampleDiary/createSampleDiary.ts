@@ -163,6 +163,6 @@ export function createSampleDiary(now: Date): DiarySeed {
     rankedPlaces,
     places: [...unrankedPlaces, ...wantPlaces, placeWithoutPin],
     lists: SAMPLE_LISTS,
-    settings: { mapCamera: { center: DEFAULT_COORDINATES, zoom: 13 } },
+    settings: { mapCamera: { center: DEFAULT_COORDINATES, zoom: 13.6 } },
   };
 }
