@@ -26,3 +26,10 @@ it('says that a place without a location needs a pin', () => {
     'Restaurant · Needs a pin',
   );
 });
+
+it('leaves the city out of the area', () => {
+  const areaName = 'West Town, Chicago';
+  const place = createPlaceDraft({ name: 'Lark', areaName, location });
+
+  expect(formatPlaceSummary(place)).toBe('Restaurant · West Town');
+});

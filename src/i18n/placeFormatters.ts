@@ -13,7 +13,7 @@ export function joinDetails(
   return parts.filter(Boolean).join(' · ');
 }
 
-/** "Italian · $$$ · West Town". The category replaces a missing cuisine. */
+/** "Italian · $$$ · West Town": the area without its city, to fit a row. The category replaces a missing cuisine. */
 export function formatPlaceSummary(
   place: Pick<
     PlaceDraft,
@@ -23,6 +23,6 @@ export function formatPlaceSummary(
   return joinDetails([
     place.cuisines[0] ?? i18n.t(`common.category.${place.category}`),
     place.price && formatPrice(place.price),
-    place.location ? place.areaName : i18n.t('common.needsPin'),
+    place.location ? place.areaName?.split(',')[0] : i18n.t('common.needsPin'),
   ]);
 }
