@@ -1,13 +1,14 @@
+import { useContext } from 'react';
 import {
   Text as NativeText,
   StyleSheet,
   type TextProps as NativeTextProps,
 } from 'react-native';
 import type { ColorName } from '../theme/colors';
+import { MaxFontScaleContext } from '../theme/MaxFontScaleContext';
 import { useTheme } from '../theme/ThemeProvider';
 import {
   FONT_FAMILIES,
-  MAX_FONT_SCALE,
   TEXT_STYLES,
   type FontWeight,
   type TextVariant,
@@ -36,11 +37,12 @@ export function Text({
   ...textProps
 }: TextProps) {
   const { colors } = useTheme();
+  const maxFontScale = useContext(MaxFontScaleContext);
   const textStyle = TEXT_STYLES[variant];
   return (
     <NativeText
       maxFontSizeMultiplier={Math.min(
-        MAX_FONT_SCALE,
+        maxFontScale,
         MAX_SCALED_FONT_SIZE / textStyle.fontSize,
       )}
       {...textProps}

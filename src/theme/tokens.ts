@@ -17,10 +17,13 @@ export const MIN_TOUCH_SIZE = 44;
 /** The height of buttons and single-line fields at the default text size. */
 export const CONTROL_HEIGHT = 48;
 
+/** Outlines a control on a dark map, where a shadow does not show. */
+const DARK_EDGE = '0 0 0 1px rgba(255, 255, 255, 0.14)';
+
 /** Values for the `boxShadow` style. */
 export const SHADOWS = {
-  control: '0 1px 3px rgba(0, 0, 0, 0.14)',
-  floating: '0 2px 10px rgba(0, 0, 0, 0.16)',
+  control: `${DARK_EDGE}, 0 1px 3px rgba(0, 0, 0, 0.14)`,
+  floating: `${DARK_EDGE}, 0 2px 10px rgba(0, 0, 0, 0.16)`,
   card: '0 8px 24px rgba(0, 0, 0, 0.08)',
   overlay: '0 12px 40px rgba(0, 0, 0, 0.24)',
 } as const;

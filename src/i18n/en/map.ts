@@ -4,6 +4,12 @@ export const map = {
     status: 'Status',
     cuisine: 'Cuisine',
     price: 'Price',
+    priceLevel: {
+      1: 'Cheap eats',
+      2: 'Everyday',
+      3: 'A treat',
+      4: 'A splurge',
+    },
     person: 'Person',
     list: 'List',
     summary: '{{firstLabel}} +{{otherCount}}',
@@ -49,7 +55,7 @@ export const map = {
     failedTitle: 'Couldn’t find your location',
     failedMessage: 'Check that location is on for your phone, then try again.',
   },
-  offline: 'Offline. The map may be blank.',
+  offline: 'Offline: the map may be blank',
   needPin_one: '{{count, number}} place needs a pin',
   needPin_other: '{{count, number}} places need a pin',
   empty: {

@@ -17,7 +17,7 @@ export function EmptyMapCard() {
   return (
     <GlassCard style={styles.card}>
       <View style={styles.text}>
-        <Text role="heading" variant="section" maxFontSizeMultiplier={1.5}>
+        <Text role="heading" variant="section">
           {t('map.empty.title')}
         </Text>
         {!isCompact && (

@@ -1,7 +1,7 @@
 import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ChipRow } from '../../components/ChipRow';
 import { CuisineFilterChip } from '../../components/CuisineFilterChip';
 import { FilterChip } from '../../components/FilterChip';
@@ -11,7 +11,7 @@ import { PLACE_STATUSES, PRICES } from '../../domain/place';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useDiaryState } from '../../store/DiaryContext';
 import { getAllPlaces } from '../../store/selectors';
-import { GUTTER, SPACING } from '../../theme/tokens';
+import { SPACING } from '../../theme/tokens';
 import { EMPTY_FILTER, isFilterActive, type MapFilter } from './useMapFilter';
 
 interface FilterBarProps {
@@ -30,61 +30,7 @@ export const FilterBar = memo(function FilterBarContent({
   const lists = useDiaryState(state => state.lists);
 
   return (
-    <View style={styles.bar}>
-      <ChipRow style={styles.chips}>
-        <FilterChip
-          title={t('map.filter.status')}
-          options={PLACE_STATUSES.map(status => ({
-            value: status,
-            label: t(`common.status.${status}`),
-          }))}
-          values={filter.statuses}
-          onChange={statuses => onChange({ ...filter, statuses })}
-          isFloating
-        />
-        <CuisineFilterChip
-          places={places}
-          selectedCuisines={filter.cuisines}
-          onChange={cuisines => onChange({ ...filter, cuisines })}
-          isFloating
-        />
-        <FilterChip
-          title={t('map.filter.price')}
-          options={PRICES.map(price => ({
-            value: price,
-            label: formatPrice(price),
-          }))}
-          values={filter.prices}
-          onChange={prices => onChange({ ...filter, prices })}
-          isFloating
-        />
-        <FilterChip
-          title={t('map.filter.person')}
-          searchPlaceholder={t('map.filter.searchPeople')}
-          emptyMessage={t('map.filter.noPeople')}
-          options={people.map(({ id, name }) => ({
-            value: id,
-            label: name,
-            leading: <PersonAvatar name={name} size={28} />,
-          }))}
-          values={filter.personIds}
-          onChange={personIds => onChange({ ...filter, personIds })}
-          isFloating
-        />
-        <FilterChip
-          title={t('map.filter.list')}
-          searchPlaceholder={t('map.filter.searchLists')}
-          emptyMessage={t('map.filter.noLists')}
-          options={lists.map(({ id, name, placeIds }) => ({
-            value: id,
-            label: name,
-            detail: formatCount(placeIds.length),
-          }))}
-          values={filter.listIds}
-          onChange={listIds => onChange({ ...filter, listIds })}
-          isFloating
-        />
-      </ChipRow>
+    <ChipRow style={styles.bar}>
       {isFilterActive(filter) && (
         <IconButton
           icon={faXmark}
@@ -96,12 +42,64 @@ export const FilterBar = memo(function FilterBarContent({
           style={styles.clearButton}
         />
       )}
-    </View>
+      <FilterChip
+        title={t('map.filter.status')}
+        options={PLACE_STATUSES.map(status => ({
+          value: status,
+          label: t(`common.status.${status}`),
+        }))}
+        values={filter.statuses}
+        onChange={statuses => onChange({ ...filter, statuses })}
+        isFloating
+      />
+      <CuisineFilterChip
+        places={places}
+        selectedCuisines={filter.cuisines}
+        onChange={cuisines => onChange({ ...filter, cuisines })}
+        isFloating
+      />
+      <FilterChip
+        title={t('map.filter.price')}
+        options={PRICES.map(price => ({
+          value: price,
+          label: formatPrice(price),
+          detail: t(`map.filter.priceLevel.${price}`),
+        }))}
+        values={filter.prices}
+        onChange={prices => onChange({ ...filter, prices })}
+        isFloating
+      />
+      <FilterChip
+        title={t('map.filter.person')}
+        searchPlaceholder={t('map.filter.searchPeople')}
+        emptyMessage={t('map.filter.noPeople')}
+        options={people.map(({ id, name }) => ({
+          value: id,
+          label: name,
+          leading: <PersonAvatar name={name} size={28} />,
+        }))}
+        values={filter.personIds}
+        onChange={personIds => onChange({ ...filter, personIds })}
+        isFloating
+      />
+      <FilterChip
+        title={t('map.filter.list')}
+        searchPlaceholder={t('map.filter.searchLists')}
+        emptyMessage={t('map.filter.noLists')}
+        options={lists.map(({ id, name, placeIds }) => ({
+          value: id,
+          label: name,
+          detail: formatCount(placeIds.length),
+        }))}
+        values={filter.listIds}
+        onChange={listIds => onChange({ ...filter, listIds })}
+        isFloating
+      />
+    </ChipRow>
   );
 });
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', marginTop: SPACING.xs },
-  chips: { flexShrink: 1 },
-  clearButton: { marginRight: GUTTER - SPACING.xs },
+  bar: { marginTop: SPACING.xs },
+  clearButton: { marginHorizontal: -SPACING.xs },
 });

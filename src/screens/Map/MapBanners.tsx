@@ -69,9 +69,14 @@ function UnpinnedBanner() {
 
 interface MapBannersProps extends FilterBannerProps {
   isFiltered: boolean;
+  hasPreview: boolean;
 }
 
-export function MapBanners({ isFiltered, ...filterProps }: MapBannersProps) {
+export function MapBanners({
+  isFiltered,
+  hasPreview,
+  ...filterProps
+}: MapBannersProps) {
   const { t } = useTranslation();
   const isOnline = useDiaryState(state => state.isOnline);
   return (
@@ -84,7 +89,8 @@ export function MapBanners({ isFiltered, ...filterProps }: MapBannersProps) {
           isFloating
         />
       )}
-      {isFiltered ? <FilterBanner {...filterProps} /> : <UnpinnedBanner />}
+      {!hasPreview &&
+        (isFiltered ? <FilterBanner {...filterProps} /> : <UnpinnedBanner />)}
     </View>
   );
 }

@@ -138,7 +138,7 @@ describe('filters', () => {
   it.each([
     ['Status', 'Been'],
     ['Cuisine', /^Italian/],
-    ['Price', '$$$'],
+    ['Price', /A treat/],
     ['Person', 'Maya'],
     ['List', /^Date night/],
   ])('keeps the pins that match %s', async (title, option) => {
@@ -153,7 +153,7 @@ describe('filters', () => {
 
   it('offers all places when nothing matches', async () => {
     const { user } = await renderNavigator(diary);
-    await applyFilter(user, 'Price', '$$');
+    await applyFilter(user, 'Price', /Everyday/);
 
     await pressButton(user, 'Show all places');
 
@@ -163,7 +163,7 @@ describe('filters', () => {
   it('moves to matches that are out of view', async () => {
     await seedPlace(diary, 'Bistro', { location: PARIS, price: 2 });
     const { user } = await renderNavigator(diary);
-    await applyFilter(user, 'Price', '$$');
+    await applyFilter(user, 'Price', /Everyday/);
 
     await pressButton(user, 'Show 1 match elsewhere');
 

@@ -11,6 +11,7 @@ import { useKnownPosition } from '../../hooks/useKnownPosition';
 import type { TabScreenProps } from '../../navigation/types';
 import { useServices } from '../../services/ServicesContext';
 import { useDiaryState } from '../../store/DiaryContext';
+import { MaxFontScaleContext } from '../../theme/MaxFontScaleContext';
 import { useTheme } from '../../theme/ThemeProvider';
 import { FilterBar } from './FilterBar';
 import { MapActions } from './MapActions';
@@ -19,6 +20,7 @@ import { MapSearch } from './MapSearch';
 import { PlacePreview } from './PlacePreview';
 import { PreviewSheet } from './PreviewSheet';
 import { SameSpotSheet } from './SameSpotSheet';
+import { useControlFontScale } from './useControlFontScale';
 import { useMapCamera } from './useMapCamera';
 import {
   EMPTY_FILTER,
@@ -33,6 +35,7 @@ export function MapScreen({ navigation, route }: TabScreenProps<'Map'>) {
   const { haptics, views } = useServices();
   const { isDark } = useTheme();
   const tabBarHeight = useBottomInset();
+  const controlFontScale = useControlFontScale();
   const isFocused = useIsFocused();
   const places = useDiaryState(state => state.places);
 
@@ -164,24 +167,27 @@ export function MapScreen({ navigation, route }: TabScreenProps<'Map'>) {
         )}
         <MapBanners
           isFiltered={isFilterActive(filter)}
+          hasPreview={hasPreview}
           matchingPlaces={matchingPlaces}
           viewport={viewport}
           onClearFilter={() => changeFilter(EMPTY_FILTER)}
           onShowMatches={() => camera.fitPlaces(matchingPlaces, true)}
         />
       </MapSearch>
-      {hasPreview && (
-        <PreviewSheet onClose={closePreview}>
-          <PlacePreview place={selectedPlace} position={position} />
-        </PreviewSheet>
-      )}
-      {!hasPreview && !isSearching && (
-        <MapActions
-          hasPlaces={places.size > 0}
-          hasPosition={position !== null}
-          onLocate={handleLocate}
-        />
-      )}
+      <MaxFontScaleContext value={controlFontScale}>
+        {hasPreview && (
+          <PreviewSheet onClose={closePreview}>
+            <PlacePreview place={selectedPlace} position={position} />
+          </PreviewSheet>
+        )}
+        {!hasPreview && !isSearching && (
+          <MapActions
+            hasPlaces={places.size > 0}
+            hasPosition={position !== null}
+            onLocate={handleLocate}
+          />
+        )}
+      </MaxFontScaleContext>
       <SameSpotSheet
         places={sameSpotPlaces}
         onSelect={selectPin}

@@ -7,9 +7,11 @@ import { SearchField } from '../../components/SearchField';
 import { TextButton } from '../../components/TextButton';
 import type { Place } from '../../domain/place';
 import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
+import { MaxFontScaleContext } from '../../theme/MaxFontScaleContext';
 import { useTheme } from '../../theme/ThemeProvider';
 import { CONTROL_HEIGHT, GUTTER, SPACING } from '../../theme/tokens';
 import { SearchResults } from './SearchResults';
+import { useControlFontScale } from './useControlFontScale';
 
 interface MapSearchProps {
   isActive: boolean;
@@ -30,6 +32,7 @@ export function MapSearch({
   const { colors } = useTheme();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const controlFontScale = useControlFontScale();
   const isFocused = useIsFocused();
   const [text, setText] = useState('');
   const query = text.trim();
@@ -63,6 +66,7 @@ export function MapSearch({
           onChangeText={setText}
           onFocus={handleFocus}
           isFloating={!isActive}
+          maxFontSizeMultiplier={controlFontScale}
           style={styles.field}
         />
         {isActive && (
@@ -84,7 +88,9 @@ export function MapSearch({
           />
         </KeyboardAvoidingView>
       ) : (
-        children
+        <MaxFontScaleContext value={controlFontScale}>
+          {children}
+        </MaxFontScaleContext>
       )}
     </View>
   );

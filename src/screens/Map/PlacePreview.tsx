@@ -20,9 +20,6 @@ import { useDiaryState } from '../../store/DiaryContext';
 import { getPlaceRank, getPlaceScore } from '../../store/selectors';
 import { CONTROL_HEIGHT, SPACING } from '../../theme/tokens';
 
-/** Keeps the card, which does not scroll, below the filters on a small phone. */
-const MAX_TEXT_SCALE = 1.5;
-
 /** "#2 of 38 · 6 visits". */
 function useStatusText(place: Place): string {
   const { t } = useTranslation();
@@ -74,27 +71,13 @@ export function PlacePreview({ place, position }: PlacePreviewProps) {
         <View collapsable={false} style={styles.summary}>
           {!isLargeText && <PlaceThumbnail place={place} size={64} />}
           <View style={styles.text}>
-            <Text
-              variant="section"
-              numberOfLines={2}
-              maxFontSizeMultiplier={MAX_TEXT_SCALE}
-            >
+            <Text variant="section" numberOfLines={2}>
               {place.name}
             </Text>
-            <Text
-              variant="caption"
-              color="muted"
-              numberOfLines={2}
-              maxFontSizeMultiplier={MAX_TEXT_SCALE}
-            >
+            <Text variant="caption" color="muted" numberOfLines={2}>
               {formatPlaceSummary(place)}
             </Text>
-            <Text
-              variant="subhead"
-              weight="semibold"
-              color={place.status}
-              maxFontSizeMultiplier={MAX_TEXT_SCALE}
-            >
+            <Text variant="subhead" weight="semibold" color={place.status}>
               {joinDetails([statusText, distanceText])}
             </Text>
           </View>
