@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
+import { AddToListSheet } from '../../components/AddToListSheet';
 import type { Place } from '../../domain/place';
 import type { Visit } from '../../domain/visit';
 import { useBottomInset } from '../../hooks/useBottomInset';
@@ -128,6 +129,11 @@ export function PlaceContent({ place }: PlaceContentProps) {
       <PlaceMenu
         place={place}
         isOpen={openSheet === 'menu'}
+        onClose={closeSheet}
+      />
+      <AddToListSheet
+        placeId={place.id}
+        isOpen={openSheet === 'lists'}
         onClose={closeSheet}
       />
     </>

@@ -16,9 +16,15 @@ import { useSubmit } from '../../../hooks/useSubmit';
 import { updatePlace } from '../../../store/actions/places';
 import { useDiary, useDiaryState } from '../../../store/DiaryContext';
 import { getPlaceRank, getPlaceScore } from '../../../store/selectors';
+import { useTheme } from '../../../theme/ThemeProvider';
 import { GUTTER, RADII, SPACING } from '../../../theme/tokens';
 import { ActionBar } from './ActionBar';
 import { CARD_OVERLAP } from './metrics';
+
+const AVATAR_SIZE = 56;
+
+/** A longer name is set in smaller type. */
+const LONG_NAME_LENGTH = 32;
 
 interface HeaderCardProps {
   place: Place;
@@ -32,6 +38,7 @@ export function HeaderCard({
   onAddToList,
 }: HeaderCardProps) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const { formatCount, formatPrice, joinDetails } = useFormatters();
   const navigation = useNavigation();
   const diary = useDiary();
@@ -50,11 +57,19 @@ export function HeaderCard({
 
   return (
     <GlassCard style={styles.card}>
+      {/* Without a visit photo, the cover already shows the avatar. */}
+      {place.avatar && place.cover && (
+        <View style={[styles.avatar, { backgroundColor: colors.card }]}>
+          <PlaceThumbnail place={place} size={AVATAR_SIZE} />
+        </View>
+      )}
       <View style={isLargeText ? styles.stackedSummary : styles.summary}>
-        {/* Without a visit photo, the cover already shows the avatar. */}
-        {place.avatar && place.cover && <PlaceThumbnail place={place} />}
         <View style={isLargeText ? styles.stackedText : styles.text}>
-          <Text role="heading" variant="title">
+          <Text
+            role="heading"
+            variant={place.name.length > LONG_NAME_LENGTH ? 'section' : 'title'}
+            maxFontSizeMultiplier={1.6}
+          >
             {place.name}
           </Text>
           <Text variant="subhead" color="muted">
@@ -122,6 +137,15 @@ const styles = StyleSheet.create({
     marginTop: -CARD_OVERLAP,
     marginBottom: SPACING.sm,
     marginHorizontal: GUTTER,
+  },
+  // Overlaps the top edge of the card.
+  avatar: {
+    alignSelf: 'flex-start',
+    marginTop: -AVATAR_SIZE,
+    marginBottom: -SPACING.md,
+    marginLeft: -SPACING.xs,
+    padding: SPACING.xs,
+    borderRadius: RADII.md + SPACING.xs,
   },
   summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   stackedSummary: { alignItems: 'flex-start', gap: SPACING.md },

@@ -19,7 +19,10 @@ interface TabPlaceholderProps {
   onLogVisit: () => void;
 }
 
-/** The loading, error or empty state of a tab that has no rows. */
+/**
+ * The loading, error or empty state of a tab that has no rows. Each is wrapped in a View,
+ * because it would otherwise centre itself in the list's height, below the visible area.
+ */
 export function TabPlaceholder({
   tab,
   visitQuery,
@@ -35,7 +38,11 @@ export function TabPlaceholder({
     );
   }
   if (visitQuery.status === 'error') {
-    return <ErrorState onRetry={visitQuery.retry} />;
+    return (
+      <View>
+        <ErrorState onRetry={visitQuery.retry} />
+      </View>
+    );
   }
   const [latestVisit] = visitQuery.data;
   const action = latestVisit
@@ -46,14 +53,16 @@ export function TabPlaceholder({
       }
     : { label: t('placeDetail.visits.logFirst'), onPress: onLogVisit };
   return (
-    <EmptyState
-      illustration={
-        <IconCircle icon={EMPTY_ICONS[tab]} tone="primary" size={64} />
-      }
-      title={t(`placeDetail.${tab}.emptyTitle`)}
-      message={t(`placeDetail.${tab}.emptyMessage`)}
-      action={action}
-    />
+    <View>
+      <EmptyState
+        illustration={
+          <IconCircle icon={EMPTY_ICONS[tab]} tone="primary" size={64} />
+        }
+        title={t(`placeDetail.${tab}.emptyTitle`)}
+        message={t(`placeDetail.${tab}.emptyMessage`)}
+        action={action}
+      />
+    </View>
   );
 }
 
