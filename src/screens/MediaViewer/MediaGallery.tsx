@@ -69,6 +69,12 @@ export function MediaGallery({ visit, initialIndex }: MediaGalleryProps) {
     [close],
   );
 
+  function selectIndex(index: number) {
+    // The gallery reports its index only after a round trip to the UI thread.
+    setActiveIndex(index);
+    galleryRef.current?.setIndex(index);
+  }
+
   const toggleBars = useCallback(
     () => setAreBarsVisible(areVisible => !areVisible),
     [],
@@ -102,7 +108,7 @@ export function MediaGallery({ visit, initialIndex }: MediaGalleryProps) {
         <ViewerBars
           visit={visit}
           activeIndex={activeIndex}
-          onSelectIndex={index => galleryRef.current?.setIndex(index)}
+          onSelectIndex={selectIndex}
           onClose={close}
         >
           {video && !playback.hasFailed && (
