@@ -1,3 +1,4 @@
+import { inboxItemSchema } from '../../src/domain/inboxItem';
 import { MAX_NOTE_LENGTH, MAX_PLACE_NAME_LENGTH } from '../../src/domain/place';
 import { findCaptures, reportDifferences } from './comparison';
 import type { SourceTree } from './sourceTree';
@@ -14,6 +15,7 @@ function checkInboxFormat(tree: SourceTree): string[] {
     findCaptures(kotlin, new RegExp(`${name} = ([\\d_]+)`, 'g')).map(digits =>
       digits.replaceAll('_', ''),
     );
+  const fieldNames = Object.keys(inboxItemSchema.shape);
   const nameLimit = [String(MAX_PLACE_NAME_LENGTH)];
   const noteLimit = [String(MAX_NOTE_LENGTH)];
 
@@ -21,7 +23,12 @@ function checkInboxFormat(tree: SourceTree): string[] {
     ...reportDifferences(
       'Inbox fields in Kotlin',
       findCaptures(kotlin, /\.put\("(\w+)"/g),
+      fieldNames,
+    ),
+    ...reportDifferences(
+      'Inbox fields in Swift',
       findCaptures(swift, SWIFT_FIELD),
+      fieldNames,
     ),
     ...reportDifferences(
       'Name limit in Swift',

@@ -6,6 +6,7 @@ import {
 import { useMemo } from 'react';
 import { OverlayProvider } from '../components/overlays/OverlayProvider';
 import { useTheme } from '../theme/ThemeProvider';
+import { ExternalEvents } from './externalEvents/ExternalEvents';
 import { RootNavigator } from './RootNavigator';
 
 export function AppNavigation() {
@@ -29,6 +30,7 @@ export function AppNavigation() {
     <NavigationContainer theme={navigationTheme}>
       <OverlayProvider>
         <RootNavigator />
+        <ExternalEvents />
       </OverlayProvider>
     </NavigationContainer>
   );
