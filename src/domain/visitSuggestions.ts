@@ -2,6 +2,7 @@ import type { Coordinates } from './geo';
 import { findNearbyPlaces } from './nearestPlace';
 import type { Person } from './person';
 import type { Place } from './place';
+import { summarizeDishes } from './summarizeDishes';
 import { toMatchKey } from './text';
 import type { Dish, Visit } from './visit';
 
@@ -69,21 +70,14 @@ export function sortPeopleByPlaceCount(
   );
 }
 
-/** The dishes of `visits` (newest first) that are not in `listedDishes`, each as last recorded. */
+/** The dishes of `visits`, newest first, that are not in `listedDishes`. Favourites lead. */
 export function suggestDishes(
-  visits: readonly Pick<Visit, 'dishes'>[],
+  visits: readonly Pick<Visit, 'date' | 'dishes'>[],
   listedDishes: readonly Dish[],
 ): Dish[] {
-  const seenKeys = new Set(listedDishes.map(dish => toMatchKey(dish.name)));
-  const suggestions: Dish[] = [];
-  for (const dish of visits.flatMap(visit => visit.dishes)) {
-    const key = toMatchKey(dish.name);
-    if (!seenKeys.has(key)) {
-      seenKeys.add(key);
-      suggestions.push(dish);
-    }
-  }
-  return suggestions
-    .sort((first, second) => Number(second.again) - Number(first.again))
-    .slice(0, MAX_DISH_COUNT);
+  const listedKeys = new Set(listedDishes.map(dish => toMatchKey(dish.name)));
+  return summarizeDishes(visits)
+    .filter(summary => !listedKeys.has(summary.matchKey))
+    .slice(0, MAX_DISH_COUNT)
+    .map(({ name, again }) => ({ name, again }));
 }

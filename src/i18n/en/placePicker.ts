@@ -15,6 +15,6 @@ export const placePicker = {
   },
   noMatches: {
     title: 'Not in your places',
-    message: 'Try another spelling, or add it as a new place.',
+    message: 'Try another spelling, or add it now.',
   },
 } as const;

@@ -81,9 +81,9 @@ export function DishRow({ control, index, onRemove, onSubmit }: DishRowProps) {
           style={styles.removeButton}
         />
       </View>
-      {isStacked && againToggle}
+      {isStacked && <View style={styles.line}>{againToggle}</View>}
       {fieldState.error && (
-        <View style={styles.error}>
+        <View style={styles.line}>
           <FieldError
             message={t('visitEditor.tooLong', { limit: MAX_DISH_NAME_LENGTH })}
           />
@@ -98,5 +98,5 @@ const styles = StyleSheet.create({
   input: { marginRight: SPACING.sm },
   toggle: { alignSelf: 'flex-start', justifyContent: 'center' },
   removeButton: { marginRight: -SPACING.md },
-  error: { paddingBottom: SPACING.sm },
+  line: { paddingBottom: SPACING.sm },
 });

@@ -8,6 +8,7 @@ import { ChipRow } from '../../components/ChipRow';
 import { Text } from '../../components/Text';
 import type { Dish } from '../../domain/visit';
 import { suggestDishes } from '../../domain/visitSuggestions';
+import { useLargeText } from '../../hooks/useLargeText';
 import type { Diary } from '../../store/diary';
 import { getPlaceVisits } from '../../store/queries/visits';
 import { useVisitQuery } from '../../store/useVisitQuery';
@@ -26,6 +27,7 @@ export function DishSuggestions({
   onSelect,
 }: DishSuggestionsProps) {
   const { t } = useTranslation();
+  const isLargeText = useLargeText();
   const visits = useVisitQuery(
     useCallback((diary: Diary) => getPlaceVisits(diary, placeId), [placeId]),
   );
@@ -36,9 +38,11 @@ export function DishSuggestions({
   }
   return (
     <ChipRow style={styles.row}>
-      <Text variant="caption" color="muted" style={styles.label}>
-        {t('visitEditor.dishes.earlier')}
-      </Text>
+      {!isLargeText && (
+        <Text variant="caption" color="muted" style={styles.label}>
+          {t('visitEditor.dishes.earlier')}
+        </Text>
+      )}
       {suggestions.map(dish => (
         <Chip
           key={dish.name}

@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef } from 'react';
-import type { FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type ScrollView } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
@@ -27,10 +25,11 @@ import { NoteField } from './NoteField';
 import { PlaceField } from './PlaceField';
 import { PlacePicker } from './PlacePicker';
 import { showSavedVisit } from './showSavedVisit';
+import { useErrorScroll } from './useErrorScroll';
 import { useVisitForm } from './useVisitForm';
 import { useVisitMedia } from './useVisitMedia';
 import { useVisitPlace } from './useVisitPlace';
-import type { VisitFormOutput, VisitFormValues } from './visitFormValues';
+import type { VisitFormOutput } from './visitFormValues';
 
 interface VisitFormProps {
   /** Null logs a new visit. */
@@ -42,7 +41,7 @@ export function VisitForm({ visit }: VisitFormProps) {
   const navigation =
     useNavigation<RootScreenProps<'VisitEditor'>['navigation']>();
   const diary = useDiary();
-  const scrollRef = useRef<ScrollView>(null);
+  const { scrollRef, registerSection, scrollToError } = useErrorScroll();
   const { control, formState, handleSubmit, setFocus } = useVisitForm(visit);
   const media = useVisitMedia(visit?.media ?? []);
   const visitPlace = useVisitPlace(visit?.placeId);
@@ -74,15 +73,8 @@ export function VisitForm({ visit }: VisitFormProps) {
     }
   }
 
-  /** The form focuses an invalid text field by itself, but the date has no input. */
-  function revealDateError(errors: FieldErrors<VisitFormValues>) {
-    if (errors.date) {
-      scrollRef.current?.scrollTo({ y: 0 });
-    }
-  }
-
   const { submit, isBusy } = useSubmit(() =>
-    handleSubmit(saveFields, revealDateError)(),
+    handleSubmit(saveFields, scrollToError)(),
   );
 
   function handleDeleted() {
@@ -108,23 +100,35 @@ export function VisitForm({ visit }: VisitFormProps) {
         />
       }
     >
-      <Card padding="none">
-        <PlaceField
-          place={place}
-          position={visit ? null : visitPlace.position}
-          isLocating={visitPlace.isLocating}
-          onPress={visitPlace.openPicker}
-        />
-        <View style={styles.divider}>
-          <Divider />
-        </View>
-        <DateField control={control} />
-      </Card>
+      <View ref={registerSection('date')}>
+        <Card padding="none">
+          <PlaceField
+            place={place}
+            position={visit ? null : visitPlace.position}
+            isLocating={visitPlace.isLocating}
+            onPress={visitPlace.openPicker}
+          />
+          <View style={styles.divider}>
+            <Divider />
+          </View>
+          <DateField control={control} />
+        </Card>
+      </View>
       <MediaField media={media} />
-      <DishesField control={control} setFocus={setFocus} placeId={place?.id} />
+      <View ref={registerSection('dishes')}>
+        <DishesField
+          control={control}
+          setFocus={setFocus}
+          placeId={place?.id}
+        />
+      </View>
       <CompanionsField control={control} />
-      <AmountField control={control} />
-      <NoteField control={control} />
+      <View ref={registerSection('spent')}>
+        <AmountField control={control} />
+      </View>
+      <View ref={registerSection('note')}>
+        <NoteField control={control} />
+      </View>
       {visit && (
         <DeleteVisitButton visitId={visit.id} onDeleted={handleDeleted} />
       )}

@@ -41,5 +41,7 @@ export function useVisitForm(visit: Visit | null) {
   return useForm<VisitFormValues, unknown, VisitFormOutput>({
     ...formOptions,
     mode: 'onTouched',
+    // `useErrorScroll` reveals the first error, which can belong to a field without an input.
+    shouldFocusError: false,
   });
 }
