@@ -12,9 +12,11 @@ export type QueryResult<Data> = QueryState<Data> & { retry: () => void };
 /**
  * Runs `query`, and again whenever it or any visit changes, so `query` must be memoized.
  * The previous result stays in place until the next one arrives.
+ * Nothing runs while `isEnabled` is false, which spares a covered screen an expensive query.
  */
 export function useVisitQuery<Data>(
   query: (diary: Diary) => Promise<Data>,
+  isEnabled = true,
 ): QueryResult<Data> {
   const diary = useDiary();
   const visitRevision = useDiaryState(state => state.visitRevision);
@@ -24,6 +26,9 @@ export function useVisitQuery<Data>(
   });
 
   useEffect(() => {
+    if (!isEnabled) {
+      return;
+    }
     let isCurrent = true;
     const settle = (nextState: QueryState<Data>) => {
       if (isCurrent) {
@@ -37,7 +42,7 @@ export function useVisitQuery<Data>(
     return () => {
       isCurrent = false;
     };
-  }, [diary, query, visitRevision, retryCount]);
+  }, [diary, isEnabled, query, visitRevision, retryCount]);
 
   const retry = useCallback(() => setRetryCount(count => count + 1), []);
   return { ...queryState, retry };
