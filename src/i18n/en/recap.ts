@@ -1,1 +1,51 @@
-export const recap = {} as const;
+export const recap = {
+  previous: 'Previous card',
+  next: 'Next card',
+  position: 'Card {{position}} of {{total}}: {{subject}}',
+  shareFailed: 'Couldn’t make the image. Try again.',
+  empty: {
+    title: 'No visits in {{year}}',
+    message: 'Log a visit, and that year gets its recap.',
+  },
+  visits: {
+    subject: 'Total visits',
+    lead: 'You ate out',
+    unit_one: 'time',
+    unit_other: 'times',
+    highlight_one: '{{count, number}} day worth remembering',
+    highlight_other: '{{count, number}} days worth remembering',
+    detail: 'at {{places}}',
+  },
+  newPlaces: {
+    subject: 'New places',
+    title_one: '{{count, number}} new place on your map',
+    title_other: '{{count, number}} new places on your map',
+    highlight: 'It began with',
+    overflow: '+{{count, number}}',
+  },
+  topPlace: {
+    subject: 'Top place',
+    title: 'Nothing beat\n{{name}}',
+    highlight: '#{{rank}} of {{total}} in your ranking',
+    detail_one: 'One visit was all it took.',
+    detail_other: 'You went {{count, number}} times.',
+  },
+  topCuisine: {
+    subject: 'Top cuisine',
+    lead: 'Always in the mood for',
+  },
+  topCompanion: {
+    subject: 'Top companion',
+    title: 'Better with\n{{name}}',
+    you: 'You',
+    highlight: '{{visits}} together',
+  },
+  bestMonth: {
+    subject: 'Best month',
+    title: '{{month}} was your month',
+    highlight: '{{visits}} in one month',
+    detail: 'No month was busier.',
+  },
+  runnersUp_one: 'Then came {{first}}.',
+  runnersUp_other: 'Then came {{first}} and {{second}}.',
+} as const;

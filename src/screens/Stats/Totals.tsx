@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { Stats } from '../../domain/stats';
+import { useFormatters } from '../../hooks/useFormatters';
+import { SPACING } from '../../theme/tokens';
+import { FigureTile } from './FigureTile';
+
+/** Four tiles need this window width at the default text size. */
+const MIN_SINGLE_ROW_WIDTH = 360;
+
+/** The largest count that fits a quarter of the row. */
+const MAX_SINGLE_ROW_COUNT = 9999;
+
+interface TotalsProps {
+  stats: Stats;
+}
+
+export function Totals({ stats }: TotalsProps) {
+  const { t } = useTranslation();
+  const { formatCount, formatMonthHeading, formatShortMonthName } =
+    useFormatters();
+  const { width, fontScale } = useWindowDimensions();
+  const month = stats.bestMonth?.month;
+  const isSingleRow =
+    width >= MIN_SINGLE_ROW_WIDTH * fontScale &&
+    stats.visitCount <= MAX_SINGLE_ROW_COUNT;
+  const tileStyle = isSingleRow ? styles.quarter : styles.half;
+  return (
+    <View style={styles.tiles}>
+      <FigureTile
+        name={t('stats.totals.visits')}
+        value={formatCount(stats.visitCount)}
+        style={tileStyle}
+      />
+      <FigureTile
+        name={t('stats.totals.places')}
+        value={formatCount(stats.placeCount)}
+        style={tileStyle}
+      />
+      <FigureTile
+        name={t('stats.totals.areas')}
+        value={formatCount(stats.areas.length)}
+        style={tileStyle}
+      />
+      <FigureTile
+        name={t('stats.totals.bestMonth')}
+        value={month ? formatShortMonthName(month) : t('stats.totals.noValue')}
+        spokenValue={
+          month ? formatMonthHeading(month) : t('stats.totals.noValueLabel')
+        }
+        style={tileStyle}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  quarter: { flexBasis: '20%' },
+  half: { flexBasis: '40%' },
+});

@@ -1,0 +1,102 @@
+import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Emoji } from '../../components/Emoji';
+import { IconCircle } from '../../components/IconCircle';
+import { ListRow } from '../../components/ListRow';
+import { PersonAvatar } from '../../components/PersonAvatar';
+import { getCuisineEmoji } from '../../domain/cuisines';
+import type { NamedCount } from '../../domain/stats';
+import { useFormatters } from '../../hooks/useFormatters';
+import type { ColorName } from '../../theme/colors';
+import { BarRow } from './BarRow';
+import { ListCard } from './ListCard';
+
+/** Above this count, a value is too wide to share a line with its bar. */
+const MAX_INLINE_COUNT = 999;
+
+interface CountCardProps {
+  /** Highest count first. */
+  entries: readonly NamedCount[];
+}
+
+interface VisitChartCardProps extends CountCardProps {
+  subject: 'cuisines' | 'companions';
+  color: ColorName;
+  renderLeading: (name: string) => ReactNode;
+}
+
+const getName = (entry: NamedCount) => entry.name;
+
+function VisitChartCard({
+  entries,
+  subject,
+  color,
+  renderLeading,
+}: VisitChartCardProps) {
+  const { t } = useTranslation();
+  const { formatCount } = useFormatters();
+  const maxCount = entries[0]?.count ?? 0;
+  return (
+    <ListCard
+      title={t(`stats.${subject}.title`)}
+      detail={t(`stats.${subject}.detail`)}
+      emptyMessage={t(`stats.${subject}.empty`)}
+      entries={entries}
+      getKey={getName}
+      renderEntry={({ name, count }) => (
+        <BarRow
+          name={name}
+          value={formatCount(count)}
+          spokenValue={t('common.visitCount', { count })}
+          fraction={count / maxCount}
+          color={color}
+          leading={renderLeading(name)}
+          isStacked={maxCount > MAX_INLINE_COUNT}
+        />
+      )}
+    />
+  );
+}
+
+export function CuisinesCard({ entries }: CountCardProps) {
+  return (
+    <VisitChartCard
+      entries={entries}
+      subject="cuisines"
+      color="primary"
+      renderLeading={name => <Emoji emoji={getCuisineEmoji(name)} size={17} />}
+    />
+  );
+}
+
+export function CompanionsCard({ entries }: CountCardProps) {
+  return (
+    <VisitChartCard
+      entries={entries}
+      subject="companions"
+      color="wantPin"
+      renderLeading={name => <PersonAvatar name={name} size={24} />}
+    />
+  );
+}
+
+export function AreasCard({ entries }: CountCardProps) {
+  const { t } = useTranslation();
+  return (
+    <ListCard
+      title={t('stats.areas.title')}
+      detail={t('stats.areas.count', { count: entries.length })}
+      emptyMessage={t('stats.areas.empty')}
+      entries={entries}
+      getKey={getName}
+      renderEntry={({ name, count }) => (
+        <ListRow
+          label={name}
+          value={t('common.placeCount', { count })}
+          leading={<IconCircle icon={faLocationDot} tone="been" size={32} />}
+        />
+      )}
+    />
+  );
+}
