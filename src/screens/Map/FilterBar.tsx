@@ -63,7 +63,7 @@ export const FilterBar = memo(function FilterBarContent({
         options={PRICES.map(price => ({
           value: price,
           label: formatPrice(price),
-          detail: t(`map.filter.priceLevel.${price}`),
+          detail: t(`map.filter.priceLevel${price}`),
         }))}
         values={filter.prices}
         onChange={prices => onChange({ ...filter, prices })}

@@ -6,6 +6,7 @@ import { seedPlace, seedRankedPlace, seedVisit } from '../../../test/seed';
 import { openTestDiary, type TestDiary } from '../../../test/testDiary';
 import { createList } from '../../store/actions/lists';
 import { deletePlace } from '../../store/actions/places';
+import { updateSettings } from '../../store/actions/settings';
 
 const NEARBY = { lat: 41.9025, lng: -87.6615 };
 const FURTHER_WEST = { lat: 41.9, lng: -87.672 };
@@ -211,6 +212,15 @@ describe('search', () => {
 });
 
 describe('camera', () => {
+  it('reopens where it was left', async () => {
+    await seedPlace(diary, 'Bistro', { location: PARIS });
+    await updateSettings(diary, { mapCamera: { center: PARIS, zoom: 14 } });
+
+    await renderNavigator(diary);
+
+    expect(getPinLabels()).toEqual(['Bistro, Want']);
+  });
+
   it('opens on the saved places without a position', async () => {
     diary.services.geolocation.setPermissionGranted(false);
     await renderNavigator(diary);

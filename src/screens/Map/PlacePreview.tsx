@@ -89,15 +89,15 @@ export function PlacePreview({ place, position }: PlacePreviewProps) {
       <View style={styles.buttons}>
         <Button
           label={t('common.logVisit')}
-          icon={faPen}
+          icon={isLargeText ? undefined : faPen}
           onPress={() => navigation.navigate('VisitEditor', { placeId })}
-          style={styles.button}
+          style={styles.visitButton}
         />
         <Button
           label={t('map.preview.details')}
           variant="tinted"
           onPress={openDetail}
-          style={styles.button}
+          style={styles.detailsButton}
         />
         <IconButton
           icon={location ? faDiamondTurnRight : faLocationDot}
@@ -117,9 +117,9 @@ const styles = StyleSheet.create({
   text: { flex: 1, gap: 2 },
   buttons: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     gap: SPACING.sm,
     marginTop: SPACING.lg,
   },
-  button: { flexGrow: 1 },
+  visitButton: { flexGrow: 1, flexShrink: 1 },
+  detailsButton: { flexGrow: 1 },
 });

@@ -68,6 +68,8 @@ export function SearchResults({
       ListEmptyComponent={
         <EmptyState
           {...emptyText}
+          // Without an illustration, the action stays above the keyboard.
+          illustration={null}
           action={{
             label: t(hasQuery ? 'map.search.addQuery' : 'common.addPlace'),
             icon: faPlus,
