@@ -9,6 +9,7 @@ import {
   type LinkPayload,
 } from './listLink';
 import type { PlaceDraft } from './place';
+import { listNameSchema } from './schemas';
 
 const COORDINATE_DECIMAL_COUNT = 5;
 
@@ -52,9 +53,10 @@ function createUrl(payload: LinkPayload): string | null {
 
 /** Encodes the first pinned places of a list: 50, or fewer if they exceed the size limits. */
 export function encodeListLink(
-  name: string,
+  listName: string,
   places: readonly ListedPlace[],
 ): EncodedListLink {
+  const name = listNameSchema.parse(listName);
   const pinnedPlaces = toPayloadPlaces(places);
   const sharedPlaces = pinnedPlaces.slice(0, MAX_LINK_PLACE_COUNT);
   let url = createUrl({ v: 1, name, places: sharedPlaces });

@@ -1,1 +1,91 @@
-export const decide = {} as const;
+export const decide = {
+  title: 'Where to?',
+  empty: {
+    title: 'Nothing to choose from yet',
+    message:
+      'Add a few places you love or want to try, and Platemark picks three for you.',
+  },
+  modeLabel: 'Kind of place',
+  mode: { favourite: 'Favourite', new: 'New' },
+  mood: {
+    comfort: 'Comfort',
+    celebrate: 'Celebrate',
+    quick: 'Quick',
+    adventurous: 'Adventurous',
+  },
+  moodMeaning: {
+    celebrate: 'Places priced $$$ or $$$$',
+    quick: 'Cafés, and places priced $',
+    noCuisines: 'No cuisines chosen yet',
+  },
+  moodCuisines: {
+    edit: 'Edit {{mood}} cuisines',
+    title: '{{mood}} cuisines',
+    message: 'Choose what this mood means to you.',
+    search: 'Search cuisines',
+  },
+  filterSelection: '{{title}}: {{selection}}',
+  price: {
+    title: 'Price',
+    message: 'A limit leaves out places that have no price.',
+    any: 'Any price',
+    upTo: 'Up to {{price}}',
+  },
+  area: {
+    title: 'Area',
+    any: 'Anywhere',
+    within: 'Within {{distance}} km',
+    aroundYou: 'Around where you are now',
+    search: 'Search areas',
+    locating: 'Finding where you are',
+  },
+  person: {
+    title: 'Going with',
+    any: 'Anyone',
+    with: 'With {{name}}',
+    favouriteMessage: 'Shows favourites that you’ve been to together.',
+    newMessage: 'Shows new places in cuisines that you’ve eaten together.',
+    none: 'Add companions to a visit, and they appear here.',
+    newExplanation: 'New places in cuisines you’ve eaten with {{name}}.',
+  },
+  results: {
+    today: 'Today’s three',
+    tonight: 'Tonight’s three',
+    few: 'What fits',
+    label: 'Suggestions',
+    matchCount_one: 'from {{count, number}} match',
+    matchCount_other: 'from {{count, number}} matches',
+    shuffle: 'Shuffle',
+    shuffled: 'New suggestions',
+    noOthers: 'These are your only matches.',
+    othersAreRecent: 'You’ve been to the other matches in the last two weeks.',
+  },
+  reason: {
+    notSince: 'Not since {{month}}',
+    visitedRecently: 'Last visit: {{date}}',
+    savedIn: 'On your list since {{month}}',
+    orderAgain: 'Order again: {{dishName}}',
+    rank: 'Your #{{rank}} overall',
+    sharedCuisine: 'You’ve had {{cuisine}} together',
+    untriedCuisine: 'New to you: {{cuisine}}',
+    likeFavourite: 'If you liked {{favouriteName}}',
+    nearby: 'A short walk away',
+  },
+  widen: {
+    title: 'Widen filters',
+    exclusion_one: '“{{filter}}” rules out {{count, number}} place.',
+    exclusion_other: '“{{filter}}” rules out {{count, number}} places.',
+    relax: {
+      mood: 'Try any mood',
+      maxPrice: 'Try any price',
+      area: 'Try anywhere',
+      personId: 'Try with anyone',
+    },
+    smallPool: {
+      favourite:
+        'Favourites are the top third of your ranking. Rank more places to get three.',
+      new: 'New draws from the places you want to try. Save a few more to get three.',
+    },
+    switchTo: { favourite: 'Try a favourite', new: 'Try somewhere new' },
+  },
+} as const;

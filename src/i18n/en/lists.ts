@@ -72,7 +72,7 @@ export const lists = {
   },
   picker: {
     search: 'Search your places',
-    confirm_zero: 'Choose places to add',
+    choose: 'Choose places to add',
     confirm_one: 'Add {{count, number}} place',
     confirm_other: 'Add {{count, number}} places',
     emptyTitle: 'No places to add',

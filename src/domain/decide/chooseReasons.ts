@@ -1,0 +1,123 @@
+import { getCuisineKey } from '../cuisines';
+import { getDistanceMeters } from '../geo';
+import type { Place } from '../place';
+import { toVisitDate } from '../visitDate';
+import { wasVisitedRecently } from './drawSuggestions';
+import {
+  getSharedCuisines,
+  matchCuisines,
+  type DecideContext,
+  type DecideFilters,
+} from './filters';
+import { getPool } from './findCandidates';
+
+const LONG_ABSENCE_MS = 45 * 24 * 60 * 60 * 1000;
+const NEARBY_METERS = 1000;
+
+/** Each `date` is a visit date. */
+export type Reason =
+  | { kind: 'notSince' | 'visitedRecently' | 'savedIn'; date: string }
+  | { kind: 'orderAgain'; dishName: string }
+  | { kind: 'rank'; rank: number }
+  | { kind: 'sharedCuisine' | 'untriedCuisine'; cuisine: string }
+  | { kind: 'likeFavourite'; favouriteName: string }
+  | { kind: 'nearby' };
+
+export interface ReasonContext extends DecideContext {
+  now: Date;
+  /** By place id, a dish that the user would order again. */
+  dishNames: ReadonlyMap<string, string>;
+}
+
+export interface Suggestion {
+  place: Place;
+  reason: Reason;
+}
+
+/** The reasons that apply to a place, strongest first, and one that always applies. */
+interface ReasonChoices {
+  preferred: Reason[];
+  fallback: Reason;
+}
+
+function findCommonCuisine(place: Place, cuisines: readonly string[]) {
+  return place.cuisines.find(cuisine =>
+    cuisines.some(other => getCuisineKey(other) === getCuisineKey(cuisine)),
+  );
+}
+
+function listFavouriteReasons(
+  place: Place,
+  { now, dishNames, rankedPlaces }: ReasonContext,
+): ReasonChoices {
+  const preferred: Reason[] = [];
+  const date = place.lastVisitDate;
+  if (date && wasVisitedRecently(place, now)) {
+    preferred.push({ kind: 'visitedRecently', date });
+  }
+  if (date && now.getTime() - Date.parse(date) >= LONG_ABSENCE_MS) {
+    preferred.push({ kind: 'notSince', date });
+  }
+  const dishName = dishNames.get(place.id);
+  if (dishName) {
+    preferred.push({ kind: 'orderAgain', dishName });
+  }
+  const rank = rankedPlaces.indexOf(place) + 1;
+  return { preferred, fallback: { kind: 'rank', rank } };
+}
+
+function listNewReasons(
+  place: Place,
+  sharedCuisines: readonly string[],
+  context: ReasonContext,
+): ReasonChoices {
+  const { places, position } = context;
+  const preferred: Reason[] = [];
+  const sharedCuisine = findCommonCuisine(place, sharedCuisines);
+  if (sharedCuisine) {
+    preferred.push({ kind: 'sharedCuisine', cuisine: sharedCuisine });
+  }
+  const hasSameCuisine = matchCuisines(place.cuisines);
+  const favourite = getPool('favourite', context).find(hasSameCuisine);
+  if (favourite) {
+    preferred.push({ kind: 'likeFavourite', favouriteName: favourite.name });
+  }
+  const [cuisine] = place.cuisines;
+  const isTried = (other: Place) =>
+    other.status === 'been' && hasSameCuisine(other);
+  if (cuisine && !places.some(isTried)) {
+    preferred.push({ kind: 'untriedCuisine', cuisine });
+  }
+  if (
+    position &&
+    place.location &&
+    getDistanceMeters(position, place.location) <= NEARBY_METERS
+  ) {
+    preferred.push({ kind: 'nearby' });
+  }
+  const date = toVisitDate(new Date(place.createdAt));
+  return { preferred, fallback: { kind: 'savedIn', date } };
+}
+
+/** Gives each place its strongest reason of a kind that no earlier card uses. */
+export function chooseReasons(
+  places: readonly Place[],
+  { mode, personId }: DecideFilters,
+  context: ReasonContext,
+): Suggestion[] {
+  const sharedCuisines =
+    mode === 'new' && personId !== null
+      ? getSharedCuisines(context.places, personId)
+      : [];
+  const usedKinds = new Set<Reason['kind']>();
+  return places.map(place => {
+    const { preferred, fallback } =
+      mode === 'favourite'
+        ? listFavouriteReasons(place, context)
+        : listNewReasons(place, sharedCuisines, context);
+    const reason =
+      preferred.find(({ kind }) => !usedKinds.has(kind)) ?? fallback;
+    usedKinds.add(reason.kind);
+    return { place, reason };
+  });
+}

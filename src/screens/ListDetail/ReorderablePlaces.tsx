@@ -1,0 +1,69 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
+import ReorderableList from 'react-native-reorderable-list';
+import { Text } from '../../components/Text';
+import type { Place } from '../../domain/place';
+import { GUTTER, SPACING } from '../../theme/tokens';
+import { ListPlaceRow, type PlaceHandlers } from './ListPlaceRow';
+
+/** Just after a row's long press, so that until then a swipe scrolls or goes back. */
+const PAN_DELAY_MS = 520;
+
+interface ReorderablePlacesProps extends PlaceHandlers {
+  places: Place[];
+  header: ReactElement;
+}
+
+export function ReorderablePlaces({
+  places,
+  header,
+  ...handlers
+}: ReorderablePlacesProps) {
+  const { t } = useTranslation();
+  const panGesture = useMemo(
+    () => Gesture.Pan().activateAfterLongPress(PAN_DELAY_MS),
+    [],
+  );
+  return (
+    <ReorderableList
+      data={places}
+      keyExtractor={place => place.id}
+      panGesture={panGesture}
+      shouldUpdateActiveItem
+      onReorder={({ from, to }) => {
+        const place = places[from];
+        if (place) {
+          handlers.onMove(place.id, to);
+        }
+      }}
+      renderItem={({ item, index }) => (
+        <ListPlaceRow
+          {...handlers}
+          place={item}
+          index={index}
+          isLast={index === places.length - 1}
+        />
+      )}
+      ListHeaderComponent={<View style={styles.header}>{header}</View>}
+      ListFooterComponent={
+        places.length > 1 ? (
+          <Text
+            variant="caption"
+            color="muted"
+            align="center"
+            style={styles.hint}
+          >
+            {t('lists.detail.reorderHint')}
+          </Text>
+        ) : null
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: GUTTER, paddingBottom: SPACING.xs },
+  hint: { padding: SPACING.lg },
+});
