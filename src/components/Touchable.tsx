@@ -14,6 +14,8 @@ interface TouchableProps extends Omit<
 > {
   onPress: () => void;
   isDisabled?: boolean;
+  /** Replaces the dimming of a disabled control. */
+  disabledStyle?: StyleProp<ViewStyle>;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
@@ -22,6 +24,7 @@ interface TouchableProps extends Omit<
 export function Touchable({
   onPress,
   isDisabled = false,
+  disabledStyle = styles.disabled,
   role = 'button',
   style,
   ...pressableProps
@@ -36,7 +39,7 @@ export function Touchable({
         styles.target,
         style,
         pressed && styles.pressed,
-        isDisabled && styles.disabled,
+        isDisabled && disabledStyle,
       ]}
     />
   );
