@@ -50,13 +50,13 @@ export const VisitRow = memo(function VisitRowContent({
         .filter(Boolean)
         .join(', ')}
       onPress={() => onPress(visit)}
-      style={styles.row}
+      style={[styles.container, !isLargeText && styles.row]}
     >
       <PlaceThumbnail
         place={{ ...place, cover, avatar: cover ? null : place.avatar }}
-        size={isLargeText ? 36 : 56}
+        size={56}
       />
-      <View style={styles.text}>
+      <View style={!isLargeText && styles.text}>
         <View style={!isLargeText && styles.titleLine}>
           <Text
             variant="headline"
@@ -85,12 +85,8 @@ export const VisitRow = memo(function VisitRowContent({
 });
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingVertical: SPACING.md,
-  },
+  container: { gap: SPACING.md, paddingVertical: SPACING.md },
+  row: { flexDirection: 'row', alignItems: 'center' },
   text: { flex: 1 },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   name: { flexGrow: 1, flexShrink: 1 },

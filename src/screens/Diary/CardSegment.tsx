@@ -19,7 +19,7 @@ export function CardSegment({ isFirst, isLast, children }: CardSegmentProps) {
         styles.segment,
         { backgroundColor: colors.card, borderColor: colors.divider },
         isFirst && styles.first,
-        isLast && styles.last,
+        isLast ? styles.last : styles.overlapping,
       ]}
     >
       {children}
@@ -39,6 +39,8 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADII.lg,
     borderTopRightRadius: RADII.lg,
   },
+  // Reaches under the next segment, so that pixel rounding leaves no seam.
+  overlapping: { paddingBottom: 1, marginBottom: -1 },
   last: {
     borderBottomWidth: 1,
     borderBottomLeftRadius: RADII.lg,

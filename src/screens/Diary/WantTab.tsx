@@ -9,9 +9,10 @@ import { filterPlaces } from '../../domain/filterPlaces';
 import { getDistanceMeters } from '../../domain/geo';
 import { sortByDateAdded, sortByDistance } from '../../domain/sortPlaces';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useLargeText } from '../../hooks/useLargeText';
 import { useDiaryState } from '../../store/DiaryContext';
 import { getAllPlaces } from '../../store/selectors';
-import { SPACING } from '../../theme/tokens';
+import { GUTTER, SPACING } from '../../theme/tokens';
 import { CardSegment } from './CardSegment';
 import { DiaryList } from './DiaryList';
 import { EmptyTab } from './EmptyTab';
@@ -32,6 +33,7 @@ export function WantTab({ sortOrder, onSortOrderChange }: WantTabProps) {
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
   const { openPlace } = useOpenPlace();
+  const isLargeText = useLargeText();
   const allPlaces = useDiaryState(getAllPlaces);
   const isByDistance = sortOrder === 'distance';
   const { origin, error, retry } = useDistanceOrigin(isByDistance);
@@ -53,10 +55,10 @@ export function WantTab({ sortOrder, onSortOrderChange }: WantTabProps) {
     );
   }
 
-  const header = (
-    <View style={styles.header}>
+  return (
+    <>
       <View style={styles.sortRow}>
-        <ChipRow layout="wrap" style={styles.chips}>
+        <ChipRow style={styles.chips}>
           {SORT_ORDERS.map(order => (
             <Chip
               key={order}
@@ -67,55 +69,62 @@ export function WantTab({ sortOrder, onSortOrderChange }: WantTabProps) {
             />
           ))}
         </ChipRow>
-        <Text variant="caption" color="muted">
-          {t('common.placeCount', { count: places.length })}
-        </Text>
+        {!isLargeText && (
+          <Text variant="caption" color="muted" style={styles.count}>
+            {t('common.placeCount', { count: places.length })}
+          </Text>
+        )}
       </View>
-      {isByDistance && !origin && (
-        <LocationBanner error={error} onRetry={retry} />
-      )}
-    </View>
-  );
-
-  return (
-    <DiaryList
-      data={places}
-      keyExtractor={place => place.id}
-      ListHeaderComponent={header}
-      renderItem={({ item: place, index }) => (
-        <CardSegment isFirst={index === 0} isLast={index === places.length - 1}>
-          <PlaceRow
-            place={place}
-            detail={place.note}
-            onPress={openPlace}
-            trailing={
-              origin &&
-              place.location && (
-                <Text
-                  variant="caption"
-                  weight="medium"
-                  color="muted"
-                  isTabular
-                  maxFontSizeMultiplier={1.3}
-                >
-                  {formatDistance(getDistanceMeters(origin, place.location))}
-                </Text>
-              )
-            }
-          />
-        </CardSegment>
-      )}
-    />
+      <DiaryList
+        // Recycled rows keep their index in the view hierarchy, which is the order of keyboard focus.
+        key={sortOrigin ? 'distance' : 'dateAdded'}
+        data={places}
+        keyExtractor={place => place.id}
+        ListHeaderComponent={
+          isByDistance && !origin ? (
+            <View style={styles.banner}>
+              <LocationBanner error={error} onRetry={retry} />
+            </View>
+          ) : null
+        }
+        renderItem={({ item: place, index }) => (
+          <CardSegment
+            isFirst={index === 0}
+            isLast={index === places.length - 1}
+          >
+            <PlaceRow
+              place={place}
+              detail={place.note}
+              onPress={openPlace}
+              trailing={
+                origin &&
+                place.location && (
+                  <Text
+                    variant="caption"
+                    weight="medium"
+                    color="muted"
+                    isTabular
+                    maxFontSizeMultiplier={1.3}
+                  >
+                    {formatDistance(getDistanceMeters(origin, place.location))}
+                  </Text>
+                )
+              }
+            />
+          </CardSegment>
+        )}
+      />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACING.sm, paddingVertical: SPACING.sm },
+  banner: { paddingBottom: SPACING.md },
   sortRow: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: SPACING.sm,
+    paddingVertical: SPACING.sm,
   },
   chips: { flexGrow: 1, flexShrink: 1 },
+  count: { paddingRight: GUTTER },
 });

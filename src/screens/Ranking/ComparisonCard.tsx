@@ -1,13 +1,14 @@
 import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
 import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, {
   interpolate,
   useAnimatedStyle,
 } from 'react-native-reanimated';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
 import type { Place } from '../../domain/place';
 import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -18,6 +19,7 @@ import { useVisitQuery } from '../../store/useVisitQuery';
 import { useTheme } from '../../theme/ThemeProvider';
 import { DURATIONS_MS, RADII, SPACING } from '../../theme/tokens';
 import { CoverCard } from './CoverCard';
+import { useShortWindow } from './useShortWindow';
 
 const EMPHASIS = { rejected: -1, undecided: 0, chosen: 1 };
 
@@ -55,7 +57,9 @@ export function ComparisonCard({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatPlaceSummary } = useFormatters();
-  const lineCount = useLargeText() ? 3 : 1;
+  const isShortWindow = useShortWindow();
+  const isLargeText = useLargeText();
+  const lineCount = isLargeText ? 3 : 1;
   const summary = formatPlaceSummary(place);
   const visitSummary = useLatestVisitSummary(place);
 
@@ -72,9 +76,7 @@ export function ComparisonCard({
 
   return (
     <Animated.View style={[styles.fill, cardStyle]}>
-      {/* Touchable would dim the chosen card while it is disabled. */}
-      <Pressable
-        role="button"
+      <Touchable
         aria-label={[
           t('ranking.prefer', { name: place.name }),
           summary,
@@ -82,13 +84,14 @@ export function ComparisonCard({
         ]
           .filter(Boolean)
           .join(', ')}
-        disabled={isDisabled}
+        isDisabled={isDisabled}
+        disabledStyle={null}
         onPress={onPress}
-        style={({ pressed }) => [styles.fill, pressed && styles.pressed]}
+        style={styles.fill}
       >
-        <CoverCard place={place}>
-          <View style={styles.details}>
-            <View style={styles.text}>
+        <CoverCard place={place} minCoverHeight={isShortWindow ? 68 : 124}>
+          <View style={[styles.details, !isLargeText && styles.detailsRow]}>
+            <View style={isLargeText ? styles.stackedText : styles.rowText}>
               <Text variant="section" numberOfLines={lineCount + 1}>
                 {place.name}
               </Text>
@@ -104,7 +107,7 @@ export function ComparisonCard({
             {badge}
           </View>
         </CoverCard>
-      </Pressable>
+      </Touchable>
       <Animated.View
         style={[
           StyleSheet.absoluteFill,
@@ -123,15 +126,15 @@ export function ComparisonCard({
 
 const styles = StyleSheet.create({
   fill: { flexGrow: 1 },
-  pressed: { transform: [{ scale: 0.98 }] },
   details: {
-    flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     gap: SPACING.md,
     paddingVertical: SPACING.md,
     paddingHorizontal: SPACING.lg,
   },
-  text: { flex: 1 },
+  detailsRow: { flexDirection: 'row', alignItems: 'center' },
+  rowText: { flex: 1 },
+  stackedText: { alignSelf: 'stretch' },
   selection: {
     alignItems: 'flex-end',
     padding: SPACING.sm,

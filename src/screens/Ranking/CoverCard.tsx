@@ -1,30 +1,24 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { GlassCard } from '../../components/GlassCard';
 import { PlaceCover } from '../../components/PlaceCover';
 import type { Place } from '../../domain/place';
 import { RADII } from '../../theme/tokens';
-
-const SHORT_WINDOW_HEIGHT = 760;
 
 /** The card's radius less its border. */
 const COVER_RADIUS = RADII.lg - 1;
 
 interface CoverCardProps {
   place: Place;
+  minCoverHeight: number;
   children: ReactNode;
 }
 
 /** A card whose cover picture grows into the free height of the screen. */
-export function CoverCard({ place, children }: CoverCardProps) {
-  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+export function CoverCard({ place, minCoverHeight, children }: CoverCardProps) {
   return (
     <GlassCard padding="none" style={styles.card}>
-      <PlaceCover
-        place={place}
-        height={isShortWindow ? 68 : 124}
-        style={styles.cover}
-      />
+      <PlaceCover place={place} height={minCoverHeight} style={styles.cover} />
       {children}
     </GlassCard>
   );

@@ -12,6 +12,7 @@ import { getPlaceRank, getPlaceScore } from '../../store/selectors';
 import { SPACING } from '../../theme/tokens';
 import { ComparisonCard, type CardOutcome } from './ComparisonCard';
 import { Reveal } from './Reveal';
+import { useShortWindow } from './useShortWindow';
 
 interface QuestionProps {
   place: Place;
@@ -46,6 +47,7 @@ export function Question({
   const opponentScore = useDiaryState(state =>
     getPlaceScore(state, opponent.id),
   );
+  const isShortWindow = useShortWindow();
   const laterQuestionCount = remainingQuestionCount - 1;
   useAnnouncement(
     t('ranking.matchup', {
@@ -57,7 +59,11 @@ export function Question({
   return (
     <>
       <View style={styles.heading}>
-        <Text role="heading" variant="pageTitle" align="center">
+        <Text
+          role="heading"
+          variant={isShortWindow ? 'title' : 'pageTitle'}
+          align="center"
+        >
           {t('ranking.question')}
         </Text>
         <Text variant="subhead" color="muted" align="center">

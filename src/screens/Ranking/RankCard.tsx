@@ -4,10 +4,12 @@ import { faTrophy } from '@fortawesome/free-solid-svg-icons/faTrophy';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { ScoreBadge } from '../../components/ScoreBadge';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { filterPlaces } from '../../domain/filterPlaces';
 import type { Place } from '../../domain/place';
+import { getScore } from '../../domain/score';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useDiaryState } from '../../store/DiaryContext';
 import { getRankedPlaces } from '../../store/selectors';
@@ -46,10 +48,14 @@ export function RankCard({ place, rank, previousRank }: RankCardProps) {
     () => findCuisineRank(rankedPlaces, place),
     [place, rankedPlaces],
   );
+  const score = getScore(rank, rankedPlaces.length);
   const hasMoved = previousRank !== null && previousRank !== rank;
 
   return (
-    <CoverCard place={place}>
+    <CoverCard
+      place={place}
+      minCoverHeight={rankedPlaces.length > 1 ? 148 : 240}
+    >
       <View style={styles.details}>
         <Reveal delayMs={DURATIONS_MS.fast} initialScale={0.3}>
           <View
@@ -71,7 +77,7 @@ export function RankCard({ place, rank, previousRank }: RankCardProps) {
             </Text>
           </View>
         </Reveal>
-        <Text variant="title" align="center">
+        <Text variant="title" align="center" maxFontSizeMultiplier={1.4}>
           {place.name}
         </Text>
         <Text variant="subhead" color="muted" align="center">
@@ -102,20 +108,36 @@ export function RankCard({ place, rank, previousRank }: RankCardProps) {
           </View>
         )}
       </View>
+      {score !== null && (
+        <Reveal
+          delayMs={DURATIONS_MS.slow}
+          initialScale={0.3}
+          style={[styles.score, { backgroundColor: colors.card }]}
+        >
+          <ScoreBadge score={score} size={54} />
+        </Reveal>
+      )}
     </CoverCard>
   );
 }
 
 const styles = StyleSheet.create({
   details: {
-    alignItems: 'center',
     gap: 2,
     // The rank badge overlaps the cover by half its height.
     marginTop: -SPACING.xxl,
     paddingHorizontal: SPACING.lg,
     paddingBottom: SPACING.lg,
   },
+  score: {
+    position: 'absolute',
+    top: SPACING.md,
+    right: SPACING.md,
+    padding: 3,
+    borderRadius: RADII.pill,
+  },
   rankBadge: {
+    alignSelf: 'center',
     marginBottom: SPACING.xs,
     paddingVertical: SPACING.xs,
     paddingHorizontal: SPACING.xl,
@@ -125,7 +147,6 @@ const styles = StyleSheet.create({
   // On a phone, a nested Text's line height applies to the whole line.
   total: { lineHeight: TEXT_STYLES.display.lineHeight },
   tags: {
-    maxWidth: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',

@@ -36,8 +36,10 @@ function getHeadlineKey(
   if (rank === 1) {
     return previousRank === 1 ? 'stillBest' : 'best';
   }
-  const isTopRank = rank <= TOP_RANK_COUNT && rankedCount > TOP_RANK_COUNT;
-  return isTopRank ? 'topTen' : 'ranked';
+  if (rank <= TOP_RANK_COUNT && rankedCount > TOP_RANK_COUNT) {
+    return 'topTen';
+  }
+  return previousRank === null ? 'ranked' : 'reranked';
 }
 
 export function RankResult({
@@ -88,7 +90,7 @@ export function RankResult({
       <Text role="heading" variant="pageTitle" align="center">
         {t(`ranking.result.${getHeadlineKey(rank, previousRank, total)}`)}
       </Text>
-      <Reveal style={styles.rankCard}>
+      <Reveal style={total > 1 && styles.rankCard}>
         <RankCard place={place} rank={rank} previousRank={previousRank} />
       </Reveal>
       <Reveal delayMs={DURATIONS_MS.slow}>
@@ -109,7 +111,7 @@ export function RankResult({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: SPACING.lg },
+  content: { justifyContent: 'center', paddingTop: SPACING.lg },
   rankCard: { flexGrow: 1 },
   restartButton: { marginTop: -SPACING.sm, marginBottom: -SPACING.lg },
   actions: { gap: SPACING.sm },

@@ -61,6 +61,7 @@ export function RankingHeader({
       <View style={[styles.side, styles.trailing]}>
         <TextButton
           label={t('common.skip')}
+          align="end"
           isDisabled={!canSkip}
           onPress={onSkip}
         />

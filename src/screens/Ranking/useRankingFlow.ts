@@ -104,8 +104,10 @@ export function useRankingFlow(place: Place) {
   }
 
   function restart() {
-    setAnswers([]);
-    setSaveOutcome(null);
+    runOnce(() => {
+      setAnswers([]);
+      setSaveOutcome(null);
+    });
   }
 
   const hasAnswer = pending !== null || answers.length > 0;

@@ -1,12 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useDeferredValue, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../../components/EmptyState';
 import { Screen } from '../../../components/Screen';
 import { SearchField } from '../../../components/SearchField';
 import { TextButton } from '../../../components/TextButton';
-import { toSearchKey } from '../../../domain/text';
+import { toSearchTerms } from '../../../domain/text';
 import { useAndroidBackButton } from '../../../hooks/useAndroidBackButton';
 import { GUTTER, SPACING } from '../../../theme/tokens';
 import { CenteredContent } from '../CenteredContent';
@@ -23,6 +23,8 @@ export function DiarySearch({ onClose }: DiarySearchProps) {
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const query = useDeferredValue(text.trim());
+  // Not `memo`, inside which React 19.2 never updates the callback of `useEffectEvent`.
+  const results = useMemo(() => <SearchResults query={query} />, [query]);
   useAndroidBackButton(onClose, useIsFocused());
 
   return (
@@ -42,8 +44,8 @@ export function DiarySearch({ onClose }: DiarySearchProps) {
         </View>
       }
     >
-      {toSearchKey(query).trim() ? (
-        <SearchResults query={query} />
+      {toSearchTerms(query).length > 0 ? (
+        results
       ) : (
         <CenteredContent>
           <EmptyState

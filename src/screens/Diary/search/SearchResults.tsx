@@ -1,7 +1,7 @@
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { useNavigation } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { memo, useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
@@ -30,9 +30,7 @@ interface SearchResultsProps {
   query: string;
 }
 
-export const SearchResults = memo(function SearchResultsContent({
-  query,
-}: SearchResultsProps) {
+export function SearchResults({ query }: SearchResultsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { openPlace, openVisitPlace } = useOpenPlace();
@@ -125,7 +123,7 @@ export const SearchResults = memo(function SearchResultsContent({
       renderItem={renderItem}
     />
   );
-});
+}
 
 const styles = StyleSheet.create({
   heading: { paddingTop: SPACING.lg, paddingBottom: SPACING.sm },
