@@ -75,6 +75,11 @@ export function createNodeFileSystem(rootDirectory: string): FileSystem {
     remove: toAsync((filePath: string) =>
       fs.rmSync(filePath, { recursive: true, force: true }),
     ),
+    removeStrayFiles: toAsync(() =>
+      listDirectory(cacheDirectory)
+        .filter(entry => !entry.isDirectory)
+        .forEach(entry => fs.rmSync(entry.path)),
+    ),
     getDisplayUri: filePath => `file://${filePath}`,
   };
 }

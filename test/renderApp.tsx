@@ -1,8 +1,8 @@
 import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { App } from '../src/App';
-import { completeOnboarding } from '../src/store/actions/settings';
 import { fakeViews } from './fakeViews';
 import type { NodeServices } from './nodeServices';
+import { seedReturningUser } from './seed';
 import type { TestDiary } from './testDiary';
 
 /** Mounts the whole app as a launch does, and returns the simulated user. */
@@ -17,7 +17,7 @@ export async function launchApp(services: NodeServices) {
  * database anew, so read its writes with `loadStoredData` or a query, not from `diary.store`.
  */
 export async function renderApp(diary: TestDiary) {
-  await completeOnboarding(diary);
+  await seedReturningUser(diary);
   return launchApp(diary.services);
 }
 

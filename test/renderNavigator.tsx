@@ -11,10 +11,10 @@ import { i18n } from '../src/i18n/i18n';
 import { RootNavigator } from '../src/navigation/RootNavigator';
 import type { RootStackParamList } from '../src/navigation/types';
 import { ServicesContext } from '../src/services/ServicesContext';
-import { completeOnboarding } from '../src/store/actions/settings';
 import { DiaryContext } from '../src/store/DiaryContext';
 import { ThemeProvider } from '../src/theme/ThemeProvider';
 import { fakeViews } from './fakeViews';
+import { seedReturningUser } from './seed';
 import type { TestDiary } from './testDiary';
 
 /**
@@ -22,7 +22,7 @@ import type { TestDiary } from './testDiary';
  * runs on `diary` reaches the screens, and the test can navigate and read the current route.
  */
 export async function renderNavigator(diary: TestDiary) {
-  await completeOnboarding(diary);
+  await seedReturningUser(diary);
   const navigation = createNavigationContainerRef<RootStackParamList>();
   render(
     <GestureHandlerRootView>

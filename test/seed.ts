@@ -9,6 +9,10 @@ import { saveEntitlement } from '../src/store/actions/entitlement';
 import { stageMedia, type StagedMedia } from '../src/store/actions/media';
 import { addPlace } from '../src/store/actions/places';
 import { saveRank } from '../src/store/actions/ranking';
+import {
+  completeOnboarding,
+  updateSettings,
+} from '../src/store/actions/settings';
 import { saveVisit, type VisitDraft } from '../src/store/actions/visits';
 import type { Diary } from '../src/store/diary';
 import { getRankedPlaces, requirePlace } from '../src/store/selectors';
@@ -73,6 +77,14 @@ export async function seedPro(diary: TestDiary): Promise<void> {
   const { billing } = diary.services;
   billing.grantPurchase('yearly');
   await saveEntitlement(diary, await billing.currentEntitlement());
+}
+
+/** Completes onboarding and declines the iPhone backup question, unless the test has answered it. */
+export async function seedReturningUser(diary: Diary): Promise<void> {
+  await completeOnboarding(diary);
+  if (diary.store.getState().settings.isIncludedInCloudBackup === null) {
+    await updateSettings(diary, { isIncludedInCloudBackup: false });
+  }
 }
 
 export function getPlace(diary: Diary, placeId: string): Place {

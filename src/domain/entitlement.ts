@@ -24,7 +24,11 @@ export interface Entitlement {
 
 const GRACE_PERIOD_MS = 3 * 24 * 60 * 60 * 1000;
 
-/** A cached subscription holds until `expiresAt` plus the 3-day grace period. */
+/** The last instant at which a cached subscription holds: `expiresAt` plus the 3-day grace period. */
+export function getGracePeriodEndMs(expiresAt: string): number {
+  return Date.parse(expiresAt) + GRACE_PERIOD_MS;
+}
+
 export function isProActive(
   entitlement: Entitlement | null,
   now: Date,
@@ -34,6 +38,6 @@ export function isProActive(
   }
   return (
     entitlement.expiresAt === null ||
-    now.getTime() <= Date.parse(entitlement.expiresAt) + GRACE_PERIOD_MS
+    now.getTime() <= getGracePeriodEndMs(entitlement.expiresAt)
   );
 }

@@ -11,6 +11,7 @@ import {
   readDir,
   readFile,
   stat,
+  TemporaryDirectoryPath,
   unlink,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
@@ -18,6 +19,7 @@ import { toUint8Array } from 'js-base64';
 import { Platform } from 'react-native';
 import type { FileSystem } from '../services/files';
 import { getParentDirectory, toFileUri } from './paths';
+import { isStrayCacheEntry } from './strayFiles';
 
 const APP_GROUP_ID = 'group.app.platemark';
 
@@ -81,6 +83,21 @@ export const fileSystem: FileSystem = {
     if (await exists(path)) {
       await unlink(path);
     }
+  },
+
+  async removeStrayFiles() {
+    const cacheEntries = await fileSystem.listDirectory(CachesDirectoryPath);
+    // The iOS pickers write to `tmp` first. On Android, that path is the cache directory itself.
+    const temporaryEntries =
+      Platform.OS === 'ios'
+        ? await fileSystem.listDirectory(TemporaryDirectoryPath)
+        : [];
+    await Promise.all(
+      [
+        ...cacheEntries.filter(entry => isStrayCacheEntry(entry.name)),
+        ...temporaryEntries,
+      ].map(entry => fileSystem.remove(entry.path)),
+    );
   },
 
   getDisplayUri: toFileUri,

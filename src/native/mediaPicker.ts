@@ -4,9 +4,7 @@ import type { MediaPicker, PickedMedia } from '../services/media';
 import { fileSystem } from './fileSystem';
 import { moveToCache } from './moveToCache';
 import { toPath } from './paths';
-
-/** Android leaves one or two unreported copies of each item in the cache under this prefix. */
-const LIBRARY_FILE_PREFIX = 'rn_image_picker_lib_temp_';
+import { IMAGE_PICKER_FILE_PREFIX } from './strayFiles';
 
 async function toPickedMedia({ uri, duration }: Asset): Promise<PickedMedia> {
   if (uri === undefined) {
@@ -23,7 +21,7 @@ async function removeLibraryFiles(): Promise<void> {
   const entries = await fileSystem.listDirectory(fileSystem.cacheDirectory);
   await Promise.all(
     entries
-      .filter(entry => entry.name.startsWith(LIBRARY_FILE_PREFIX))
+      .filter(entry => entry.name.startsWith(IMAGE_PICKER_FILE_PREFIX))
       .map(entry => fileSystem.remove(entry.path)),
   );
 }

@@ -18,6 +18,7 @@ import { ListsScreen } from '../screens/Lists/ListsScreen';
 import { MapScreen } from '../screens/Map/MapScreen';
 import { StatsScreen } from '../screens/Stats/StatsScreen';
 import type { TabParamList } from './types';
+import { useCloudBackupPrompt } from './useCloudBackupPrompt';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
 
@@ -39,6 +40,7 @@ function createTabOptions(
 
 export function TabNavigator() {
   const { t } = useTranslation();
+  useCloudBackupPrompt();
   return (
     <Tabs.Navigator
       tabBar={renderTabBar}

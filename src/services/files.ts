@@ -32,6 +32,8 @@ export interface FileSystem {
   moveFile(sourcePath: string, targetPath: string): Promise<void>;
   /** Removes a file or a whole directory; a missing path is not an error. */
   remove(path: string): Promise<void>;
+  /** Removes every picked, resized or extracted file that its caller has not removed, as after a crash. */
+  removeStrayFiles(): Promise<void>;
   /** The URI from which an image or video view can load the file at `path`. */
   getDisplayUri(path: string): string;
 }

@@ -14,6 +14,12 @@ export async function createTemporaryDirectory(
   return path;
 }
 
-export function removeTemporaryFiles(fileSystem: FileSystem): Promise<void> {
-  return fileSystem.remove(getTemporaryRoot(fileSystem));
+/** Also removes picked and resized files, so no selection may be in progress. */
+export async function removeTemporaryFiles(
+  fileSystem: FileSystem,
+): Promise<void> {
+  await Promise.all([
+    fileSystem.remove(getTemporaryRoot(fileSystem)),
+    fileSystem.removeStrayFiles(),
+  ]);
 }

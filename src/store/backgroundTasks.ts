@@ -3,6 +3,8 @@ import { resolveMissingAreas } from './actions/areas';
 import { removeUnreferencedMedia } from './actions/media';
 import type { Diary } from './diary';
 import { runInBackground } from './runInBackground';
+import { watchCloudBackup } from './watchCloudBackup';
+import { watchEntitlement } from './watchEntitlement';
 import { watchWidget } from './watchWidget';
 
 function watchConnectivity(diary: Diary): Unsubscribe {
@@ -15,6 +17,11 @@ function watchConnectivity(diary: Diary): Unsubscribe {
 /** Starts the work that needs no screen. Returns a function that stops it. */
 export function startBackgroundTasks(diary: Diary): Unsubscribe {
   runInBackground(removeUnreferencedMedia(diary));
-  const subscriptions = [watchConnectivity(diary), watchWidget(diary)];
+  const subscriptions = [
+    watchCloudBackup(diary),
+    watchConnectivity(diary),
+    watchEntitlement(diary),
+    watchWidget(diary),
+  ];
   return () => subscriptions.forEach(unsubscribe => unsubscribe());
 }

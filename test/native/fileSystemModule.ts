@@ -52,6 +52,7 @@ export const fileSystemModule = registerNativeModule('ReactNativeFs', {
     CachesDirectoryPath: directories.caches,
     DocumentDirectoryPath: directories.documents,
     LibraryDirectoryPath: isIos ? directories.library : undefined,
+    TemporaryDirectoryPath: directories.temporary,
     FileTypeDirectory: 'directory',
     FileTypeRegular: 'file',
   }),

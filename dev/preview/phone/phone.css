@@ -60,6 +60,11 @@ body > div[style*='safe-area-inset-top'] {
   visibility: hidden;
 }
 
+/* react-native-web ignores `thumbColor` while a switch is on. */
+div:has(> input[role='switch']) > div:nth-child(2) {
+  background-color: #fff !important;
+}
+
 .status-bar,
 .home-indicator {
   position: fixed;

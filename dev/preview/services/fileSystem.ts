@@ -95,6 +95,13 @@ export function createFileSystem(volume: Volume): FileSystem {
       await volume.remove(sourcePath);
     },
     remove: path => volume.remove(path),
+    async removeStrayFiles() {
+      for (const [path, entry] of [...volume.entries]) {
+        if (entry && getParentPath(path) === CACHE_DIRECTORY) {
+          await volume.remove(path);
+        }
+      }
+    },
     getDisplayUri(path) {
       const bytes = volume.entries.get(path);
       if (!bytes) {

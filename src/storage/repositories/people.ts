@@ -24,3 +24,34 @@ export function insertPeople(
     })),
   );
 }
+
+/** Also removes the person from every visit. The visits stay. */
+export async function deletePersonRow(
+  connection: SqlConnection,
+  personId: string,
+): Promise<void> {
+  await connection.execute('DELETE FROM people WHERE id = ?', [personId]);
+}
+
+/** Gives the visits of `fromPersonId` to `toPersonId`, except those that list both. */
+export async function reassignPersonVisits(
+  connection: SqlConnection,
+  fromPersonId: string,
+  toPersonId: string,
+): Promise<void> {
+  await connection.execute(
+    'UPDATE OR IGNORE visit_people SET person_id = ? WHERE person_id = ?',
+    [toPersonId, fromPersonId],
+  );
+}
+
+/** Has no entry for a person without visits. */
+export async function selectVisitCountsByPersonId(
+  connection: SqlConnection,
+): Promise<Map<string, number>> {
+  const rows = await selectRows<{ person_id: string; visit_count: number }>(
+    connection,
+    'SELECT person_id, count(*) AS visit_count FROM visit_people GROUP BY person_id',
+  );
+  return new Map(rows.map(row => [row.person_id, row.visit_count]));
+}

@@ -1,0 +1,42 @@
+import type { FileSystem } from '../../services/files';
+import { deleteAllRows, purgeDeletedRows } from '../../storage/eraseDatabase';
+import { getMediaDirectory } from '../../storage/mediaFiles';
+import { removeTemporaryFiles } from '../../storage/temporaryFiles';
+import { commitChange } from '../commitChange';
+import type { Diary } from '../diary';
+
+async function emptyMediaDirectory(fileSystem: FileSystem): Promise<void> {
+  await fileSystem.remove(getMediaDirectory(fileSystem));
+  await fileSystem.makeDirectory(getMediaDirectory(fileSystem));
+}
+
+async function removeInbox(fileSystem: FileSystem): Promise<void> {
+  await fileSystem.remove(await fileSystem.getInboxDirectory());
+}
+
+/**
+ * Returns the app to its first launch, except for the entitlement. The widget follows the store.
+ * Rejects and changes nothing if the rows cannot be deleted. `isComplete` is false if a later
+ * step failed; the others still run.
+ */
+export async function deleteAllData(
+  diary: Diary,
+): Promise<{ isComplete: boolean }> {
+  const { appIcon, fileSystem } = diary.services;
+  await commitChange(diary, async ({ connection }) => {
+    await deleteAllRows(connection);
+    return { everything: true };
+  });
+  const results = await diary.database.runExclusive(async connection => [
+    ...(await Promise.allSettled([
+      emptyMediaDirectory(fileSystem),
+      removeInbox(fileSystem),
+      removeTemporaryFiles(fileSystem),
+    ])),
+    // VACUUM needs free space, so it runs after the files are gone.
+    ...(await Promise.allSettled([purgeDeletedRows(connection)])),
+  ]);
+  // The icon holds no data, so its failure does not make the deletion incomplete.
+  await Promise.allSettled([appIcon.setIcon('classic')]);
+  return { isComplete: results.every(result => result.status === 'fulfilled') };
+}

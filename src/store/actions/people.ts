@@ -1,0 +1,89 @@
+import type { Person } from '../../domain/person';
+import { personNameSchema } from '../../domain/schemas';
+import { toMatchKey } from '../../domain/text';
+import {
+  deletePersonRow,
+  reassignPersonVisits,
+} from '../../storage/repositories/people';
+import { updateRow } from '../../storage/sql';
+import { commitChange, type Change, type Transaction } from '../commitChange';
+import type { Diary, DiaryData } from '../diary';
+import { getAllPlaces } from '../selectors';
+
+/** The person other than `editedPersonId` whose name matches `name`. */
+export function findDuplicatePerson(
+  state: DiaryData,
+  name: string,
+  editedPersonId: string,
+): Person | null {
+  const key = toMatchKey(name);
+  return (
+    state.people.find(
+      person => person.id !== editedPersonId && toMatchKey(person.name) === key,
+    ) ?? null
+  );
+}
+
+function assertPersonExists(state: DiaryData, personId: string): void {
+  if (!state.people.some(person => person.id === personId)) {
+    throw new Error(`No person has personId "${personId}".`);
+  }
+}
+
+async function removePerson(
+  { connection, state }: Transaction,
+  personId: string,
+): Promise<Change> {
+  await deletePersonRow(connection, personId);
+  const placeIds = getAllPlaces(state)
+    .filter(place => place.personIds.includes(personId))
+    .map(place => place.id);
+  return { placeIds, people: true, visits: true };
+}
+
+/** Rejects a name that another person has. */
+export async function renamePerson(
+  diary: Diary,
+  personId: string,
+  name: string,
+): Promise<void> {
+  const validName = personNameSchema.parse(name);
+  await commitChange(diary, async ({ connection, state }) => {
+    assertPersonExists(state, personId);
+    if (findDuplicatePerson(state, validName, personId)) {
+      throw new Error(`Another person has the name "${validName}".`);
+    }
+    await updateRow(connection, 'people', { id: personId, name: validName });
+    return { people: true };
+  });
+}
+
+/** Gives the visits of `sourcePersonId` to `targetPersonId`, and deletes the former. */
+export async function mergePeople(
+  diary: Diary,
+  sourcePersonId: string,
+  targetPersonId: string,
+): Promise<void> {
+  if (sourcePersonId === targetPersonId) {
+    throw new Error(
+      `sourcePersonId and targetPersonId are both "${sourcePersonId}".`,
+    );
+  }
+  await commitChange(diary, async transaction => {
+    assertPersonExists(transaction.state, targetPersonId);
+    await reassignPersonVisits(
+      transaction.connection,
+      sourcePersonId,
+      targetPersonId,
+    );
+    return removePerson(transaction, sourcePersonId);
+  });
+}
+
+/** The person's visits stay. */
+export async function deletePerson(
+  diary: Diary,
+  personId: string,
+): Promise<void> {
+  await commitChange(diary, transaction => removePerson(transaction, personId));
+}
