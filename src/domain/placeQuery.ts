@@ -1,7 +1,6 @@
+import { containsListLink } from './decodeListLink';
 import { parseSharedPlace, type SharedPlace } from './parseSharedPlace';
 import { cleanText } from './text';
-
-const LIST_LINK = /platemark:\/\/list/i;
 
 /** What the text of a search field stands for. */
 export type PlaceQuery =
@@ -15,7 +14,7 @@ export function parsePlaceQuery(input: string): PlaceQuery {
   if (text === '') {
     return { kind: 'blank' };
   }
-  if (LIST_LINK.test(text)) {
+  if (containsListLink(text)) {
     return { kind: 'listLink', text };
   }
   const place = parseSharedPlace({ text });

@@ -33,6 +33,5 @@ export const placeEditor = {
     message: 'It leaves your ranking. Any visits stay in your diary.',
     confirm: 'Move to Want',
   },
-  savedWithoutPin: 'Saved. You can add its pin later.',
   missing: 'This place is no longer in your diary',
 } as const;

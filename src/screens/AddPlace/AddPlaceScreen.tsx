@@ -66,7 +66,8 @@ export function AddPlaceScreen({
     } else if (target.kind === 'sharedPlace') {
       openEditor({ ...target.place, name: target.place.name ?? '' });
     } else if (target.kind === 'listLink') {
-      navigation.replace('ImportList', { text: target.text });
+      prepareToLeave();
+      navigation.navigate('ImportList', { text: target.text });
     }
   }
 

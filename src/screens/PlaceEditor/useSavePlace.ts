@@ -5,10 +5,9 @@ import { getPlaceEdits } from '../../domain/placeForm';
 import { useDialogs } from '../../hooks/useDialogs';
 import { usePlaceWriter } from '../../hooks/usePlaceWriter';
 import { useReturnFromPlaceEdit } from '../../hooks/useReturnFromPlaceEdit';
-import { useToast } from '../../hooks/useToast';
 import type { RootScreenProps } from '../../navigation/types';
 import { useDiary } from '../../store/DiaryContext';
-import { getPlaceRank, requirePlace } from '../../store/selectors';
+import { getPlaceRank } from '../../store/selectors';
 
 export interface EditorTarget {
   initialDraft: PlaceDraft;
@@ -27,7 +26,6 @@ export function useSavePlace(
     useNavigation<RootScreenProps<'PlaceEditor'>['navigation']>();
   const diary = useDiary();
   const dialogs = useDialogs();
-  const { showToast } = useToast();
   const { saveNewPlace, savePlaceEdits } = usePlaceWriter();
   const returnFromEdit = useReturnFromPlaceEdit();
 
@@ -53,8 +51,6 @@ export function useSavePlace(
     });
     if (draft.status === 'been') {
       openRankingIfUnranked(placeId);
-    } else if (!requirePlace(diary.store.getState(), placeId).location) {
-      showToast(t('placeEditor.savedWithoutPin'));
     }
   }
 
