@@ -4,6 +4,7 @@ import {
   type Coordinates,
 } from './geo';
 import type { Place } from './place';
+import { sortByDistance } from './sortPlaces';
 
 /** How far "Log a visit" looks for a place, and the worst accuracy that it accepts of a position. */
 export const NEAREST_PLACE_RADIUS_METERS = 300;
@@ -15,20 +16,14 @@ export function findNearbyPlaces(
   radiusMeters: number,
 ): Place[] {
   const radiusDegrees = radiusMeters / METERS_PER_LATITUDE_DEGREE;
-  const matches: { place: Place; distanceMeters: number }[] = [];
-  for (const place of places) {
-    const { location } = place;
-    // The latitude alone rules out most places without trigonometry.
-    if (location && Math.abs(location.lat - center.lat) <= radiusDegrees) {
-      const distanceMeters = getDistanceMeters(center, location);
-      if (distanceMeters <= radiusMeters) {
-        matches.push({ place, distanceMeters });
-      }
-    }
-  }
-  return matches
-    .sort((first, second) => first.distanceMeters - second.distanceMeters)
-    .map(match => match.place);
+  const nearbyPlaces = places.filter(
+    ({ location }) =>
+      location &&
+      // The latitude alone rules out most places without trigonometry.
+      Math.abs(location.lat - center.lat) <= radiusDegrees &&
+      getDistanceMeters(center, location) <= radiusMeters,
+  );
+  return sortByDistance(nearbyPlaces, center);
 }
 
 /** The nearest Been or Want place within 300 m of `center`. */

@@ -119,7 +119,7 @@ describe('for any amount', () => {
       index: fc.nat(20),
       deleteCount: fc.nat(2),
       insertion: fc.string({
-        unit: fc.constantFrom(...'019.,- $€e\0\n(😀'),
+        unit: fc.constantFrom(...Array.from('019.,- $€e\0\n(😀')),
         maxLength: 3,
       }),
     });

@@ -2,7 +2,7 @@ export const placePicker = {
   title: 'Where did you go?',
   search: 'Search your places',
   addPlace: 'Add a new place',
-  sections: { nearby: 'Nearby', recent: 'Recent', other: 'More places' },
+  sections: { nearby: 'Nearby', recent: 'Recent', other: 'Your places' },
   locationOff: {
     title: 'Location is off',
     message: 'Turn it on and Platemark picks the place you’re at.',

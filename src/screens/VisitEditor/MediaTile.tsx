@@ -1,10 +1,10 @@
-import { faPlay } from '@fortawesome/free-solid-svg-icons/faPlay';
 import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Photo } from '../../components/Photo';
 import { Touchable } from '../../components/Touchable';
+import { VideoBadge } from '../../components/VideoBadge';
 import type { Media } from '../../domain/visit';
 import { useServices } from '../../services/ServicesContext';
 import { getStagedPath, isStagedMedia } from '../../store/actions/media';
@@ -28,7 +28,6 @@ export function MediaTile({ item, number, size, onRemove }: MediaTileProps) {
   const uri = isStagedMedia(item)
     ? fileSystem.getDisplayUri(getStagedPath(item, item.thumbnailFileName))
     : getMediaUri(item.thumbnailFileName);
-  const badgeStyle = [styles.badge, { backgroundColor: colors.scrim }];
 
   return (
     <View>
@@ -37,17 +36,13 @@ export function MediaTile({ item, number, size, onRemove }: MediaTileProps) {
         label={t(`visitEditor.media.${item.kind}`, { number })}
         style={[styles.photo, { width: size, height: size }]}
       />
-      {item.kind === 'video' && (
-        <View style={[badgeStyle, styles.videoBadge]}>
-          <Icon icon={faPlay} size={10} color="onMedia" />
-        </View>
-      )}
+      {item.kind === 'video' && <VideoBadge durationSec={item.durationSec} />}
       <Touchable
         aria-label={t(`visitEditor.media.remove.${item.kind}`, { number })}
         onPress={onRemove}
         style={styles.removeButton}
       >
-        <View style={badgeStyle}>
+        <View style={[styles.badge, { backgroundColor: colors.scrim }]}>
           <Icon icon={faXmark} size={12} color="onMedia" />
         </View>
       </Touchable>
@@ -64,7 +59,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADII.pill,
   },
-  videoBadge: { position: 'absolute', left: SPACING.xs, bottom: SPACING.xs },
   removeButton: {
     position: 'absolute',
     top: 0,

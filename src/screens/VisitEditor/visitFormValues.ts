@@ -45,7 +45,7 @@ export function createVisitFormSchema({
       const result = parseAmount(text, decimalSeparator);
       if (!result.ok) {
         context.addIssue(result.error);
-        return z.NEVER;
+        return null;
       }
       return result.value;
     }),
