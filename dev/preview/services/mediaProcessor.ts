@@ -1,5 +1,5 @@
-import { Base64 } from 'js-base64';
 import type { ImageFile, MediaProcessor } from '../../../src/services/media';
+import { captureElement } from './captureElement';
 import { writeTemporaryFile } from './fileSystem';
 import { toBlob } from './toBlob';
 import type { Volume } from './volume';
@@ -68,16 +68,9 @@ export function createMediaProcessor(volume: Volume): MediaProcessor {
       ),
 
     async captureView(view, size, targetPath) {
-      const { captureRef } = await import('react-native-view-shot');
-      const base64 = await captureRef(
-        { current: view },
-        {
-          ...size,
-          format: 'png',
-          result: 'base64',
-        },
-      );
-      await volume.write(targetPath, Base64.toUint8Array(base64));
+      // In react-native-web, the ref of a View is its DOM element.
+      const element = view as unknown as HTMLElement;
+      await volume.write(targetPath, await captureElement(element, size));
     },
   };
 }

@@ -27,8 +27,8 @@ export const recap = {
     subject: 'Top place',
     title: 'Nothing beat\n{{name}}',
     highlight: '#{{rank}} of {{total}} in your ranking',
-    detail_one: 'One visit was all it took.',
-    detail_other: 'You went {{count, number}} times.',
+    detail_one: 'One visit was all it took',
+    detail_other: 'You went {{count, number}} times',
   },
   topCuisine: {
     subject: 'Top cuisine',
@@ -44,8 +44,8 @@ export const recap = {
     subject: 'Best month',
     title: '{{month}} was your month',
     highlight: '{{visits}} in one month',
-    detail: 'No month was busier.',
+    detail: 'No month was busier',
   },
-  runnersUp_one: 'Then came {{first}}.',
-  runnersUp_other: 'Then came {{first}} and {{second}}.',
+  runnersUp_one: 'Then came {{first}}',
+  runnersUp_other: 'Then came {{first}} and {{second}}',
 } as const;

@@ -67,7 +67,7 @@ export function BarRow({
 const styles = StyleSheet.create({
   row: { gap: 6, paddingVertical: 6 },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
   inlineBar: { width: '42%' },
   inlineValue: { minWidth: 30 },
 });

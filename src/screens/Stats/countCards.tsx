@@ -1,6 +1,7 @@
 import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Emoji } from '../../components/Emoji';
 import { IconCircle } from '../../components/IconCircle';
 import { ListRow } from '../../components/ListRow';
@@ -14,6 +15,9 @@ import { ListCard } from './ListCard';
 
 /** Above this count, a value is too wide to share a line with its bar. */
 const MAX_INLINE_COUNT = 999;
+
+/** The window width that each character of a name needs beside its bar. */
+const WIDTH_PER_INLINE_CHARACTER = 26;
 
 interface CountCardProps {
   /** Highest count first. */
@@ -36,7 +40,13 @@ function VisitChartCard({
 }: VisitChartCardProps) {
   const { t } = useTranslation();
   const { formatCount } = useFormatters();
+  const { width } = useWindowDimensions();
   const maxCount = entries[0]?.count ?? 0;
+  const isStacked =
+    maxCount > MAX_INLINE_COUNT ||
+    entries.some(
+      ({ name }) => name.length * WIDTH_PER_INLINE_CHARACTER > width,
+    );
   return (
     <ListCard
       title={t(`stats.${subject}.title`)}
@@ -52,7 +62,7 @@ function VisitChartCard({
           fraction={count / maxCount}
           color={color}
           leading={renderLeading(name)}
-          isStacked={maxCount > MAX_INLINE_COUNT}
+          isStacked={isStacked}
         />
       )}
     />

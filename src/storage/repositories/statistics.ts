@@ -23,9 +23,16 @@ function createYearCondition(year: number | null): VisitCondition {
 export async function selectVisitYears(
   connection: SqlConnection,
 ): Promise<number[]> {
+  // Seeks the date index once for each year instead of reading every visit.
   const rows = await selectRows<{ year: string }>(
     connection,
-    'SELECT DISTINCT substr(date, 1, 4) AS year FROM visits ORDER BY year DESC',
+    `WITH RECURSIVE years (year) AS (
+       SELECT substr(max(date), 1, 4) FROM visits
+       UNION ALL
+       SELECT (SELECT substr(max(date), 1, 4) FROM visits WHERE date < year)
+       FROM years WHERE year IS NOT NULL
+     )
+     SELECT year FROM years WHERE year IS NOT NULL ORDER BY year DESC`,
   );
   return rows.map(row => Number(row.year));
 }
@@ -36,11 +43,11 @@ export async function selectVisitCounts(
 ): Promise<VisitCounts> {
   const { sql, parameters } = createYearCondition(year);
 
-  async function countVisitsBy(groupSql: string, tableSql: string) {
+  async function countVisitsBy(groupSql: string, sourceSql: string) {
     const rows = await selectRows<{ group_key: string; visit_count: number }>(
       connection,
       `SELECT ${groupSql} AS group_key, count(*) AS visit_count
-       FROM ${tableSql} WHERE ${sql} GROUP BY group_key`,
+       FROM ${sourceSql} GROUP BY group_key`,
       parameters,
     );
     const counts = new Map<string, number>();
@@ -48,15 +55,20 @@ export async function selectVisitCounts(
     return counts;
   }
 
-  // The join only supplies the date, and costs more than the rest of the query.
-  const companionsSql =
-    year === null
-      ? 'visit_people'
-      : 'visits JOIN visit_people ON visit_id = visits.id';
   return {
-    byDay: await countVisitsBy('substr(date, 1, 10)', 'visits'),
-    byPlaceId: await countVisitsBy('place_id', 'visits'),
-    byPersonId: await countVisitsBy('person_id', companionsSql),
+    byDay: await countVisitsBy('substr(date, 1, 10)', `visits WHERE ${sql}`),
+    // This index is already in group order, which saves a sort.
+    byPlaceId: await countVisitsBy(
+      'place_id',
+      `visits INDEXED BY visits_by_place WHERE ${sql}`,
+    ),
+    // The join is the slowest step, and all time does not need it.
+    byPersonId: await countVisitsBy(
+      'person_id',
+      year === null
+        ? 'visit_people'
+        : `visits JOIN visit_people ON visit_id = visits.id WHERE ${sql}`,
+    ),
   };
 }
 

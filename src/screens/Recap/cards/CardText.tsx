@@ -17,6 +17,7 @@ export function CardText({
   ...textProps
 }: CardTextProps) {
   const isHeadline = size >= MIN_HEADLINE_SIZE;
+  const tracking = isHeadline ? -0.028 : 0;
   return (
     <Text
       {...textProps}
@@ -26,7 +27,7 @@ export function CardText({
         {
           fontSize: size,
           lineHeight: Math.round(size * (isHeadline ? 1.15 : 1.35)),
-          letterSpacing: isHeadline ? size * -0.028 : 0,
+          letterSpacing: size * tracking,
         },
         style,
       ]}

@@ -54,7 +54,7 @@ export function TopCompanionCard({ card, year }: CardProps<'topCompanion'>) {
 const styles = StyleSheet.create({
   artArea: { flex: 1, justifyContent: 'center' },
   art: { height: 280 },
-  user: { position: 'absolute', bottom: 0, left: -12 },
-  companion: { position: 'absolute', top: 0, right: -48 },
-  badge: { position: 'absolute', bottom: 20, left: 118 },
+  user: { position: 'absolute', bottom: -8, left: -16 },
+  companion: { position: 'absolute', top: 0, right: -36 },
+  badge: { position: 'absolute', bottom: 14, left: 122 },
 });

@@ -1,7 +1,7 @@
 import type { NamedCount } from '../../../domain/stats';
 import { i18n } from '../../../i18n/i18n';
 
-/** "Then came Mexican and Coffee.", or null without a runner-up. */
+/** "Then came Mexican and Coffee", or null without a runner-up. */
 export function describeRunnersUp(
   runnersUp: readonly NamedCount[],
 ): string | null {

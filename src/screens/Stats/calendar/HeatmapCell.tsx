@@ -7,8 +7,13 @@ export const CELL_GAP = 3;
 /** The distance between the origins of neighbouring cells. */
 export const CELL_PITCH = CELL_SIZE + CELL_GAP;
 
-/** Indexed by visit count. Higher counts are opaque. */
-const OPACITIES = [1, 0.5, 0.75];
+/** Indexed by visit count. */
+const LEVELS = [
+  { color: 'track', opacity: 1 },
+  { color: 'beenPin', opacity: 0.6 },
+  { color: 'beenPin', opacity: 0.85 },
+] as const;
+const HIGHEST_LEVEL = { color: 'been', opacity: 1 } as const;
 
 interface HeatmapCellProps {
   visitCount: number;
@@ -17,8 +22,8 @@ interface HeatmapCellProps {
 
 export function HeatmapCell({ visitCount, style }: HeatmapCellProps) {
   const { colors } = useTheme();
-  const backgroundColor = visitCount > 0 ? colors.been : colors.track;
-  const opacity = OPACITIES[visitCount];
+  const { color, opacity } = LEVELS[visitCount] ?? HIGHEST_LEVEL;
+  const backgroundColor = colors[color];
   return <View style={[styles.cell, { backgroundColor, opacity }, style]} />;
 }
 
