@@ -43,7 +43,9 @@ export function RowContent({
       )}
       {leading}
       <View style={styles.text}>
-        <Text color={isDestructive ? 'error' : 'text'}>{label}</Text>
+        <Text color={isDestructive ? 'error' : 'text'} style={styles.label}>
+          {label}
+        </Text>
         {description ? (
           <Text variant="caption" color="muted">
             {description}
@@ -57,4 +59,6 @@ export function RowContent({
 
 const styles = StyleSheet.create({
   text: { flex: 1, alignItems: 'flex-start' },
+  // Breaks a word that is wider than the row.
+  label: { maxWidth: '100%' },
 });
