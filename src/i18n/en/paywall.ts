@@ -1,18 +1,18 @@
 export const paywall = {
-  headline: 'Make every meal one to keep',
+  headline: 'Savour every meal',
   subtitle: 'More memories, more insight and a diary that looks like yours.',
   benefitsTitle: 'Everything in Pro',
   features: {
     media: {
       headline: 'Keep every course',
       subtitle: 'Add up to {{mediaLimit}} photos and videos to each visit.',
-      label: 'More photos, and videos',
+      label: 'More photos, plus videos',
       description:
         '{{mediaLimit}} a visit, with clips up to {{videoSeconds}} seconds',
     },
     spending: {
-      headline: 'See what eating out costs',
-      subtitle: 'Your spending, added up month by month.',
+      headline: 'See what you spend',
+      subtitle: 'The cost of eating out, added up month by month.',
       label: 'Spending insights',
       description: 'What you spent, month by month',
     },
@@ -24,7 +24,7 @@ export const paywall = {
       description: 'Your whole diary in one file',
     },
     export: {
-      headline: 'Take your diary anywhere',
+      headline: 'Take it anywhere',
       subtitle: 'Open your places and visits in any spreadsheet.',
       label: 'Spreadsheet export',
       description: 'Places and visits as CSV files',
@@ -42,8 +42,8 @@ export const paywall = {
       description: '{{themeCount}} more colours, in light and dark',
     },
     icons: {
-      headline: 'Dress up your home screen',
-      subtitle: 'Choose the Platemark icon that suits you.',
+      headline: 'Pick your own icon',
+      subtitle: 'Give Platemark a new look on your home screen.',
       label: 'App icons',
       description: '{{iconCount}} more for your home screen',
     },
@@ -52,7 +52,6 @@ export const paywall = {
     label: 'Plan',
     loading: 'Loading prices',
     saving: 'Save {{percent}}%',
-    current: 'Your plan',
     period: { monthly: 'a month', yearly: 'a year', lifetime: 'once' },
     billing: {
       monthly: '{{price}} a month. Renews automatically until you cancel.',
@@ -63,13 +62,13 @@ export const paywall = {
   purchase: {
     monthly: 'Subscribe for {{price}} a month',
     yearly: 'Subscribe for {{price}} a year',
-    lifetime: 'Buy for {{price}}',
+    lifetime: 'Buy Lifetime for {{price}}',
   },
   changePlan: {
     title: 'Change plan',
-    monthly: 'Switch to {{price}} a month',
-    yearly: 'Switch to {{price}} a year',
-    lifetime: 'Buy for {{price}}',
+    monthly: 'Switch to monthly for {{price}}',
+    yearly: 'Switch to yearly for {{price}}',
+    lifetime: 'Buy Lifetime for {{price}}',
   },
   lifetimeWarning: {
     title: 'Lifetime doesn’t cancel your subscription',
@@ -90,13 +89,14 @@ export const paywall = {
   },
   pending: {
     title: 'Your purchase is pending',
+    toast: 'Waiting for the payment to be confirmed.',
     message:
       'It takes effect as soon as {{storeName}} confirms the payment. You can close this page.',
   },
   active: { headline: 'You have Pro' },
   success: {
     headline: 'Welcome to Pro',
-    subtitle: 'Everything is unlocked. Thank you for supporting Platemark.',
+    subtitle: 'Everything is unlocked. Thank you!',
     changedHeadline: 'Your plan has changed',
     deferredHeadline: 'Your plan will change',
     deferredSubtitle: 'The new plan starts when your current period ends.',

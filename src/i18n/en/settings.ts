@@ -91,7 +91,7 @@ export const settings = {
     map: {
       title: 'The map comes from Yandex',
       message:
-        'To draw the map, your phone asks Yandex for tiles. Yandex can see your IP address, details of your device and the areas you look at, which are often where you are or where your places are. If you allow location, its map software can read that too, and it may send usage statistics that we can’t inspect. Platemark sends it none of your notes, visits or photos.',
+        'To draw the map, your phone asks Yandex for tiles. Yandex can see your IP address, details of your device and the areas you look at, which are often where you are or where your places are.\n\nIf you allow location, its map software can read that too, and it may send usage statistics that we can’t inspect. Platemark sends it none of your notes, visits or photos.',
       terms: 'Yandex Maps terms of use',
       policy: 'Yandex privacy policy',
     },
@@ -103,7 +103,7 @@ export const settings = {
     photos: {
       title: 'Photos and videos',
       message:
-        'Platemark sees only the ones you pick. Photos are saved without their location. Videos are saved as they are.',
+        'Platemark sees only the ones you pick. Photos are saved without their location. Videos are saved as they are, with any location they hold.',
     },
     sharing: {
       title: 'What you share',

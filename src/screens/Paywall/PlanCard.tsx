@@ -1,0 +1,91 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import type { Product } from '../../services/billing';
+import { useTheme } from '../../theme/ThemeProvider';
+import { RADII, SPACING } from '../../theme/tokens';
+
+export const PLAN_CARD_HEIGHT = 104;
+
+interface PlanCardProps {
+  product: Product;
+  badge: string | null;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function PlanCard({
+  product,
+  badge,
+  isSelected,
+  onPress,
+}: PlanCardProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const name = t(`pro.plans.${product.plan}`);
+  const period = t(`paywall.plans.period.${product.plan}`);
+  return (
+    <Touchable
+      role="radio"
+      aria-label={[name, `${product.displayPrice} ${period}`, badge]
+        .filter(Boolean)
+        .join(', ')}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[
+        styles.card,
+        isSelected
+          ? { backgroundColor: colors.proTint, borderColor: colors.pro }
+          : { backgroundColor: colors.card, borderColor: colors.border },
+      ]}
+    >
+      {badge !== null && (
+        <View style={[styles.badge, { backgroundColor: colors.pro }]}>
+          <Text
+            variant="micro"
+            weight="bold"
+            color="onPrimary"
+            maxFontSizeMultiplier={1.5}
+          >
+            {badge}
+          </Text>
+        </View>
+      )}
+      <Text
+        variant="subhead"
+        weight="semibold"
+        color={isSelected ? 'pro' : 'text'}
+      >
+        {name}
+      </Text>
+      <Text variant="section" align="center">
+        {product.displayPrice}
+      </Text>
+      <Text variant="caption" color="muted">
+        {period}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    minHeight: PLAN_CARD_HEIGHT,
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    paddingVertical: SPACING.lg,
+    paddingHorizontal: SPACING.xs,
+    borderWidth: 2,
+    borderRadius: RADII.lg,
+  },
+  badge: {
+    position: 'absolute',
+    top: -11,
+    paddingVertical: 3,
+    paddingHorizontal: SPACING.sm,
+    borderRadius: RADII.pill,
+  },
+});

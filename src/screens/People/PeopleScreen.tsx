@@ -1,0 +1,99 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Divider } from '../../components/Divider';
+import { EmptyState } from '../../components/EmptyState';
+import { ListRow } from '../../components/ListRow';
+import { NavigationHeader } from '../../components/NavigationHeader';
+import { PersonAvatar } from '../../components/PersonAvatar';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import type { Person } from '../../domain/person';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import type { RootScreenProps } from '../../navigation/types';
+import { useDiaryState } from '../../store/DiaryContext';
+import { getPersonVisitCounts } from '../../store/queries/personVisitCounts';
+import { useVisitQuery } from '../../store/useVisitQuery';
+import { GUTTER, SPACING } from '../../theme/tokens';
+import { PersonMenu } from './PersonMenu';
+
+function sortByName(people: readonly Person[]): Person[] {
+  const collator = new Intl.Collator();
+  return [...people].sort((first, second) =>
+    collator.compare(first.name, second.name),
+  );
+}
+
+export function PeopleScreen({ navigation }: RootScreenProps<'People'>) {
+  const { t } = useTranslation();
+  const bottomInset = useBottomInset();
+  const people = useDiaryState(state => state.people);
+  const sortedPeople = useMemo(() => sortByName(people), [people]);
+  const visitCounts = useVisitQuery(getPersonVisitCounts);
+  const [selectedPerson, setSelectedPerson] = useState<Person | null>(null);
+  const header = <NavigationHeader title={t('people.title')} />;
+
+  if (people.length === 0) {
+    return (
+      <Screen header={header}>
+        <EmptyState
+          emojis={['🍕', '🥂', '🥟']}
+          title={t('people.empty.title')}
+          message={t('people.empty.message')}
+          action={{
+            label: t('common.logVisit'),
+            onPress: () => navigation.navigate('VisitEditor'),
+          }}
+        />
+      </Screen>
+    );
+  }
+
+  function renderPerson({ item: person }: { item: Person }) {
+    return (
+      <ListRow
+        leading={<PersonAvatar name={person.name} size={40} />}
+        label={person.name}
+        description={
+          visitCounts.status === 'success'
+            ? t('common.visitCount', {
+                count: visitCounts.data.get(person.id) ?? 0,
+              })
+            : undefined
+        }
+        onPress={() => setSelectedPerson(person)}
+      />
+    );
+  }
+
+  return (
+    <Screen header={header} layout="fixed">
+      <FlashList
+        data={sortedPeople}
+        keyExtractor={person => person.id}
+        renderItem={renderPerson}
+        ItemSeparatorComponent={Divider}
+        ListHeaderComponent={
+          <Text variant="subhead" color="muted" style={styles.introduction}>
+            {t('people.introduction')}
+          </Text>
+        }
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{
+          paddingHorizontal: GUTTER,
+          paddingBottom: bottomInset + SPACING.xl,
+        }}
+      />
+      <PersonMenu
+        person={selectedPerson}
+        people={sortedPeople}
+        onClose={() => setSelectedPerson(null)}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: { paddingVertical: SPACING.sm },
+});
