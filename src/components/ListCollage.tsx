@@ -49,7 +49,13 @@ export function ListCollage({ places, height, style }: ListCollageProps) {
               place={place}
               fileName={place.cover?.thumbnailFileName}
               emojiSize={height / 5}
-              style={styles.tile}
+              style={[
+                styles.tile,
+                {
+                  backgroundColor:
+                    index === 0 ? colors.mintTint : colors.lavenderTint,
+                },
+              ]}
             />
           ))}
         </View>

@@ -1,3 +1,4 @@
+import { memoizeByIdentity } from '../collections';
 import { getCuisineKey } from '../cuisines';
 import { getDistanceMeters } from '../geo';
 import type { Place } from '../place';
@@ -5,6 +6,7 @@ import { toVisitDate } from '../visitDate';
 import { wasVisitedRecently } from './drawSuggestions';
 import {
   getSharedCuisines,
+  listCuisines,
   matchCuisines,
   type DecideContext,
   type DecideFilters,
@@ -39,6 +41,10 @@ interface ReasonChoices {
   preferred: Reason[];
   fallback: Reason;
 }
+
+const listTriedCuisines = memoizeByIdentity((places: readonly Place[]) =>
+  listCuisines(places.filter(place => place.status === 'been')),
+);
 
 function findCommonCuisine(place: Place, cuisines: readonly string[]) {
   return place.cuisines.find(cuisine =>
@@ -77,15 +83,14 @@ function listNewReasons(
   if (sharedCuisine) {
     preferred.push({ kind: 'sharedCuisine', cuisine: sharedCuisine });
   }
-  const hasSameCuisine = matchCuisines(place.cuisines);
-  const favourite = getPool('favourite', context).find(hasSameCuisine);
+  const favourite = getPool('favourite', context).find(
+    matchCuisines(place.cuisines),
+  );
   if (favourite) {
     preferred.push({ kind: 'likeFavourite', favouriteName: favourite.name });
   }
   const [cuisine] = place.cuisines;
-  const isTried = (other: Place) =>
-    other.status === 'been' && hasSameCuisine(other);
-  if (cuisine && !places.some(isTried)) {
+  if (cuisine && !findCommonCuisine(place, listTriedCuisines(places))) {
     preferred.push({ kind: 'untriedCuisine', cuisine });
   }
   if (

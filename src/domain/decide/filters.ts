@@ -1,6 +1,11 @@
+import { memoizeByIdentity } from '../collections';
 import { getCuisineKey } from '../cuisines';
 import { filterPlaces } from '../filterPlaces';
-import { getDistanceMeters, type Coordinates } from '../geo';
+import {
+  getDistanceMeters,
+  METERS_PER_LATITUDE_DEGREE,
+  type Coordinates,
+} from '../geo';
 import type { Place, Price } from '../place';
 import type { Settings } from '../settings';
 import { toMatchKey } from '../text';
@@ -8,7 +13,8 @@ import { toMatchKey } from '../text';
 export const DECIDE_MODES = ['favourite', 'new'] as const;
 export const MOODS = ['comfort', 'celebrate', 'quick', 'adventurous'] as const;
 export const RADII_METERS = [1000, 3000, 10_000] as const;
-export const FILTER_NAMES = ['mood', 'maxPrice', 'area', 'personId'] as const;
+/** In the order in which they are tested, cheapest first. */
+const FILTER_NAMES = ['maxPrice', 'mood', 'personId', 'area'] as const;
 
 /** The settings that hold the cuisines of the moods that the user defines. */
 export const MOOD_SETTING_NAMES = {
@@ -57,16 +63,29 @@ export function isCuisineMood(mood: Mood | null): mood is CuisineMood {
   return mood !== null && mood in MOOD_SETTING_NAMES;
 }
 
+/** Every spelling of a cuisine among `places`, once. */
+export function listCuisines(places: readonly Place[]): string[] {
+  const cuisines = new Set<string>();
+  const addCuisine = (cuisine: string) => cuisines.add(cuisine);
+  places.forEach(place => place.cuisines.forEach(addCuisine));
+  return [...cuisines];
+}
+
+const getSharedCuisineCache = memoizeByIdentity(
+  () => new Map<string, string[]>(),
+);
+
 /** The cuisines of the places that the user has visited with `personId`. */
 export function getSharedCuisines(
   places: readonly Place[],
   personId: string,
 ): string[] {
-  const cuisines = new Set<string>();
-  for (const place of filterPlaces(places, { personIds: [personId] })) {
-    place.cuisines.forEach(cuisine => cuisines.add(cuisine));
-  }
-  return [...cuisines];
+  const cache = getSharedCuisineCache(places);
+  const cuisines =
+    cache.get(personId) ??
+    listCuisines(filterPlaces(places, { personIds: [personId] }));
+  cache.set(personId, cuisines);
+  return cuisines;
 }
 
 /** Matches the places that have any of `cuisines`. */
@@ -97,9 +116,12 @@ function matchArea(
   { places, position }: DecideContext,
 ): PlacePredicate {
   if (typeof area === 'number') {
+    // The latitude test spares most distant places the trigonometry.
+    const maxLatitudeDelta = area / METERS_PER_LATITUDE_DEGREE;
     return ({ location }) =>
       position !== null &&
       location !== null &&
+      Math.abs(location.lat - position.lat) <= maxLatitudeDelta &&
       getDistanceMeters(position, location) <= area;
   }
   // Computes one match key for each spelling, not for each place.

@@ -1,6 +1,8 @@
+import { memoizeByIdentity } from '../collections';
 import type { Place } from '../place';
 import {
   getActiveFilters,
+  type ActiveFilter,
   type DecideContext,
   type DecideFilters,
   type DecideMode,
@@ -9,7 +11,7 @@ import {
 
 export interface Candidate {
   place: Place;
-  /** Proportional to the chance of being drawn. */
+  /** A whole number, proportional to the chance of being drawn. A favourite's falls linearly with its rank. */
   weight: number;
 }
 
@@ -17,9 +19,13 @@ export interface Exclusion {
   filterName: FilterName;
   /** How many places of the pool fail this filter. */
   excludedCount: number;
-  /** How many of them fail no other filter, and so match once this one is relaxed. */
-  gainedCount: number;
+  /** How many places match once this filter is Any. */
+  relaxedMatchCount: number;
 }
+
+const listWantPlaces = memoizeByIdentity((places: readonly Place[]) =>
+  places.filter(place => place.status === 'want'),
+);
 
 /** The places that `mode` draws from, before filtering: the top third of the ranking, or every Want place. */
 export function getPool(
@@ -28,24 +34,33 @@ export function getPool(
 ): readonly Place[] {
   return mode === 'favourite'
     ? rankedPlaces.slice(0, Math.ceil(rankedPlaces.length / 3))
-    : places.filter(place => place.status === 'want');
+    : listWantPlaces(places);
 }
 
-/** The places that match every filter. A favourite's weight falls linearly with its rank. */
+function applyFilters(
+  places: readonly Place[],
+  activeFilters: readonly ActiveFilter[],
+): readonly Place[] {
+  return activeFilters.reduce(
+    (matches, { isMatch }) => matches.filter(isMatch),
+    places,
+  );
+}
+
+/** The places of the pool that match every filter, in the pool's order. */
 export function findCandidates(
   filters: DecideFilters,
   context: DecideContext,
 ): Candidate[] {
   const pool = getPool(filters.mode, context);
-  const activeFilters = getActiveFilters(filters, context);
-  const candidates: Candidate[] = [];
-  pool.forEach((place, index) => {
-    if (activeFilters.every(filter => filter.isMatch(place))) {
-      const weight = filters.mode === 'favourite' ? pool.length - index : 1;
-      candidates.push({ place, weight });
-    }
-  });
-  return candidates;
+  const matches = applyFilters(pool, getActiveFilters(filters, context));
+  if (filters.mode === 'new') {
+    return matches.map(place => ({ place, weight: 1 }));
+  }
+  const matchSet = new Set(matches);
+  return pool
+    .map((place, rankIndex) => ({ place, weight: pool.length - rankIndex }))
+    .filter(({ place }) => matchSet.has(place));
 }
 
 /**
@@ -56,23 +71,31 @@ export function findNarrowestFilter(
   filters: DecideFilters,
   context: DecideContext,
 ): Exclusion | null {
-  const tallies = getActiveFilters(filters, context).map(filter => ({
-    isMatch: filter.isMatch,
-    exclusion: { filterName: filter.name, excludedCount: 0, gainedCount: 0 },
-  }));
-  for (const place of getPool(filters.mode, context)) {
-    const failed = tallies.filter(tally => !tally.isMatch(place));
-    for (const { exclusion } of failed) {
-      exclusion.excludedCount += 1;
-      exclusion.gainedCount += failed.length === 1 ? 1 : 0;
-    }
-  }
-  const [narrowest] = tallies
-    .map(tally => tally.exclusion)
+  const pool = getPool(filters.mode, context);
+  const matchesByFilter = getActiveFilters(filters, context)
+    .map(filter => ({ filter, matches: pool.filter(filter.isMatch) }))
+    .sort((first, second) => first.matches.length - second.matches.length);
+
+  const [narrowest] = matchesByFilter
+    .map(({ filter, matches }) => {
+      // Starting from the fewest matches keeps the remaining passes short.
+      const [first, ...rest] = matchesByFilter.filter(
+        other => other.filter !== filter,
+      );
+      const relaxedMatches = applyFilters(
+        first?.matches ?? pool,
+        rest.map(other => other.filter),
+      );
+      return {
+        filterName: filter.name,
+        excludedCount: pool.length - matches.length,
+        relaxedMatchCount: relaxedMatches.length,
+      };
+    })
     .filter(exclusion => exclusion.excludedCount > 0)
     .sort(
       (first, second) =>
-        second.gainedCount - first.gainedCount ||
+        second.relaxedMatchCount - first.relaxedMatchCount ||
         second.excludedCount - first.excludedCount,
     );
   return narrowest ?? null;

@@ -1,19 +1,11 @@
 import { groupByKey } from '../collections';
 import type { Place } from '../place';
-import { toMatchKey } from '../text';
+import { removeDuplicateNames } from '../text';
 
-/** The distinct areas of `places`, each in its first spelling, the one with the most places first. */
+/** The distinct areas of `places`, the most common first. */
 export function listAreas(places: readonly Place[]): string[] {
-  const areasByKey = new Map<string, { name: string; placeCount: number }>();
-  for (const [name, group] of groupByKey(places, place => place.areaName)) {
-    if (name !== null) {
-      const key = toMatchKey(name);
-      const area = areasByKey.get(key) ?? { name, placeCount: 0 };
-      area.placeCount += group.length;
-      areasByKey.set(key, area);
-    }
-  }
-  return [...areasByKey.values()]
-    .sort((first, second) => second.placeCount - first.placeCount)
-    .map(area => area.name);
+  const spellings = [...groupByKey(places, place => place.areaName)]
+    .sort(([, first], [, second]) => second.length - first.length)
+    .flatMap(([areaName]) => areaName ?? []);
+  return removeDuplicateNames(spellings);
 }

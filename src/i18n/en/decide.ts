@@ -52,6 +52,7 @@ export const decide = {
     today: 'Today’s three',
     tonight: 'Tonight’s three',
     few: 'What fits',
+    none: 'Nothing fits yet',
     label: 'Suggestions',
     matchCount_one: 'from {{count, number}} match',
     matchCount_other: 'from {{count, number}} matches',
@@ -63,7 +64,7 @@ export const decide = {
   reason: {
     notSince: 'Not since {{month}}',
     visitedRecently: 'Last visit: {{date}}',
-    savedIn: 'On your list since {{month}}',
+    savedIn: 'Saved in {{month}}',
     orderAgain: 'Order again: {{dishName}}',
     rank: 'Your #{{rank}} overall',
     sharedCuisine: 'You’ve had {{cuisine}} together',

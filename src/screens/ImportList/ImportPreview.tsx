@@ -17,6 +17,7 @@ import {
   planListImport,
   type ListImportEntry,
 } from '../../domain/planListImport';
+import { useLargeText } from '../../hooks/useLargeText';
 import { useSubmit } from '../../hooks/useSubmit';
 import { useToast } from '../../hooks/useToast';
 import { formatPlaceSummary, joinDetails } from '../../i18n/placeFormatters';
@@ -96,12 +97,13 @@ export function ImportPreview({ sharedList, onOpenList }: ImportPreviewProps) {
 
 function EntryRow({ draft, savedPlace }: ListImportEntry) {
   const { t } = useTranslation();
+  const isLargeText = useLargeText();
   const place = savedPlace ?? draft;
   return (
     <ListRow
       label={place.name}
       description={formatPlaceSummary(place)}
-      leading={<PlaceThumbnail place={place} />}
+      leading={!isLargeText && <PlaceThumbnail place={place} />}
       trailing={
         savedPlace && (
           <Tag

@@ -10,6 +10,7 @@ import { ListPlaceRow, type PlaceHandlers } from './ListPlaceRow';
 
 /** Just after a row's long press, so that until then a swipe scrolls or goes back. */
 const PAN_DELAY_MS = 520;
+const OPAQUE_CELL = { opacity: 1 };
 
 interface ReorderablePlacesProps extends PlaceHandlers {
   places: Place[];
@@ -32,6 +33,7 @@ export function ReorderablePlaces({
       keyExtractor={place => place.id}
       panGesture={panGesture}
       shouldUpdateActiveItem
+      cellAnimations={OPAQUE_CELL}
       onReorder={({ from, to }) => {
         const place = places[from];
         if (place) {

@@ -15,7 +15,7 @@ const MOOD_EMOJI = {
 };
 
 /** The window width, at the default text size, that fits the four labels in one row. */
-const MIN_SINGLE_ROW_WIDTH = 315;
+const MIN_SINGLE_ROW_WIDTH = 350;
 
 interface MoodPickerProps {
   mood: Mood | null;
@@ -67,10 +67,13 @@ export function MoodPicker({ mood: selectedMood, onChange }: MoodPickerProps) {
 }
 
 const styles = StyleSheet.create({
-  moods: { flexDirection: 'row', gap: SPACING.sm, marginTop: SPACING.xs },
-  wrapping: { flexWrap: 'wrap' },
+  moods: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    marginTop: SPACING.xs,
+  },
+  wrapping: { flexWrap: 'wrap', gap: SPACING.sm },
   mood: {
-    flexGrow: 1,
     alignItems: 'center',
     gap: 2,
     paddingVertical: SPACING.sm,
@@ -78,7 +81,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADII.md,
   },
-  // Grows from the label's width, so that the longest label fits on a narrow phone.
-  quarter: { flexBasis: 'auto', minWidth: '20%' },
-  half: { flexBasis: '40%' },
+  // Only a minimum, so that the longest label fits on a narrow phone.
+  quarter: { minWidth: '23.3%' },
+  half: { flexGrow: 1, flexBasis: '40%' },
 });

@@ -32,13 +32,10 @@ function useDraw(filters: DecideFilters, context: DecideContext) {
   }));
 
   if (state.candidates !== candidates) {
-    const keptDraw = state.filters === filters ? state.draw : EMPTY_DRAW;
-    const draw = refillSuggestions(
-      candidates,
-      keptDraw,
-      clock.now(),
-      Math.random,
-    );
+    const draw =
+      state.filters === filters
+        ? refillSuggestions(candidates, state.draw, clock.now(), Math.random)
+        : drawSuggestions(candidates, EMPTY_DRAW, clock.now(), Math.random);
     setState({ filters, candidates, draw });
   }
 

@@ -50,7 +50,9 @@ export function Results({ filters, context, onChange }: ResultsProps) {
 
   return (
     <View style={styles.results}>
-      {matchCount > 0 && (
+      {matchCount === 0 ? (
+        <SectionHeader title={t('decide.results.none')} />
+      ) : (
         <>
           <SectionHeader
             title={t(`decide.results.${hasEnoughMatches ? timeOfDay : 'few'}`)}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { GlassCard } from '../../../components/GlassCard';
 import { PlaceThumbnail } from '../../../components/PlaceThumbnail';
@@ -17,7 +17,7 @@ import { getPlaceScore } from '../../../store/selectors';
 import { SPACING } from '../../../theme/tokens';
 import { formatReason } from './formatReason';
 
-const THUMBNAIL_SIZE = 78;
+const MAX_THUMBNAIL_SIZE = 78;
 
 interface SuggestionCardProps extends Suggestion {
   position: Coordinates | null;
@@ -32,6 +32,7 @@ export function SuggestionCard({
   const navigation = useNavigation();
   const formatters = useFormatters();
   const isLargeText = useLargeText();
+  const { width } = useWindowDimensions();
   const score = useDiaryState(state => getPlaceScore(state, place.id));
   const progress = useAnimatedNumber(1);
   const entranceStyle = useAnimatedStyle(() => ({
@@ -86,7 +87,10 @@ export function SuggestionCard({
           padding="none"
           style={[styles.card, isLargeText && styles.wrappingCard]}
         >
-          <PlaceThumbnail place={place} size={THUMBNAIL_SIZE} />
+          <PlaceThumbnail
+            place={place}
+            size={Math.min(MAX_THUMBNAIL_SIZE, width / 5)}
+          />
           {isLargeText ? <View style={styles.text} /> : text}
           {score !== null && <ScoreBadge score={score} />}
           {isLargeText && text}
