@@ -39,3 +39,9 @@ export function applyPickerDate(visitDate: string, pickerDate: Date): string {
     : pickedDate.slice(0, WALL_CLOCK_LENGTH) +
         visitDate.slice(WALL_CLOCK_LENGTH);
 }
+
+/** The `date` of a visit of which only the local `day` is known: noon, or `now` if that is earlier. */
+export function toMiddayVisitDate(day: string, now: Date): string {
+  const noon = dayjs(`${day}T12:00:00`).toDate();
+  return toVisitDate(noon < now ? noon : now);
+}
