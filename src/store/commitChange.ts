@@ -19,6 +19,8 @@ export interface Transaction {
   timestamp: string;
   /** Copies a file into the media directory. A failed transaction removes it again. */
   addMediaFile: (sourcePath: string, fileName: string) => Promise<void>;
+  /** Like `addMediaFile`, but consumes the source, which a failed transaction does not put back. */
+  moveMediaFile: (sourcePath: string, fileName: string) => Promise<void>;
 }
 
 /** What a transaction wrote, and so what the store reads back. */
@@ -97,6 +99,13 @@ export function commitChange<Written extends Change>(
       addMediaFile: (sourcePath, fileName) => {
         addedFileNames.push(fileName);
         return fileSystem.copyFile(
+          sourcePath,
+          getMediaPath(fileSystem, fileName),
+        );
+      },
+      moveMediaFile: (sourcePath, fileName) => {
+        addedFileNames.push(fileName);
+        return fileSystem.moveFile(
           sourcePath,
           getMediaPath(fileSystem, fileName),
         );

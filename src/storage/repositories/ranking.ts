@@ -46,6 +46,18 @@ export async function insertRanks(
   );
 }
 
+/** In the order in which they were recorded. */
+export async function selectComparisons(
+  connection: SqlConnection,
+): Promise<Comparison[]> {
+  const rows = await selectRows<Omit<Comparison, 'tie'> & { tie: number }>(
+    connection,
+    `SELECT id, winner_id AS winnerId, loser_id AS loserId, is_tie AS tie, compared_at AS at
+     FROM comparisons ORDER BY rowid`,
+  );
+  return rows.map(row => ({ ...row, tie: row.tie === 1 }));
+}
+
 export function insertComparisons(
   connection: SqlConnection,
   comparisons: readonly Comparison[],

@@ -65,6 +65,10 @@ export async function selectVisits(
   }));
 }
 
+export function selectAllVisits(connection: SqlConnection): Promise<Visit[]> {
+  return selectVisits(connection, { sql: '1', parameters: [] });
+}
+
 export async function selectVisit(
   connection: SqlConnection,
   visitId: string,
