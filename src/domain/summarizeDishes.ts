@@ -19,9 +19,12 @@ export function summarizeDishes(
   visits: readonly Pick<Visit, 'date' | 'dishes'>[],
 ): DishSummary[] {
   const summariesByKey = new Map<string, DishSummary>();
+  // Names repeat across visits, and computing a key is the slowest step.
+  const matchKeysByName = new Map<string, string>();
   for (const visit of visits) {
     for (const dish of visit.dishes) {
-      const matchKey = toMatchKey(dish.name);
+      const matchKey = matchKeysByName.get(dish.name) ?? toMatchKey(dish.name);
+      matchKeysByName.set(dish.name, matchKey);
       const summary = summariesByKey.get(matchKey) ?? {
         matchKey,
         name: dish.name,

@@ -14,8 +14,7 @@ export const mediaViewer = {
   missing: {
     photo: 'This photo can’t be shown',
     video: 'This video can’t be played',
-    message:
-      'Its file is missing or damaged. You can edit the visit to remove it or add it again.',
+    message: 'Its file is missing or damaged. Edit the visit to replace it.',
   },
   gone: {
     title: 'Nothing to show',

@@ -69,7 +69,7 @@ export function ViewerBars({
             <Text
               variant="headline"
               align="center"
-              numberOfLines={2}
+              numberOfLines={1}
               maxFontSizeMultiplier={1.5}
             >
               {placeName}
