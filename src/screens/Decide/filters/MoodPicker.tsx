@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 2,
     paddingVertical: SPACING.sm,
-    paddingHorizontal: 2,
+    paddingHorizontal: SPACING.xs,
     borderWidth: 1,
     borderRadius: RADII.md,
   },
