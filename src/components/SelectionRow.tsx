@@ -24,7 +24,6 @@ export function SelectionRow({
   isDisabled,
   ...contentProps
 }: SelectionRowProps) {
-  const { colors } = useTheme();
   return (
     <Touchable
       role={role}
@@ -42,18 +41,31 @@ export function SelectionRow({
           {detail}
         </Text>
       ) : null}
-      <View
-        style={[
-          styles.indicator,
-          role === 'radio' && styles.radio,
-          isChecked
-            ? { backgroundColor: colors.primary, borderColor: colors.primary }
-            : { borderColor: colors.controlBorder },
-        ]}
-      >
-        {isChecked && <Icon icon={faCheck} size={12} color="onPrimary" />}
-      </View>
+      <CheckIndicator isChecked={isChecked} isRound={role === 'radio'} />
     </Touchable>
+  );
+}
+
+interface CheckIndicatorProps {
+  isChecked: boolean;
+  isRound?: boolean;
+}
+
+/** Decorative: the control around it announces the state. */
+export function CheckIndicator({ isChecked, isRound }: CheckIndicatorProps) {
+  const { colors } = useTheme();
+  return (
+    <View
+      style={[
+        styles.indicator,
+        isRound && styles.radio,
+        isChecked
+          ? { backgroundColor: colors.primary, borderColor: colors.primary }
+          : { borderColor: colors.controlBorder },
+      ]}
+    >
+      {isChecked && <Icon icon={faCheck} size={12} color="onPrimary" />}
+    </View>
   );
 }
 

@@ -10,8 +10,8 @@ import type { PlaceDraft } from '../domain/place';
 // Routes carry ids, and screens read the records from the store.
 
 export type TabParamList = {
-  /** `focusedPlaceId` moves the map to that place and opens its preview. */
-  Map: { focusedPlaceId?: string } | undefined;
+  /** `focusedPlaceId` moves the map to that place and opens its preview; `fittedPlaceIds` shows all of those places. */
+  Map: { focusedPlaceId?: string; fittedPlaceIds?: string[] } | undefined;
   Diary: undefined;
   Decide: undefined;
   Lists: undefined;

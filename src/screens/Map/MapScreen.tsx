@@ -137,6 +137,22 @@ export function MapScreen({ navigation, route }: TabScreenProps<'Map'>) {
     }
   }, [focusedPlaceId, isFocused]);
 
+  const fittedPlaceIds = route.params?.fittedPlaceIds;
+  const consumeFittedPlaceIds = useEffectEvent((placeIds: string[]) => {
+    changeFilter(EMPTY_FILTER);
+    setIsSearching(false);
+    camera.fitPlaces(
+      placeIds.flatMap(placeId => places.get(placeId) ?? []),
+      false,
+    );
+    navigation.setParams({ fittedPlaceIds: undefined });
+  });
+  useEffect(() => {
+    if (fittedPlaceIds !== undefined && isFocused) {
+      consumeFittedPlaceIds(fittedPlaceIds);
+    }
+  }, [fittedPlaceIds, isFocused]);
+
   const hasPreview = selectedPlace !== undefined && !isSearching;
   useAndroidBackButton(closePreview, hasPreview && isFocused);
 
