@@ -8,5 +8,7 @@ export const environment = z
     CHROMIUM_PATH: z.string().optional(),
     /** The address of a running preview. Without it, the tests build and serve their own. */
     PREVIEW_URL: z.string().optional(),
+    /** A regular expression that selects screenshot variants by name, such as `390-light|320-dark`. */
+    SCREENSHOT_VARIANTS: z.string().default(''),
   })
   .parse(process.env);
