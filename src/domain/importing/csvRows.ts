@@ -71,7 +71,8 @@ function readCommonColumns(
     skipReason: hasExtraCells ? 'tooManyCells' : undefined,
     name: read('name') ?? read('title'),
     address: read('address') ?? (locationInCell ? undefined : locationCell),
-    areaName: [read('area'), read('city')].filter(isPresent).join(', '),
+    areaName: read('area'),
+    cityName: read('city'),
     location:
       parseAngles(read('latitude') ?? '', read('longitude') ?? '') ??
       locationInCell,

@@ -4,7 +4,10 @@ import { isPresent, joinNotes } from './placeRows';
 import type { ImportedPlace } from './types';
 
 /** Completes `target` from `other`; where both have a value, `target` keeps its own. */
-function mergeInto(target: ImportedPlace, other: ImportedPlace): void {
+export function mergeImportedPlace(
+  target: ImportedPlace,
+  other: ImportedPlace,
+): void {
   target.name ??= other.name;
   target.location ??= other.location;
   target.locationHint = target.location
@@ -74,7 +77,7 @@ export function joinPlaces(places: ImportedPlace[]): ImportedPlace[] {
     const match = place.platemarkId === null ? findMatch(place) : undefined;
     const joined = match ?? { ...place };
     if (match) {
-      mergeInto(match, place);
+      mergeImportedPlace(match, place);
     } else {
       joinedPlaces.push(joined);
     }

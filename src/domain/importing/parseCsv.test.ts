@@ -199,3 +199,22 @@ describe("Mapstr's CSV", () => {
     ).toMatch(/^2024-01-02/);
   });
 });
+
+describe('a last row labelled "Total"', () => {
+  it.each([
+    ['no coordinates', 'Total,,'],
+    ['summed coordinates', 'TOTAL:,30,3'],
+  ])('is skipped when it has %s', (_, lastRow) => {
+    const file = parseValidFile(`Name,Lat,Lng\nFig,10,1\nOak,20,2\n${lastRow}`);
+
+    expect(file.skippedRows).toMatchObject([
+      { rowNumber: 4, reason: 'totalRow' },
+    ]);
+  });
+
+  it('is a place when it has coordinates of its own', () => {
+    const file = parseValidFile('Name,Lat,Lng\nFig,10,1\nTotal,11,1');
+
+    expect(file.places[1]?.name).toBe('Total');
+  });
+});

@@ -6,6 +6,7 @@ import { getCell, readCsvRow } from './csvRows';
 import { parseCsvTable, type CsvRecord, type CsvTable } from './csvTable';
 import { getFileStem } from './fileNames';
 import { createParsedFile, type PlaceRow } from './placeRows';
+import { isTotalRow } from './totalRow';
 import type { ImportError, ParsedFile, TextFormat } from './types';
 import { toTermKey } from './vocabulary';
 
@@ -139,5 +140,10 @@ export function parseCsv(
     format === 'takeout-csv'
       ? readTakeoutRows(table.value, getFileStem(fileName))
       : readRows(table.value, format);
+  const lastRecord = table.value.records.at(-1);
+  const lastRow = rows.at(-1);
+  if (lastRecord && lastRow && isTotalRow(lastRecord, rows)) {
+    lastRow.skipReason = 'totalRow';
+  }
   return succeed(createParsedFile(fileName, format, rows));
 }

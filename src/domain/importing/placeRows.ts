@@ -33,6 +33,7 @@ export interface PlaceRow {
   name?: string;
   address?: string;
   areaName?: string;
+  cityName?: string;
   location?: Coordinates | null;
   url?: string;
   notes?: (string | undefined)[];
@@ -115,7 +116,10 @@ function createPlace(
   const address =
     toSingleLine(row.address, MAX_ADDRESS_LENGTH) ??
     toSingleLine(linked?.address, MAX_ADDRESS_LENGTH);
-  const areaName = toSingleLine(row.areaName, MAX_AREA_NAME_LENGTH);
+  const areaName = toSingleLine(
+    [row.areaName, row.cityName].filter(isPresent).join(', '),
+    MAX_AREA_NAME_LENGTH,
+  );
   // With nothing else to match a second import by, the name alone identifies the place.
   const locality = address ?? areaName ?? (location ? null : '');
   const nameRef =
@@ -135,7 +139,8 @@ function createPlace(
       (visitDates.length > 0 || row.rankPosition !== undefined
         ? 'been'
         : labels.status),
-    areaName,
+    // For a pinned place, the gazetteer gives a more precise area than its city.
+    areaName: location && !row.areaName ? null : areaName,
     address,
     sourceRef: row.sourceRef ?? linked?.providerId ?? nameRef,
     sourceUrl: linked || parseLink(url) ? url : null,

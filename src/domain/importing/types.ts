@@ -50,6 +50,8 @@ export type SkipReason =
   | 'notAPoint'
   /** More cells than the header has, so the columns cannot be trusted. */
   | 'tooManyCells'
+  /** The last row of a spreadsheet, which sums up the others. */
+  | 'totalRow'
   /** A whole entry of a ZIP; `rowNumber` is 0. */
   | 'unreadableFile';
 

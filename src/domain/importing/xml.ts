@@ -5,8 +5,12 @@ import {
   type Node,
 } from '@xmldom/xmldom';
 
-/** Without the text nodes of its indentation, a document has half as many nodes to build and search. */
-const CDATA_OR_INDENTATION = /(<!\[CDATA\[[^]*?(?:\]\]>|$))|(>)\n\s*(?=<)/g;
+/**
+ * togeojson searches each placemark's nodes about 20 times, so indentation, styles and GPX tracks
+ * are removed first. The pattern captures CDATA and comments, which stay as they are.
+ */
+const UNUSED_MARKUP =
+  /(<!\[CDATA\[[^]*?(?:\]\]>|$)|<!--[^]*?(?:-->|$))|(?<=>)\n\s*(?=<)|<(styleUrl|Style|LookAt|trk|rte)>[^]*?(?:<\/\2\s*>|$)/g;
 const LINE_BREAK_TAG = /<(?:br|\/p|\/div|\/li|\/tr)\b[^<>]*>/gi;
 const HTML_TAG = /<\/?[a-z][^<>]*>/gi;
 const HTML_ENTITY = /&#?\w{1,30};/g;
@@ -17,7 +21,7 @@ const parser = new DOMParser({ locator: false, onError: () => undefined });
 /** Throws when `text` is not well-formed. */
 export function parseXmlDocument(text: string): Document {
   return parser.parseFromString(
-    text.trim().replace(CDATA_OR_INDENTATION, '$1$2'),
+    text.trim().replace(UNUSED_MARKUP, '$1'),
     'text/xml',
   );
 }
