@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
+import { COMPUTE_PLACE_SUMMARIES } from '../src/storage/repositories/placeSummaries';
 import type { Diary, DiaryData } from '../src/store/diary';
 import { loadDiaryData } from '../src/store/loadDiaryData';
 import { openDiary } from '../src/store/openDiary';
@@ -36,11 +37,17 @@ export async function openTestDiary(
   return { ...result.value, services };
 }
 
-/** What the next launch would load from the database. */
+/** What the next launch would load from the database. Rejects if a stored place summary is stale. */
 export function loadStoredData(diary: Diary): Promise<DiaryData> {
-  return diary.database.runExclusive(connection =>
-    loadDiaryData(connection, diary.services.locale),
-  );
+  return diary.database.runExclusive(async connection => {
+    const staleRows = await connection.execute(
+      `${COMPUTE_PLACE_SUMMARIES} EXCEPT SELECT * FROM place_summaries`,
+    );
+    if (staleRows.length > 0) {
+      throw new Error(`place_summaries lacks ${JSON.stringify(staleRows)}.`);
+    }
+    return loadDiaryData(connection, diary.services.locale);
+  });
 }
 
 /** Makes SQLite reject every write, as a full disk does, or accept writes again. */

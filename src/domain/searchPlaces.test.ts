@@ -87,6 +87,16 @@ describe('searchPlaces', () => {
     expect(searchPlaces(places, '  ')).toEqual(places);
   });
 
+  it('narrows the result as the query grows', () => {
+    searchPlaces(places, 'n');
+    expect(searchNames(places, 'noo')).toEqual(['Noodle Bar']);
+  });
+
+  it('widens the result after a backspace', () => {
+    searchPlaces(places, 'nz');
+    expect(searchPlaces(places, 'n')).toEqual(places);
+  });
+
   it('matches the new name of an edited place', () => {
     searchPlaces([trattoria], 'enzo');
     const renamed = { ...trattoria, name: 'Da Teo' };

@@ -1,26 +1,52 @@
+import { memoizeByIdentity } from './collections';
 import type { Place } from './place';
 import { toSearchKey, toSearchTerms } from './text';
 
-interface SearchKeys {
+interface SearchEntry {
+  place: Place;
   name: string;
   /** The name, cuisines, area and note. */
   fullText: string;
 }
 
-/** An edit replaces the `Place` object, so an entry is never stale. */
-const searchKeysByPlace = new WeakMap<Place, SearchKeys>();
+interface Search {
+  phrase: string;
+  matches: readonly SearchEntry[];
+}
 
-function getSearchKeys(place: Place): SearchKeys {
-  let keys = searchKeysByPlace.get(place);
-  if (!keys) {
-    const name = toSearchKey(place.name);
-    const details = toSearchKey(
-      `${place.cuisines.join(' ')} ${place.areaName ?? ''} ${place.note}`,
-    );
-    keys = { name, fullText: `${name} ${details}` };
-    searchKeysByPlace.set(place, keys);
+/** An edit replaces the `Place` object, so an entry is never stale. */
+const getSearchEntry = memoizeByIdentity((place: Place): SearchEntry => {
+  const name = toSearchKey(place.name);
+  const details = toSearchKey(
+    `${place.cuisines.join(' ')} ${place.areaName ?? ''} ${place.note}`,
+  );
+  return { place, name, fullText: `${name} ${details}` };
+});
+
+const listSearchEntries = memoizeByIdentity((places: readonly Place[]) =>
+  places.map(getSearchEntry),
+);
+
+const lastSearchByPlaces = new WeakMap<readonly Place[], Search>();
+
+/** Does the part of a search that is the same for every query. Calling it is optional. */
+export function prepareSearchKeys(places: readonly Place[]): void {
+  places.forEach(getSearchEntry);
+}
+
+/** Typing on can only narrow the result, so it scans the last matches instead of every place. */
+function findMatches(places: readonly Place[], terms: readonly string[]) {
+  const phrase = terms.join(' ');
+  const lastSearch = lastSearchByPlaces.get(places);
+  let matches =
+    lastSearch && phrase.startsWith(lastSearch.phrase)
+      ? lastSearch.matches
+      : listSearchEntries(places);
+  for (const term of terms) {
+    matches = matches.filter(entry => entry.fullText.includes(term));
   }
-  return keys;
+  lastSearchByPlaces.set(places, { phrase, matches });
+  return matches;
 }
 
 /**
@@ -30,28 +56,25 @@ function getSearchKeys(place: Place): SearchKeys {
  */
 export function searchPlaces(places: readonly Place[], query: string): Place[] {
   const terms = toSearchTerms(query);
-  if (terms.length === 0) {
+  const [firstTerm, ...otherTerms] = terms;
+  if (firstTerm === undefined) {
     return [...places];
   }
 
   const phrase = terms.join(' ');
-  const containsEveryTerm = (key: string) =>
-    terms.every(term => key.includes(term));
   const prefixMatches: Place[] = [];
   const nameMatches: Place[] = [];
   const otherMatches: Place[] = [];
-  for (const place of places) {
-    const { name, fullText } = getSearchKeys(place);
-    if (!containsEveryTerm(fullText)) {
-      continue;
-    }
-    if (name.startsWith(phrase)) {
+  findMatches(places, terms).forEach(({ place, name }) => {
+    if (!name.includes(firstTerm)) {
+      otherMatches.push(place);
+    } else if (name.startsWith(phrase)) {
       prefixMatches.push(place);
-    } else if (containsEveryTerm(name)) {
+    } else if (otherTerms.every(term => name.includes(term))) {
       nameMatches.push(place);
     } else {
       otherMatches.push(place);
     }
-  }
+  });
   return prefixMatches.concat(nameMatches, otherMatches);
 }

@@ -29,6 +29,13 @@ const MIGRATIONS: readonly (readonly string[])[] = [
       created_at TEXT NOT NULL,
       updated_at TEXT NOT NULL
     )`,
+    `CREATE TABLE place_summaries (
+      place_id TEXT NOT NULL PRIMARY KEY REFERENCES places ON DELETE CASCADE,
+      visit_count INTEGER NOT NULL,
+      last_visit_date TEXT,
+      person_ids TEXT,
+      cover_file_names TEXT
+    )`,
     `CREATE TABLE ranking (
       place_id TEXT NOT NULL PRIMARY KEY REFERENCES places ON DELETE CASCADE,
       rank_index INTEGER NOT NULL
@@ -55,6 +62,7 @@ const MIGRATIONS: readonly (readonly string[])[] = [
     )`,
     'CREATE INDEX visits_by_place ON visits (place_id, date, id)',
     'CREATE INDEX visits_by_date ON visits (date, id, place_id)',
+    'CREATE INDEX visits_for_search ON visits (date, id, search_text)',
     `CREATE TABLE media (
       id TEXT NOT NULL PRIMARY KEY,
       visit_id TEXT NOT NULL REFERENCES visits ON DELETE CASCADE,

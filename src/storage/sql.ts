@@ -2,9 +2,9 @@ import { splitIntoChunks } from '../domain/collections';
 import type { SqlConnection, SqlRow, SqlValue } from '../services/database';
 
 /** The limit of the oldest supported SQLite, 3.9. */
-const MAX_PARAMETER_COUNT = 999;
+export const MAX_PARAMETER_COUNT = 999;
 
-function createPlaceholders(count: number): string {
+export function createPlaceholders(count: number): string {
   return new Array<string>(count).fill('?').join(',');
 }
 

@@ -5,6 +5,7 @@ import type { Diary } from './diary';
 import { runInBackground } from './runInBackground';
 import { watchCloudBackup } from './watchCloudBackup';
 import { watchEntitlement } from './watchEntitlement';
+import { watchSearchKeys } from './watchSearchKeys';
 import { watchWidget } from './watchWidget';
 
 function watchConnectivity(diary: Diary): Unsubscribe {
@@ -21,6 +22,7 @@ export function startBackgroundTasks(diary: Diary): Unsubscribe {
     watchCloudBackup(diary),
     watchConnectivity(diary),
     watchEntitlement(diary),
+    watchSearchKeys(diary),
     watchWidget(diary),
   ];
   return () => subscriptions.forEach(unsubscribe => unsubscribe());

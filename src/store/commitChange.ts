@@ -6,6 +6,10 @@ import { selectEntitlement } from '../storage/repositories/entitlement';
 import { selectLists } from '../storage/repositories/lists';
 import { selectPeople } from '../storage/repositories/people';
 import { selectPlacesByIds } from '../storage/repositories/places';
+import {
+  updateAllPlaceSummaries,
+  updatePlaceSummaries,
+} from '../storage/repositories/placeSummaries';
 import { selectRanking } from '../storage/repositories/ranking';
 import { selectSettings } from '../storage/repositories/settings';
 import type { Diary, DiaryState } from './diary';
@@ -25,7 +29,7 @@ export interface Transaction {
 
 /** What a transaction wrote, and so what the store reads back. */
 export interface Change {
-  /** Places that were added, edited or deleted, or whose visits changed. */
+  /** Places that were added, edited or deleted, or whose visits changed. Their summaries are recomputed. */
   placeIds?: readonly string[];
   visits?: boolean;
   ranking?: boolean;
@@ -115,6 +119,9 @@ export function commitChange<Written extends Change>(
       connection,
       async () => {
         const written = await write(transaction);
+        await (written.everything
+          ? updateAllPlaceSummaries(connection)
+          : updatePlaceSummaries(connection, written.placeIds ?? []));
         return {
           change: written,
           changedState: await readChangedState(diary, transaction, written),

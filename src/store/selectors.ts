@@ -19,7 +19,9 @@ const indexRanks = memoizeByIdentity((ranking: Ranking) => {
 
 const listRankedPlaces = memoizeByIdentity((places: Places) =>
   memoizeByIdentity((ranking: Ranking) =>
-    ranking.flatMap(placeId => places.get(placeId) ?? []),
+    ranking
+      .map(placeId => places.get(placeId))
+      .filter(place => place !== undefined),
   ),
 );
 

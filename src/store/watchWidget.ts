@@ -8,9 +8,11 @@ import { getAllPlaces } from './selectors';
 
 function findLastVisitedPlace(state: DiaryData): Place | null {
   let lastVisited: Place | null = null;
+  let lastDate = '';
   for (const place of getAllPlaces(state)) {
-    if ((place.lastVisitDate ?? '') > (lastVisited?.lastVisitDate ?? '')) {
+    if (place.lastVisitDate !== null && place.lastVisitDate > lastDate) {
       lastVisited = place;
+      lastDate = place.lastVisitDate;
     }
   }
   return lastVisited;

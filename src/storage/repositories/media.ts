@@ -63,15 +63,28 @@ export function insertMedia(
   );
 }
 
+const SELECT_REFERENCED_FILE_NAMES = `
+  SELECT file_name AS name FROM media
+  UNION ALL SELECT thumbnail_file_name FROM media
+  UNION ALL SELECT avatar_file_name FROM places WHERE avatar_file_name IS NOT NULL`;
+
 /** The name of every file that a media row or a photo avatar refers to. */
 export async function selectReferencedFileNames(
   connection: SqlConnection,
 ): Promise<Set<string>> {
   const rows = await selectRows<{ name: string }>(
     connection,
-    `SELECT file_name AS name FROM media
-     UNION ALL SELECT thumbnail_file_name FROM media
-     UNION ALL SELECT avatar_file_name FROM places WHERE avatar_file_name IS NOT NULL`,
+    SELECT_REFERENCED_FILE_NAMES,
   );
   return new Set(rows.map(row => row.name));
+}
+
+export async function countReferencedFiles(
+  connection: SqlConnection,
+): Promise<number> {
+  const [row] = await selectRows<{ file_count: number }>(
+    connection,
+    `SELECT count(*) AS file_count FROM (${SELECT_REFERENCED_FILE_NAMES})`,
+  );
+  return row?.file_count ?? 0;
 }

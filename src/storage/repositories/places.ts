@@ -37,17 +37,9 @@ interface PlaceRow {
 }
 
 const SELECT_PLACES = `
-  SELECT places.*,
-    (SELECT count(*) FROM visits WHERE place_id = places.id) AS visit_count,
-    (SELECT max(date) FROM visits WHERE place_id = places.id) AS last_visit_date,
-    (SELECT group_concat(DISTINCT person_id)
-      FROM visits JOIN visit_people ON visit_id = visits.id
-      WHERE place_id = places.id) AS person_ids,
-    (SELECT file_name || '/' || thumbnail_file_name
-      FROM visits JOIN media ON visit_id = visits.id
-      WHERE place_id = places.id AND kind = 'photo'
-      ORDER BY date DESC, visits.id DESC, sort_index LIMIT 1) AS cover_file_names
-  FROM places`;
+  SELECT places.*, coalesce(visit_count, 0) AS visit_count,
+    last_visit_date, person_ids, cover_file_names
+  FROM places LEFT JOIN place_summaries ON place_id = places.id`;
 
 function readCoordinates(
   lat: number | null,

@@ -25,11 +25,10 @@ export async function selectVisitPage(
     conditions.push('date <= ? AND (date < ? OR id < ?)');
     parameters.push(cursor.date, cursor.date, cursor.id);
   }
-  // For a rare term, one pass over the table is faster than a row lookup for each index entry.
-  const source = searchTerms.length > 0 ? 'visits NOT INDEXED' : 'visits';
+  // `visits_for_search` covers this query in its order, so the scan ends once the page is full.
   const idRows = await selectRows<{ id: string }>(
     connection,
-    `SELECT id FROM ${source} WHERE ${conditions.join(' AND ') || '1'}
+    `SELECT id FROM visits WHERE ${conditions.join(' AND ') || '1'}
      ORDER BY date DESC, id DESC LIMIT ${VISIT_PAGE_SIZE + 1}`,
     parameters,
   );

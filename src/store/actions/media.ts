@@ -2,7 +2,10 @@ import { v4 as createId } from 'uuid';
 import type { Media } from '../../domain/visit';
 import type { PickedMedia } from '../../services/media';
 import { getMediaDirectory, removeMediaFiles } from '../../storage/mediaFiles';
-import { selectReferencedFileNames } from '../../storage/repositories/media';
+import {
+  countReferencedFiles,
+  selectReferencedFileNames,
+} from '../../storage/repositories/media';
 import { createTemporaryDirectory } from '../../storage/temporaryFiles';
 import type { Diary } from '../diary';
 
@@ -91,6 +94,12 @@ export async function removeUnreferencedMedia(diary: Diary): Promise<void> {
   const { fileSystem } = diary.services;
   // Files are added under the database lock, so a listed file's transaction ends before the query runs.
   const entries = await fileSystem.listDirectory(getMediaDirectory(fileSystem));
+  // Each reference has its own file, so equal counts mean that none is left over.
+  if (
+    entries.length === (await diary.database.runExclusive(countReferencedFiles))
+  ) {
+    return;
+  }
   const referencedNames = await diary.database.runExclusive(
     selectReferencedFileNames,
   );
