@@ -95,6 +95,7 @@
                     android:layout_marginTop="16dp"
                     android:background="@drawable/surface_background"
                     android:checkedButton="@+id/want_option"
+                    android:contentDescription="@string/share_status"
                     android:orientation="horizontal">
 
                     <RadioButton
