@@ -14,18 +14,6 @@
     <!-- The location permissions would otherwise imply this feature. -->
     <uses-feature android:name="android.hardware.location" android:required="false" />
 
-    <queries>
-        <intent>
-            <action android:name="android.intent.action.VIEW" />
-            <data android:scheme="geo" />
-        </intent>
-        <intent>
-            <action android:name="android.intent.action.VIEW" />
-            <category android:name="android.intent.category.BROWSABLE" />
-            <data android:scheme="https" />
-        </intent>
-    </queries>
-
     <!-- allowBackup enables device-to-device transfer. The rules exclude every file from cloud backup. -->
     <application
         android:name=".MainApplication"
