@@ -5,7 +5,11 @@ import { findCaptures, reportDifferences, reportMissing } from './comparison';
 import type { SourceTree } from './sourceTree';
 import { readAllText } from './sourceTree';
 import type { XcodeTarget } from './xcodeProject';
-import { readAppTarget, readInfoPlist, readXcodeProject } from './xcodeProject';
+import {
+  readAppTarget,
+  readPlistStrings,
+  readXcodeProject,
+} from './xcodeProject';
 
 export const FONT_DIRECTORY = 'assets/fonts';
 const GAZETTEER_DIRECTORY = 'assets/gazetteer';
@@ -26,7 +30,7 @@ function checkTargetFonts(tree: SourceTree, target: XcodeTarget): string[] {
   return [
     ...reportDifferences(
       `UIAppFonts of ${target.name}`,
-      readInfoPlist(tree, target).UIAppFonts,
+      readPlistStrings(tree, target, 'INFOPLIST_FILE', 'UIAppFonts'),
       bundledFonts,
     ),
     ...reportMissing(

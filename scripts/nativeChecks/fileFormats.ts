@@ -50,6 +50,11 @@ function checkInboxFormat(tree: SourceTree): string[] {
       findKotlinLimit('NOTE_LENGTH'),
       noteLimit,
     ),
+    ...reportDifferences(
+      'Shared text limit in Kotlin',
+      findKotlinLimit('TEXT_LENGTH'),
+      findSwiftLimit('maxTextLength'),
+    ),
   ];
 }
 

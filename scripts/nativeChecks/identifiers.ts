@@ -10,9 +10,8 @@ import { readAllText } from './sourceTree';
 import type { XcodeTarget } from './xcodeProject';
 import {
   APP_TARGET_NAME,
-  readAppGroups,
   readAppTarget,
-  readInfoPlist,
+  readPlistStrings,
   readXcodeProject,
 } from './xcodeProject';
 
@@ -42,7 +41,12 @@ function checkTargetIdentifiers(
     ]),
     ...reportDifferences(
       `App Groups of ${target.name}`,
-      readAppGroups(tree, target),
+      readPlistStrings(
+        tree,
+        target,
+        'CODE_SIGN_ENTITLEMENTS',
+        'com.apple.security.application-groups',
+      ),
       [APP_GROUP_ID],
     ),
   ];
@@ -103,8 +107,11 @@ export function checkIdentifiers(tree: SourceTree): string[] {
     ),
     ...reportDifferences(
       'URL scheme of the iOS app',
-      readInfoPlist(tree, readAppTarget(tree)).CFBundleURLTypes.flatMap(
-        urlType => urlType.CFBundleURLSchemes,
+      readPlistStrings(
+        tree,
+        readAppTarget(tree),
+        'INFOPLIST_FILE',
+        'CFBundleURLSchemes',
       ),
       [URL_SCHEME],
     ),

@@ -1,7 +1,7 @@
 import { parse as parsePbxproj } from '@bacons/xcode/json';
 import path from 'node:path';
-import { parse as parsePlist } from 'plist';
 import { z } from 'zod';
+import { findCaptures } from './comparison';
 import type { SourceTree } from './sourceTree';
 
 export const PROJECT_PATH = 'ios/Platemark.xcodeproj/project.pbxproj';
@@ -38,17 +38,6 @@ const objectSchema = z.object({
 const projectSchema = z.object({
   rootObject: z.string(),
   objects: z.record(z.string(), objectSchema),
-});
-
-const infoPlistSchema = z.object({
-  UIAppFonts: z.array(z.string()),
-  CFBundleURLTypes: z
-    .array(z.object({ CFBundleURLSchemes: z.array(z.string()) }))
-    .default([]),
-});
-
-const entitlementsSchema = z.object({
-  'com.apple.security.application-groups': z.array(z.string()),
 });
 
 export interface XcodeTarget {
@@ -145,26 +134,20 @@ export function readAppTarget(tree: SourceTree): XcodeTarget {
   return target;
 }
 
-function readSettingPlist(
+/** The strings of each array under `key`, in the property list that the build setting `settingName` names. */
+export function readPlistStrings(
   tree: SourceTree,
   target: XcodeTarget,
-  settingName: string,
-): unknown {
+  settingName: 'INFOPLIST_FILE' | 'CODE_SIGN_ENTITLEMENTS',
+  key: string,
+): string[] {
   const filePaths = target.getSettingValues(settingName);
   if (filePaths.length !== 1) {
     throw new Error(`${settingName} of ${target.name} has several values.`);
   }
-  return parsePlist(tree.readText(`ios/${filePaths.join()}`));
-}
-
-export function readInfoPlist(tree: SourceTree, target: XcodeTarget) {
-  return infoPlistSchema.parse(
-    readSettingPlist(tree, target, 'INFOPLIST_FILE'),
+  const arrays = findCaptures(
+    tree.readText(`ios/${filePaths.join()}`),
+    new RegExp(`<key>${key}</key>\\s*<array>(.*?)</array>`, 'gs'),
   );
-}
-
-export function readAppGroups(tree: SourceTree, target: XcodeTarget): string[] {
-  return entitlementsSchema.parse(
-    readSettingPlist(tree, target, 'CODE_SIGN_ENTITLEMENTS'),
-  )['com.apple.security.application-groups'];
+  return findCaptures(arrays.join(), /<string>(.*?)<\/string>/g);
 }
