@@ -1,5 +1,5 @@
 /** Each scenario is a separate device, with its own files, settings and purchases. */
-export const SCENARIOS = ['sample', 'first-launch'] as const;
+export const SCENARIOS = ['sample', 'first-launch', 'large'] as const;
 
 export type Scenario = (typeof SCENARIOS)[number];
 

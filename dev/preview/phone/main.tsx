@@ -32,10 +32,16 @@ async function bootPhone(): Promise<PreviewControls> {
   const services = createPreviewServices(volume);
   const controls = createControls(services, volume);
 
-  if (scenario === 'sample' && !useDeviceRecords.getState().isProvisioned) {
-    const { createSampleDiary } =
-      await import('../../sampleDiary/createSampleDiary');
-    await controls.seedDiary(createSampleDiary(services.clock.now()));
+  if (!useDeviceRecords.getState().isProvisioned) {
+    if (scenario === 'sample') {
+      const { createSampleDiary } =
+        await import('../../sampleDiary/createSampleDiary');
+      await controls.seedDiary(createSampleDiary(services.clock.now()));
+    } else if (scenario === 'large') {
+      const { installLargeDiary } =
+        await import('../../largeDiary/installLargeDiary');
+      await installLargeDiary(services, volume);
+    }
     useDeviceRecords.setState({ isProvisioned: true });
   }
   if (shouldStartApp()) {
