@@ -37,15 +37,14 @@ export function PlacePicker({
     () => groupPlacesForVisit(places, position),
     [places, position],
   );
+  const orderedPlaces = useMemo(
+    () => groups.nearby.concat(groups.recent, groups.other),
+    [groups],
+  );
   const rows = useMemo(
     () =>
-      query === ''
-        ? toPickerRows(groups)
-        : searchPlaces(
-            groups.nearby.concat(groups.recent, groups.other),
-            query,
-          ),
-    [groups, query],
+      query === '' ? toPickerRows(groups) : searchPlaces(orderedPlaces, query),
+    [groups, orderedPlaces, query],
   );
   const addAction = {
     label: t('placePicker.addPlace'),
