@@ -1,7 +1,8 @@
 import type { StyleProp, ViewStyle } from 'react-native';
+import { getPlaceTint } from '../theme/placeTints';
 import { PlaceImage, type PicturedPlace } from './PlaceImage';
-
-const MAX_EMOJI_SIZE = 88;
+import { Tablecloth } from './tableSetting/Tablecloth';
+import { TableSetting } from './tableSetting/TableSetting';
 
 interface PlaceCoverProps {
   place: PicturedPlace;
@@ -9,7 +10,7 @@ interface PlaceCoverProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** A full-width picture: the place's cover photo, else its avatar, else its emoji. */
+/** A full-width picture: the place's cover photo, else its avatar, else its emoji on a laid table. */
 export function PlaceCover({ place, height, style }: PlaceCoverProps) {
   const avatarFileName =
     place.avatar?.kind === 'photo' ? place.avatar.fileName : undefined;
@@ -17,7 +18,16 @@ export function PlaceCover({ place, height, style }: PlaceCoverProps) {
     <PlaceImage
       place={place}
       fileName={place.cover?.fileName ?? avatarFileName}
-      emojiSize={Math.min(height * 0.45, MAX_EMOJI_SIZE)}
+      renderEmoji={emoji => (
+        <>
+          <Tablecloth stripeColor={getPlaceTint(place).stripeColor} />
+          <TableSetting
+            emoji={emoji}
+            hasCutlery={place.category === 'restaurant'}
+            initialHeight={height}
+          />
+        </>
+      )}
       style={[{ height }, style]}
     />
   );

@@ -36,6 +36,10 @@ const LIGHT_COLORS = {
   amberTint: '#FDEBCF',
   mintTint: '#D5F3E7',
   lavenderTint: '#E4E2FB',
+  roseTint: '#FDE6E0',
+  skyTint: '#DCECFB',
+  /** The plate and cutlery of a cover without a photo. */
+  tableware: '#FFFFFF',
   /** A translucent fill over a blur. */
   glass: 'rgba(255, 255, 255, 0.82)',
   scrim: 'rgba(0, 0, 0, 0.5)',
@@ -71,6 +75,9 @@ const DARK_COLORS: SchemeColors = {
   amberTint: '#3F331F',
   mintTint: '#1B3A30',
   lavenderTint: '#2F2D4F',
+  roseTint: '#422622',
+  skyTint: '#1C3149',
+  tableware: '#E5E5EA',
   glass: 'rgba(28, 28, 30, 0.86)',
   scrim: 'rgba(0, 0, 0, 0.64)',
 };

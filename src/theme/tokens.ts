@@ -26,6 +26,8 @@ export const SHADOWS = {
   floating: `${DARK_EDGE}, 0 2px 10px rgba(0, 0, 0, 0.16)`,
   card: '0 8px 24px rgba(0, 0, 0, 0.08)',
   overlay: '0 12px 40px rgba(0, 0, 0, 0.24)',
+  plate: '0 4px 12px rgba(0, 0, 0, 0.18)',
+  plateWell: 'inset 0 1px 5px rgba(0, 0, 0, 0.14)',
 } as const;
 
 export const DURATIONS_MS = { fast: 150, normal: 220, slow: 300 } as const;

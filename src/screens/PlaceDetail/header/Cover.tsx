@@ -2,23 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Emoji } from '../../../components/Emoji';
 import { PlaceCover } from '../../../components/PlaceCover';
 import { Touchable } from '../../../components/Touchable';
-import { getPlaceEmoji } from '../../../domain/cuisines';
 import type { Place } from '../../../domain/place';
 import type { Visit } from '../../../domain/visit';
 import { CARD_OVERLAP, COVER_HEIGHT } from './metrics';
-
-/** The faint emoji around the central one. `top` is measured from the safe area. */
-const EMOJI_PATTERN = [
-  { left: '21%', top: 14, size: 28, rotate: '-16deg' },
-  { left: '4%', top: 72, size: 40, rotate: '12deg' },
-  { left: '24%', top: 102, size: 24, rotate: '20deg' },
-  { left: '70%', top: 20, size: 24, rotate: '18deg' },
-  { left: '69%', top: 96, size: 30, rotate: '-12deg' },
-  { left: '85%', top: 66, size: 36, rotate: '14deg' },
-] as const;
 
 export function hasCoverPhoto(place: Place): boolean {
   return place.cover !== null || place.avatar?.kind === 'photo';
@@ -53,18 +41,6 @@ export function Cover({ place, visits }: CoverProps) {
         height={insets.top + COVER_HEIGHT}
         style={{ paddingTop: insets.top, paddingBottom: CARD_OVERLAP }}
       />
-      {!hasCoverPhoto(place) &&
-        EMOJI_PATTERN.map(({ left, top, size, rotate }) => (
-          <View
-            key={left}
-            style={[
-              styles.patternEmoji,
-              { left, top: insets.top + top, transform: [{ rotate }] },
-            ]}
-          >
-            <Emoji emoji={getPlaceEmoji(place)} size={size} />
-          </View>
-        ))}
       {coverMedia && (
         <Touchable
           aria-label={t('placeDetail.viewCover')}
@@ -75,7 +51,3 @@ export function Cover({ place, visits }: CoverProps) {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  patternEmoji: { position: 'absolute', opacity: 0.3 },
-});
