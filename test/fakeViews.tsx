@@ -24,7 +24,7 @@ function toViewport(camera: Camera): Viewport {
   };
 }
 
-/** Markers are buttons. Fire `press`, `longPress` or `viewportChange` on the test id `map`. */
+/** Markers are buttons. Fire `press`, `longPress`, `movingChange` or `viewportChange` on the test id `map`. */
 function FakeMapView(props: MapViewProps) {
   const [camera, setCamera] = useState(props.initialCamera);
   const latestProps = useRef(props);

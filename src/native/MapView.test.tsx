@@ -64,6 +64,15 @@ test('reports the viewport and whether a gesture caused it', () => {
   );
 });
 
+test('reports whether the camera is moving', () => {
+  const onMovingChange = jest.fn();
+  renderMap({ onMovingChange });
+
+  fireEvent(screen.root, 'movingChange', { nativeEvent: { isMoving: true } });
+
+  expect(onMovingChange).toHaveBeenCalledWith(true);
+});
+
 test('reports the id of a pressed marker', () => {
   const onMarkerPress = jest.fn();
   renderMap({ onMarkerPress });

@@ -28,6 +28,7 @@ export function MapView({
   isNightMode,
   showsUserLocation,
   onViewportChange,
+  onMovingChange,
   onMarkerPress,
   onPress,
   onLongPress,
@@ -63,6 +64,9 @@ export function MapView({
           nativeEvent.isFromGesture,
         );
       }}
+      onMovingChange={({ nativeEvent }) =>
+        onMovingChange?.(nativeEvent.isMoving)
+      }
       onMarkerPress={({ nativeEvent }) => onMarkerPress?.(nativeEvent.id)}
       onMapPress={({ nativeEvent: { lat, lng } }) => onPress?.({ lat, lng })}
       onMapLongPress={({ nativeEvent: { lat, lng } }) =>

@@ -19,6 +19,8 @@ export interface MapViewProps {
   showsUserLocation: boolean;
   /** Called after the first layout and each time the camera comes to rest. */
   onViewportChange?: (viewport: Viewport, isFromGesture: boolean) => void;
+  /** Called when the camera starts to move, and after the `onViewportChange` that ends the move. */
+  onMovingChange?: (isMoving: boolean) => void;
   onMarkerPress?: (markerId: string) => void;
   onPress?: (location: Coordinates) => void;
   onLongPress?: (location: Coordinates) => void;

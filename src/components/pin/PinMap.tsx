@@ -11,7 +11,7 @@ const NO_MARKERS: MapMarker[] = [];
 
 interface PinMapProps extends Pick<
   MapViewProps,
-  'onViewportChange' | 'onPress'
+  'onViewportChange' | 'onMovingChange' | 'onPress'
 > {
   place: PinnedPlace;
   /** The map moves whenever this object changes. */

@@ -51,8 +51,14 @@ export function PinPicker({
   const isLargeText = useLargeText();
   const [searchText, setSearchText] = useState('');
   const [showsUserLocation, setShowsUserLocation] = useState(false);
-  const { camera, targetCamera, moveCamera, handleViewportChange } =
-    usePinCamera(startCamera);
+  const {
+    camera,
+    targetCamera,
+    isMoving,
+    moveCamera,
+    handleViewportChange,
+    handleMovingChange,
+  } = usePinCamera(startCamera);
   const locator = useLocateDevice(center => {
     setShowsUserLocation(true);
     moveCamera({ center, zoom: PLACE_ZOOM });
@@ -83,7 +89,7 @@ export function PinPicker({
       <Button
         label={confirmLabel}
         icon={faCheck}
-        isDisabled={!location}
+        isDisabled={!location || isMoving}
         onPress={() => location && onConfirm(location)}
       />
       {secondaryAction && (
@@ -101,6 +107,7 @@ export function PinPicker({
           isTentative={!location}
           showsUserLocation={showsUserLocation}
           onViewportChange={handleViewportChange}
+          onMovingChange={handleMovingChange}
           onPress={center =>
             selectCamera({
               center,
@@ -135,7 +142,11 @@ export function PinPicker({
       {/* The results need this space while the keyboard is open. */}
       {!isSearching && (
         <>
-          <ScrollView alwaysBounceVertical={false} style={styles.details}>
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            style={styles.details}
+          >
             <View style={styles.detailsContent}>
               {locator.error && (
                 <PositionErrorBanner

@@ -7,6 +7,7 @@ export function usePinCamera(startCamera: Camera) {
   const [targetCamera, setTargetCamera] = useState(startCamera);
   const [camera, setCamera] = useState(startCamera);
   const [hasUserMoved, setHasUserMoved] = useState(false);
+  const [isMoving, setIsMoving] = useState(false);
 
   if (!hasUserMoved && targetCamera !== startCamera) {
     setTargetCamera(startCamera);
@@ -24,5 +25,13 @@ export function usePinCamera(startCamera: Camera) {
     setCamera(current => applyReportedCamera(current, viewport));
   };
 
-  return { camera, targetCamera, moveCamera, handleViewportChange };
+  return {
+    /** Out of date while `isMoving`. */
+    camera,
+    targetCamera,
+    isMoving,
+    moveCamera,
+    handleViewportChange,
+    handleMovingChange: setIsMoving,
+  };
 }

@@ -34,6 +34,8 @@ type ViewportChangeEvent = Readonly<{
   isFromGesture: boolean;
 }>;
 
+type MovingChangeEvent = Readonly<{ isMoving: boolean }>;
+
 type MarkerPressEvent = Readonly<{ id: string }>;
 
 type MapPressEvent = Readonly<{
@@ -49,6 +51,8 @@ export interface NativeProps extends ViewProps {
   showsUserLocation: boolean;
   /** Emitted after the first layout and each time the camera comes to rest. */
   onViewportChange?: CodegenTypes.DirectEventHandler<ViewportChangeEvent>;
+  /** Emitted when the camera starts to move, and after the `onViewportChange` that ends the move. */
+  onMovingChange?: CodegenTypes.DirectEventHandler<MovingChangeEvent>;
   onMarkerPress?: CodegenTypes.DirectEventHandler<MarkerPressEvent>;
   onMapPress?: CodegenTypes.DirectEventHandler<MapPressEvent>;
   onMapLongPress?: CodegenTypes.DirectEventHandler<MapPressEvent>;

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { dragMap, loadStoredPlaces } from '../../../test/placeFlows';
 import { pressButton, renderApp } from '../../../test/renderApp';
 import { seedPlace, WICKER_PARK } from '../../../test/seed';
@@ -50,6 +50,24 @@ it('pins only the current place on a double tap', async () => {
     { location: WICKER_PARK },
     { location: null },
   ]);
+});
+
+it('stores no location while the map is moving', async () => {
+  const user = await openPinScreen();
+
+  fireEvent(screen.getByTestId('map'), 'movingChange', true);
+  await pressButton(user, 'Confirm pin');
+
+  expect(await loadStoredPlaces(diary)).toMatchObject([{ location: null }]);
+});
+
+it('enables Confirm pin when the map comes to rest', async () => {
+  await openPinScreen();
+
+  fireEvent(screen.getByTestId('map'), 'movingChange', true);
+  fireEvent(screen.getByTestId('map'), 'movingChange', false);
+
+  expect(screen.getByRole('button', { name: 'Confirm pin' })).toBeEnabled();
 });
 
 it('opens the source link', async () => {

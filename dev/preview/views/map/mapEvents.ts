@@ -54,8 +54,10 @@ export function attachMapEvents(
       getProps().onPress?.(fromMapCoordinate(event.coordinate));
     }
   });
+  map.on('movestart', () => getProps().onMovingChange?.(true));
   map.on('moveend', () => {
     getProps().onViewportChange?.(getViewport(map), isFromGesture);
+    getProps().onMovingChange?.(false);
     isFromGesture = false;
   });
 }
