@@ -1,6 +1,5 @@
 import { useRef, type ReactNode, type RefObject } from 'react';
 import {
-  KeyboardAvoidingView,
   ScrollView,
   StyleSheet,
   View,
@@ -12,6 +11,7 @@ import { useBottomInset } from '../hooks/useBottomInset';
 import { useFocusedInputScroll } from '../hooks/useFocusedInputScroll';
 import { useTheme } from '../theme/ThemeProvider';
 import { GUTTER, SPACING } from '../theme/tokens';
+import { KeyboardInsetView } from './KeyboardInsetView';
 
 interface ScreenProps {
   /** Stays above the content. */
@@ -48,11 +48,9 @@ export function Screen({
   const handleScroll = useFocusedInputScroll(activeScrollRef);
 
   return (
-    // An edge-to-edge Android window is not resized for the keyboard, so both platforms need padding.
-    <KeyboardAvoidingView
-      behavior="padding"
+    <KeyboardInsetView
       // The keyboard covers the footer's bottom inset.
-      keyboardVerticalOffset={footer ? -bottomInset : 0}
+      bottomOffset={footer ? bottomInset : 0}
       style={[
         styles.fill,
         { backgroundColor: colors.background },
@@ -91,7 +89,7 @@ export function Screen({
           {footer}
         </View>
       ) : null}
-    </KeyboardAvoidingView>
+    </KeyboardInsetView>
   );
 }
 

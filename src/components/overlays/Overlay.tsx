@@ -1,16 +1,12 @@
 import { Portal } from '@gorhom/portal';
 import { useContext, useEffect, useId, type ReactNode } from 'react';
-import {
-  Keyboard,
-  KeyboardAvoidingView,
-  Pressable,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
 import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
 import { useTheme } from '../../theme/ThemeProvider';
+import { KeyboardInsetView } from '../KeyboardInsetView';
 import { OverlayStackContext } from './OverlayStackContext';
 
 interface OverlayProps {
@@ -31,6 +27,7 @@ export function Overlay({
     throw new Error('Overlay was rendered outside OverlayProvider.');
   }
   const { topOverlayId, registerOverlay } = stack;
+  const insets = useSafeAreaInsets();
   const overlayId = useId();
   const isTopmost = topOverlayId === overlayId;
 
@@ -54,9 +51,9 @@ export function Overlay({
         <Backdrop
           onPress={closesOnBackdropPress ? onClose : Keyboard.dismiss}
         />
-        <KeyboardAvoidingView behavior="padding" style={styles.content}>
+        <KeyboardInsetView bottomOffset={insets.bottom} style={styles.content}>
           {children}
-        </KeyboardAvoidingView>
+        </KeyboardInsetView>
       </View>
     </Portal>
   );

@@ -1,12 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
+import { Keyboard } from 'react-native';
 import type { Visit } from '../../domain/visit';
 
 /** Stable row handlers, so that memoized rows do not render again with their list. */
 export function useOpenPlace() {
   const navigation = useNavigation();
   const openPlace = useCallback(
-    (placeId: string) => navigation.navigate('PlaceDetail', { placeId }),
+    (placeId: string) => {
+      Keyboard.dismiss();
+      navigation.navigate('PlaceDetail', { placeId });
+    },
     [navigation],
   );
   const openVisitPlace = useCallback(

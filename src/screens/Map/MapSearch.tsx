@@ -1,12 +1,14 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { KeyboardInsetView } from '../../components/KeyboardInsetView';
 import { SearchField } from '../../components/SearchField';
 import { TextButton } from '../../components/TextButton';
 import type { Place } from '../../domain/place';
 import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
+import { useBottomInset } from '../../hooks/useBottomInset';
 import { MaxFontScaleContext } from '../../theme/MaxFontScaleContext';
 import { useTheme } from '../../theme/ThemeProvider';
 import { CONTROL_HEIGHT, GUTTER, SPACING } from '../../theme/tokens';
@@ -32,6 +34,7 @@ export function MapSearch({
   const { colors } = useTheme();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const tabBarHeight = useBottomInset();
   const controlFontScale = useControlFontScale();
   const isFocused = useIsFocused();
   const [text, setText] = useState('');
@@ -74,7 +77,7 @@ export function MapSearch({
         )}
       </View>
       {isActive ? (
-        <KeyboardAvoidingView behavior="padding" style={styles.results}>
+        <KeyboardInsetView bottomOffset={tabBarHeight} style={styles.results}>
           <SearchResults
             query={query}
             onSelect={place => {
@@ -86,7 +89,7 @@ export function MapSearch({
               navigation.navigate('AddPlace', { query });
             }}
           />
-        </KeyboardAvoidingView>
+        </KeyboardInsetView>
       ) : (
         <MaxFontScaleContext value={controlFontScale}>
           {children}
