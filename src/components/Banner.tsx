@@ -5,6 +5,7 @@ import { faCircleInfo } from '@fortawesome/free-solid-svg-icons/faCircleInfo';
 import { faCrown } from '@fortawesome/free-solid-svg-icons/faCrown';
 import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { TONES } from '../theme/colors';
 import { useTheme } from '../theme/ThemeProvider';
 import { MIN_TOUCH_SIZE, RADII, SHADOWS, SPACING } from '../theme/tokens';
@@ -47,6 +48,9 @@ export function Banner({
 }: BannerProps) {
   const { colors } = useTheme();
   const { foreground, fill, defaultIcon } = VARIANTS[variant];
+  // A phone's screen reader does not announce the `status` role.
+  const isProblem = variant === 'warning' || variant === 'error';
+  useAnnouncement(isProblem && !onPress ? title : null);
   const bannerStyle = [
     styles.banner,
     { backgroundColor: colors[fill] },

@@ -25,7 +25,7 @@ export function ProgressBar({
   const widthStyle = useAnimatedStyle(() => ({ width: `${percent.get()}%` }));
   return (
     <View
-      accessible
+      accessible={label !== undefined}
       role="progressbar"
       aria-hidden={label === undefined}
       aria-label={label}

@@ -7,6 +7,7 @@ import { useContext } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useTheme } from '../theme/ThemeProvider';
 import { SPACING } from '../theme/tokens';
+import { TabList } from './TabList';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -34,7 +35,7 @@ export function TabBar({
     >
       <BlurView tint={scheme} intensity={60} style={StyleSheet.absoluteFill} />
       <View style={[StyleSheet.absoluteFill, { backgroundColor: fill }]} />
-      <View role="tablist" style={styles.tabs}>
+      <TabList style={styles.tabs}>
         {state.routes.map((route, index) => {
           const options = descriptors[route.key]?.options;
           const title = options?.title ?? route.name;
@@ -79,7 +80,7 @@ export function TabBar({
             </Touchable>
           );
         })}
-      </View>
+      </TabList>
     </View>
   );
 }

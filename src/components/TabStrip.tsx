@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../theme/ThemeProvider';
 import { SPACING } from '../theme/tokens';
+import { TabList } from './TabList';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -18,8 +19,7 @@ export function TabStrip<Value extends string>({
 }: TabStripProps<Value>) {
   const { colors } = useTheme();
   return (
-    <View
-      role="tablist"
+    <TabList
       style={[
         styles.strip,
         {
@@ -54,7 +54,7 @@ export function TabStrip<Value extends string>({
           </Touchable>
         );
       })}
-    </View>
+    </TabList>
   );
 }
 
