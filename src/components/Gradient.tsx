@@ -25,7 +25,13 @@ export function Gradient({
   const gradientId = useId();
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.container]}>
-      <Svg width="100%" height="100%">
+      {/* A phone caches the path of a shape sized in percent, so a viewBox does the stretching. */}
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox="0 0 100 100"
+        preserveAspectRatio="none"
+      >
         <Defs>
           <LinearGradient
             id={gradientId}
@@ -43,7 +49,7 @@ export function Gradient({
             ))}
           </LinearGradient>
         </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+        <Rect width={100} height={100} fill={`url(#${gradientId})`} />
       </Svg>
     </View>
   );

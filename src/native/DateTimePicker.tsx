@@ -2,7 +2,7 @@ import SystemDateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent } from 'react';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import type { DateTimePickerProps } from '../services/views';
 
 function IosDateTimePicker({
@@ -21,6 +21,7 @@ function IosDateTimePicker({
       accentColor={accentColor}
       themeVariant={isDark ? 'dark' : 'light'}
       onValueChange={(_event, date) => onChange(date)}
+      style={styles.calendar}
     />
   );
 }
@@ -71,3 +72,8 @@ function AndroidDateTimePicker({
 
 export const DateTimePicker =
   Platform.OS === 'ios' ? IosDateTimePicker : AndroidDateTimePicker;
+
+const styles = StyleSheet.create({
+  // The library fixes the calendar's width, which can exceed that of its container.
+  calendar: { maxWidth: '100%', alignSelf: 'center' },
+});

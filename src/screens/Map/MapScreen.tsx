@@ -159,7 +159,12 @@ export function MapScreen({ navigation, route }: TabScreenProps<'Map'>) {
   return (
     // The map ends above the tab bar, which would cover the provider's logo.
     <View style={[styles.fill, { marginBottom: tabBarHeight }]}>
-      <View aria-hidden={isSearching} style={styles.fill}>
+      <View
+        // A flattened view would detach the native map whenever `aria-hidden` changes.
+        collapsable={false}
+        aria-hidden={isSearching}
+        style={styles.fill}
+      >
         <views.MapView
           ref={camera.mapRef}
           style={styles.fill}

@@ -87,7 +87,7 @@ export function MediaGallery({ visit, initialIndex }: MediaGalleryProps) {
         data={visit.media}
         keyExtractor={media => media.id}
         renderItem={(media, index) => (
-          <View aria-hidden={index !== activeIndex}>
+          <View collapsable={false} aria-hidden={index !== activeIndex}>
             <MediaPage
               media={media}
               label={getLabel(media, index)}

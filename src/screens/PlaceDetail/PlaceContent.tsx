@@ -111,7 +111,9 @@ export function PlaceContent({ place }: PlaceContentProps) {
                 onAddToList={openLists}
               />
             </View>
-            <View aria-hidden={header.areTabsPinned}>{tabs}</View>
+            <View collapsable={false} aria-hidden={header.areTabsPinned}>
+              {tabs}
+            </View>
           </>
         }
         ListEmptyComponent={

@@ -37,7 +37,12 @@ export function RecapPage({
   }
 
   return (
-    <View aria-hidden={!isCurrent} onLayout={fitCard} style={styles.page}>
+    <View
+      collapsable={false}
+      aria-hidden={!isCurrent}
+      onLayout={fitCard}
+      style={styles.page}
+    >
       <View style={styles.corners}>
         <View
           ref={captureRef}
