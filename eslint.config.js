@@ -77,6 +77,43 @@ const REPLACED_PRIMITIVES = {
   message: 'Use the primitive in src/components.',
 };
 
+/** Code that works in the browser preview and fails on a phone. */
+const PREVIEW_ONLY_SYNTAX = [
+  {
+    selector: 'Literal[regex.flags=/v/]',
+    message: 'Hermes does not support the v flag.',
+  },
+  {
+    selector:
+      'MemberExpression[object.callee.property.name=/^(entries|keys|values)$/][object.arguments.length=0]',
+    message:
+      'Hermes has no iterator helpers. Spread the iterator into an array.',
+  },
+  {
+    selector: 'Property[key.name="fontWeight"]',
+    message:
+      'With fontWeight, Android falls back to the system font. Use the weight prop of Text.',
+  },
+  {
+    selector: 'ImportSpecifier[imported.name="KeyboardAvoidingView"]',
+    message:
+      'It ignores a keyboard that is open when it mounts. Use KeyboardInsetView.',
+  },
+  {
+    selector:
+      'JSXOpeningElement[name.name="View"]:has(JSXAttribute[name.name="aria-hidden"][value]):not(:has(JSXAttribute[name.name=/^(accessible|collapsable)$/]))',
+    message:
+      'Set collapsable={false}, or each change of aria-hidden reattaches the native children.',
+  },
+];
+
+const STALE_EFFECT_EVENT = {
+  selector:
+    'CallExpression[callee.name=/^(forwardRef|memo)$/] CallExpression[callee.name=/^use(AndroidBackButton|EffectEvent|LocateDevice)$/]',
+  message:
+    'React 19.2 never updates a useEffectEvent callback inside memo or forwardRef.',
+};
+
 const restrictImports = (...paths) => ({
   'no-restricted-imports': ['error', { paths }],
 });
@@ -138,6 +175,11 @@ module.exports = defineConfig(
         'document',
         'window',
       ],
+      'no-restricted-syntax': [
+        'error',
+        ...PREVIEW_ONLY_SYNTAX,
+        STALE_EFFECT_EVENT,
+      ],
       'no-restricted-properties': [
         'error',
         ...[
@@ -153,6 +195,10 @@ module.exports = defineConfig(
         { object: 'Map', property: 'groupBy' },
         { property: 'toSorted' },
         { property: 'formatToParts' },
+        {
+          property: 'localeCompare',
+          message: 'It is slow on Hermes. Reuse one Intl.Collator.',
+        },
       ],
     },
   },

@@ -99,6 +99,9 @@ export function getCuisineKey(cuisine: string): string {
   return key;
 }
 
+/** On Hermes, each call of `localeCompare` constructs a native collator. */
+const collator = new Intl.Collator();
+
 /** The distinct cuisines of `places` with the number of places that have each, most common first. */
 export function countCuisines(
   places: readonly Pick<PlaceDraft, 'cuisines'>[],
@@ -115,7 +118,7 @@ export function countCuisines(
   return [...countsByKey.values()].sort(
     (first, second) =>
       second.placeCount - first.placeCount ||
-      first.name.localeCompare(second.name),
+      collator.compare(first.name, second.name),
   );
 }
 
