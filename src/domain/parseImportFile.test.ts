@@ -305,3 +305,11 @@ describe('parseImportFile', () => {
     },
   );
 });
+
+it('keeps markup inside CDATA when it removes the styles of a KML file', () => {
+  const { places } = parseValidFile(
+    '<kml><Placemark><Style><IconStyle/></Style><name><![CDATA[The <Style> Bar]]></name></Placemark></kml>',
+  );
+
+  expect(places).toMatchObject([{ name: 'The <Style> Bar' }]);
+});

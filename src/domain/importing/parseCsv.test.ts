@@ -218,3 +218,9 @@ describe('a last row labelled "Total"', () => {
     expect(file.places[1]?.name).toBe('Total');
   });
 });
+
+it("keeps a place of Beli's rankings Been when its rank is blank", () => {
+  const file = parseValidFile('Rank,Restaurant Name,Created Date\n,Fig,');
+
+  expect(file.places[0]?.status).toBe('been');
+});

@@ -1,3 +1,4 @@
+import type { PlaceStatus } from '../place';
 import { succeed, type Result } from '../result';
 import { isGoogleMapsLink } from '../sharing/googleLinks';
 import { parseLink } from '../sharing/link';
@@ -111,17 +112,22 @@ function readTakeoutRows(
   });
 }
 
+/** Beli's notes and labels do not tell the status. */
+function getBeliStatus({ keys }: Header): PlaceStatus | null {
+  if (keys.includes('bookmarked date')) {
+    return 'want';
+  }
+  return keys.includes('rank') ? 'been' : null;
+}
+
 function readRows(table: CsvTable, format: TextFormat): PlaceRow[] {
   const { header, records } = table;
   const rankPositions = getRankPositions(table, format);
-  const isBeliBookmarks =
-    format === 'beli-csv' && header.keys.includes('bookmarked date');
+  const beliStatus = format === 'beli-csv' ? getBeliStatus(header) : null;
   return records.map(record => {
     const row = readCsvRow(record, header, format);
     row.rankPosition = rankPositions.get(record.rowNumber);
-    if (isBeliBookmarks) {
-      row.status = 'want';
-    }
+    row.status = beliStatus ?? row.status;
     return row;
   });
 }

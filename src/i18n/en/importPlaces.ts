@@ -26,7 +26,7 @@ export const importPlaces = {
       description: 'Rankings, bookmarks and visit dates',
       heading: 'From Beli',
       first:
-        'Request a copy of your data from Beli, in its settings or from its support team.',
+        'Ask Beli for a copy of your data. If its settings have no export, write to its support team.',
       second: 'Save the ZIP that you receive to this phone.',
       third: 'Choose the ZIP here. There’s no need to unpack it.',
       tipTitle: 'Your order comes with you',
@@ -36,7 +36,7 @@ export const importPlaces = {
       name: 'Mapstr',
       description: 'Places, tags and comments',
       heading: 'From Mapstr',
-      first: 'In Mapstr, open your profile’s settings and export your data.',
+      first: 'In Mapstr, export your map.',
       second: 'Save the export that you receive to this phone.',
       third:
         'Choose the ZIP here. If you have two files, choose mapstr.geojson: it has the pins.',
@@ -45,7 +45,7 @@ export const importPlaces = {
     },
     spreadsheet: {
       name: 'A spreadsheet',
-      description: 'Excel, Numbers, Sheets or a Platemark CSV',
+      description: 'Your own, or a Platemark export',
       heading: 'From a spreadsheet',
       first: 'Give it a header row with a “Name” column.',
       second:
@@ -56,7 +56,7 @@ export const importPlaces = {
     },
     other: {
       name: 'Another map app',
-      description: 'Google My Maps, Organic Maps, OsmAnd',
+      description: 'My Maps, Organic Maps, OsmAnd',
       heading: 'From another map app',
       first: 'In that app, export or share your saved places.',
       second: 'Pick KML, KMZ, GPX or GeoJSON, and save the file to this phone.',
@@ -99,7 +99,7 @@ export const importPlaces = {
       skipped: 'Skipped · {{count, number}}',
     },
     hints: {
-      new: 'These go straight onto your map.',
+      new: 'Tap Been or Want to switch a place.',
       unpinned: 'These have no position yet. You can pin them later.',
       saved: 'These only gain what’s new in the file.',
       skipped: 'These rows and dates are left out.',

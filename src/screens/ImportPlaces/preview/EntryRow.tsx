@@ -1,8 +1,10 @@
+import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { CheckIndicator } from '../../../components/SelectionRow';
+import { Icon } from '../../../components/Icon';
 import { PlaceThumbnail } from '../../../components/PlaceThumbnail';
+import { CheckIndicator } from '../../../components/SelectionRow';
 import { StatusTag } from '../../../components/StatusTag';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
@@ -48,7 +50,14 @@ export const EntryRow = memo(function EntryRowContent({
     </>
   );
   if (!hasChanges(entry)) {
-    return <View style={styles.content}>{content}</View>;
+    return (
+      <View accessible style={styles.content}>
+        <View style={styles.savedMark}>
+          <Icon icon={faCheck} size={14} color="muted" />
+        </View>
+        {content}
+      </View>
+    );
   }
   return (
     <View style={!isLargeText && styles.row}>
@@ -88,6 +97,8 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingVertical: SPACING.md,
   },
+  // As wide as the CheckIndicator of the other rows.
+  savedMark: { width: 24, alignItems: 'center' },
   text: { flex: 1 },
   status: {
     alignItems: 'flex-end',

@@ -1,7 +1,7 @@
-import type { ImportEntry } from '../../../domain/planImport';
+import type { RowSource } from '../../../domain/importing/types';
+import { hasChanges, type ImportEntry } from '../../../domain/planImport';
 import { i18n } from '../../../i18n/i18n';
 import { joinDetails } from '../../../i18n/placeFormatters';
-import type { RowSource } from '../../../domain/importing/types';
 import type { ImportFile } from '../useImportFile';
 
 export interface SkippedItem {
@@ -45,13 +45,18 @@ function listSkippedItems(file: ImportFile): SkippedItem[] {
 /** The groups that are not empty, in the order of their chips. */
 export function createPreviewGroups(file: ImportFile): PreviewGroup[] {
   const newEntries = file.entries.filter(entry => !entry.savedPlace);
+  const savedEntries = file.entries
+    .filter(entry => entry.savedPlace)
+    .sort(
+      (first, second) => Number(hasChanges(second)) - Number(hasChanges(first)),
+    );
   const groups: PreviewGroup[] = [
     { id: 'new', items: newEntries.filter(entry => entry.draft.location) },
     {
       id: 'unpinned',
       items: newEntries.filter(entry => !entry.draft.location),
     },
-    { id: 'saved', items: file.entries.filter(entry => entry.savedPlace) },
+    { id: 'saved', items: savedEntries },
     { id: 'skipped', items: listSkippedItems(file) },
   ];
   return groups.filter(group => group.items.length > 0);
