@@ -1,6 +1,20 @@
 import { splitIntoChunks } from '../../domain/collections';
 import type { SqlConnection } from '../../services/database';
-import { createPlaceholders, MAX_PARAMETER_COUNT } from '../sql';
+import {
+  createPlaceholders,
+  MAX_PARAMETER_COUNT,
+  selectRows,
+  selectRowsByIds,
+} from '../sql';
+
+export interface PlaceSummaryRow {
+  place_id: string;
+  visit_count: number;
+  last_visit_date: string | null;
+  person_ids: string | null;
+  /** The cover's file name and its thumbnail's, joined by a slash. */
+  cover_file_names: string | null;
+}
 
 /**
  * Computes the rows of `place_summaries`. The table stores them, because computing
@@ -20,6 +34,28 @@ export const COMPUTE_PLACE_SUMMARIES = `
   FROM places`;
 
 const UPDATE_PLACE_SUMMARIES = `INSERT OR REPLACE INTO place_summaries ${COMPUTE_PLACE_SUMMARIES}`;
+
+/** Leaves out the places without visits. */
+export function selectAllPlaceSummaries(
+  connection: SqlConnection,
+): Promise<PlaceSummaryRow[]> {
+  return selectRows(
+    connection,
+    'SELECT * FROM place_summaries WHERE visit_count > 0',
+  );
+}
+
+export function selectPlaceSummaries(
+  connection: SqlConnection,
+  placeIds: readonly string[],
+): Promise<PlaceSummaryRow[]> {
+  return selectRowsByIds(
+    connection,
+    placeholders =>
+      `SELECT * FROM place_summaries WHERE place_id IN (${placeholders})`,
+    placeIds,
+  );
+}
 
 export async function updateAllPlaceSummaries(
   connection: SqlConnection,

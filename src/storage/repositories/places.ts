@@ -9,6 +9,11 @@ import type {
 } from '../../domain/place';
 import type { SqlConnection } from '../../services/database';
 import { insertRows, selectRows, selectRowsByIds, updateRow } from '../sql';
+import {
+  selectAllPlaceSummaries,
+  selectPlaceSummaries,
+  type PlaceSummaryRow,
+} from './placeSummaries';
 
 interface PlaceRow {
   id: string;
@@ -29,17 +34,7 @@ interface PlaceRow {
   note: string | null;
   created_at: string;
   updated_at: string;
-  visit_count: number;
-  last_visit_date: string | null;
-  person_ids: string | null;
-  /** The cover's file name and its thumbnail's, joined by a slash. */
-  cover_file_names: string | null;
 }
-
-const SELECT_PLACES = `
-  SELECT places.*, coalesce(visit_count, 0) AS visit_count,
-    last_visit_date, person_ids, cover_file_names
-  FROM places LEFT JOIN place_summaries ON place_id = places.id`;
 
 function readCoordinates(
   lat: number | null,
@@ -57,12 +52,13 @@ function readAvatar(row: PlaceRow): Avatar | null {
     : { kind: 'emoji', emoji: row.avatar_emoji };
 }
 
-function readCover(row: PlaceRow): Place['cover'] {
-  const [fileName, thumbnailFileName] = row.cover_file_names?.split('/') ?? [];
+function readCover(summary?: PlaceSummaryRow): Place['cover'] {
+  const [fileName, thumbnailFileName] =
+    summary?.cover_file_names?.split('/') ?? [];
   return fileName && thumbnailFileName ? { fileName, thumbnailFileName } : null;
 }
 
-function readPlace(row: PlaceRow): Place {
+function readPlace(row: PlaceRow, summary?: PlaceSummaryRow): Place {
   return {
     id: row.id,
     name: row.name,
@@ -79,10 +75,10 @@ function readPlace(row: PlaceRow): Place {
     note: row.note ?? '',
     createdAt: row.created_at,
     updatedAt: row.updated_at,
-    visitCount: row.visit_count,
-    lastVisitDate: row.last_visit_date,
-    personIds: row.person_ids?.split(',') ?? [],
-    cover: readCover(row),
+    visitCount: summary?.visit_count ?? 0,
+    lastVisitDate: summary?.last_visit_date ?? null,
+    personIds: summary?.person_ids?.split(',') ?? [],
+    cover: readCover(summary),
   };
 }
 
@@ -110,28 +106,39 @@ function toPlaceRow(place: PlaceRecord) {
   };
 }
 
+/** Joins in JavaScript, so that a place without visits brings no summary columns across the bridge. */
+function readPlaces(
+  rows: readonly PlaceRow[],
+  summaries: readonly PlaceSummaryRow[],
+): Place[] {
+  const summariesById = new Map<string, PlaceSummaryRow>();
+  summaries.forEach(summary => summariesById.set(summary.place_id, summary));
+  return rows.map(row => readPlace(row, summariesById.get(row.id)));
+}
+
 /** In the order in which they were added. */
 export async function selectAllPlaces(
   connection: SqlConnection,
 ): Promise<Place[]> {
-  const rows = await selectRows<PlaceRow>(
-    connection,
-    `${SELECT_PLACES} ORDER BY places.rowid`,
+  return readPlaces(
+    await selectRows(connection, 'SELECT * FROM places ORDER BY rowid'),
+    await selectAllPlaceSummaries(connection),
   );
-  return rows.map(readPlace);
 }
 
 export async function selectPlacesByIds(
   connection: SqlConnection,
   placeIds: readonly string[],
 ): Promise<Place[]> {
-  const rows = await selectRowsByIds<PlaceRow>(
-    connection,
-    placeholders =>
-      `${SELECT_PLACES} WHERE places.id IN (${placeholders}) ORDER BY places.rowid`,
-    placeIds,
+  return readPlaces(
+    await selectRowsByIds(
+      connection,
+      placeholders =>
+        `SELECT * FROM places WHERE id IN (${placeholders}) ORDER BY rowid`,
+      placeIds,
+    ),
+    await selectPlaceSummaries(connection, placeIds),
   );
-  return rows.map(readPlace);
 }
 
 export function insertPlaces(
