@@ -46,8 +46,15 @@ export function openSqliteConnection(
   }
 
   return {
-    execute: (sql, parameters = []) =>
-      new Promise(resolve => resolve(executeNow(sql, parameters))),
+    execute(sql, parameters = []) {
+      try {
+        return Promise.resolve(executeNow(sql, parameters));
+      } catch (error) {
+        // The addon loads once per process, so its errors can belong to the realm of an earlier Jest file.
+        const { message } = error as { message: string };
+        return Promise.reject(new Error(message));
+      }
+    },
     close: () => database.close(),
   };
 }
