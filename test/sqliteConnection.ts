@@ -51,8 +51,8 @@ export function openSqliteConnection(
         return Promise.resolve(executeNow(sql, parameters));
       } catch (error) {
         // The addon loads once per process, so its errors can belong to the realm of an earlier Jest file.
-        const { message } = error as { message: string };
-        return Promise.reject(new Error(message));
+        const { message, code } = error as { message: string; code?: string };
+        return Promise.reject(Object.assign(new Error(message), { code }));
       }
     },
     close: () => database.close(),
