@@ -1,4 +1,4 @@
-import { memoizeByIdentity } from './collections';
+import { groupByKey, memoizeByIdentity } from './collections';
 import type { Place } from './place';
 import { toSearchKey, toSearchTerms } from './text';
 
@@ -77,4 +77,27 @@ export function searchPlaces(places: readonly Place[], query: string): Place[] {
     }
   });
   return prefixMatches.concat(nameMatches, otherMatches);
+}
+
+export interface TermMatch {
+  term: string;
+  /** The places whose name contains `term`. Names that contain more of the other terms come first. */
+  placeIds: string[];
+}
+
+/** Pairs each of `terms` with the places that it can refer to by name. */
+export function matchPlaceNames(
+  places: readonly Place[],
+  terms: readonly string[],
+): TermMatch[] {
+  const entries = listSearchEntries(places);
+  const countTerms = ({ name }: SearchEntry) =>
+    terms.filter(term => name.includes(term)).length;
+  return terms.map(term => {
+    const matches = entries.filter(({ name }) => name.includes(term));
+    const placeIds = [...groupByKey(matches, countTerms)]
+      .sort(([firstCount], [secondCount]) => secondCount - firstCount)
+      .flatMap(([, group]) => group.map(({ place }) => place.id));
+    return { term, placeIds };
+  });
 }

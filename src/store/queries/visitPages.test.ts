@@ -63,6 +63,20 @@ it('requires every term, in the dishes or the note', async () => {
   expect(await searchVisitIds('window ramen')).toEqual([visitId]);
 });
 
+it('finds a dish together with the name of its place', async () => {
+  const dishes = [{ name: 'Ramen', again: false }];
+  const visitId = await seedVisit(diary, placeId, { dishes });
+  await seedVisit(diary, await seedPlace(diary, 'Kumo Counter'), { dishes });
+
+  expect(await searchVisitIds('almanac ramen')).toEqual([visitId]);
+});
+
+it('finds no visit by the name of its place alone', async () => {
+  await seedVisit(diary, placeId, { note: 'By the window' });
+
+  expect(await searchVisitIds('noodle almanac')).toEqual([]);
+});
+
 it('treats SQL wildcards as text', async () => {
   const visitId = await seedVisit(diary, placeId, { note: '20% off' });
   await seedVisit(diary, placeId, { note: 'Full price' });
