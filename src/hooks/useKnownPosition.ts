@@ -5,22 +5,28 @@ import { useServices } from '../services/ServicesContext';
 
 const POSITION_TIMEOUT_MS = 10_000;
 
-/** The device's position for showing distances, read when the screen gains focus. Never prompts. */
+/** The device's position for showing distances, read on focus and on each return to the foreground. Never prompts. */
 export function useKnownPosition(): Coordinates | null {
-  const { geolocation } = useServices();
+  const { geolocation, lifecycle } = useServices();
   const [coordinates, setCoordinates] = useState<Coordinates | null>(null);
   useFocusEffect(
     useCallback(() => {
       let isFocused = true;
-      void geolocation.getPosition(POSITION_TIMEOUT_MS).then(result => {
+      async function readPosition() {
+        const result = await geolocation.getPosition(POSITION_TIMEOUT_MS);
         if (isFocused) {
           setCoordinates(result.ok ? result.value.coordinates : null);
         }
-      });
+      }
+      void readPosition();
+      const unsubscribe = lifecycle.subscribeToForeground(
+        () => void readPosition(),
+      );
       return () => {
         isFocused = false;
+        unsubscribe();
       };
-    }, [geolocation]),
+    }, [geolocation, lifecycle]),
   );
   return coordinates;
 }

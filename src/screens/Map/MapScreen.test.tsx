@@ -268,3 +268,13 @@ it('opens the pin screen from the banner', async () => {
 
   expect(navigation.getCurrentRoute()?.name).toBe('Pin');
 });
+
+it('measures from the new position after a return to the foreground', async () => {
+  const { user } = await renderNavigator(diary);
+  await pressButton(user, 'Osteria, Been');
+
+  diary.services.geolocation.setCoordinates(FURTHER_WEST);
+  act(() => diary.services.lifecycle.enterForeground());
+
+  expect(await screen.findByText(/^#1 of 1 · 9\d0 m$/)).toBeOnTheScreen();
+});
