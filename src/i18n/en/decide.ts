@@ -87,6 +87,8 @@ export const decide = {
         'Favourites are the top third of your ranking. Rank more places to get three.',
       new: 'New draws from the places you want to try. Save a few more to get three.',
     },
+    rank_one: 'Rank {{count, number}} place',
+    rank_other: 'Rank {{count, number}} places',
     switchTo: { favourite: 'Try a favourite', new: 'Try somewhere new' },
   },
 } as const;

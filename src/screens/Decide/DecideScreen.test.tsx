@@ -49,6 +49,16 @@ it('links an empty diary to Add place', async () => {
   expect(navigation.getCurrentRoute()?.name).toBe('AddPlace');
 });
 
+it('offers to rank the waiting places when there are too few favourites', async () => {
+  await seedRankedPlace(diary, 'Saffron');
+  await seedPlace(diary, 'Kumo Counter', { status: 'been' });
+  const { user, navigation } = await openDecide();
+
+  await pressButton(user, 'Rank 1 place');
+
+  expect(navigation.getCurrentRoute()?.name).toBe('Ranking');
+});
+
 it('shuffles to places that were not shown', async () => {
   await seedWantPlaces(6);
   const { user } = await openDecide();
@@ -141,9 +151,7 @@ describe('with location denied', () => {
   });
 
   it('explains why a radius has no results', async () => {
-    expect(
-      await screen.findByText('Location is off for Platemark'),
-    ).toBeOnTheScreen();
+    expect(await screen.findByText('Location is off')).toBeOnTheScreen();
   });
 
   it('suggests places once the user returns from allowing it', async () => {

@@ -15,6 +15,8 @@ import {
   findNarrowestFilter,
   getPool,
 } from '../../../domain/decide/findCandidates';
+import { useDiaryState } from '../../../store/DiaryContext';
+import { getUnrankedPlaces } from '../../../store/selectors';
 import { RADII, SPACING } from '../../../theme/tokens';
 import { useFilterLabels } from '../hooks/useFilterLabels';
 
@@ -33,6 +35,7 @@ export function WidenFilters({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { getPriceLabel, getAreaLabel, getPersonLabel } = useFilterLabels();
+  const unrankedPlaces = useDiaryState(getUnrankedPlaces);
   const exclusion = useMemo(
     () => findNarrowestFilter(filters, context),
     [context, filters],
@@ -63,6 +66,19 @@ export function WidenFilters({
 
   const otherMode = filters.mode === 'new' ? 'favourite' : 'new';
   const canSwitchMode = getPool(otherMode, context).length > 0;
+  const growPoolAction =
+    filters.mode === 'favourite' && unrankedPlaces.length > 0
+      ? {
+          label: t('decide.widen.rank', { count: unrankedPlaces.length }),
+          onPress: () =>
+            navigation.navigate('Ranking', {
+              placeIds: unrankedPlaces.map(place => place.id),
+            }),
+        }
+      : {
+          label: t('common.addPlace'),
+          onPress: () => navigation.navigate('AddPlace'),
+        };
   return (
     <WidenCard message={t(`decide.widen.smallPool.${filters.mode}`)}>
       {canSwitchMode && (
@@ -72,9 +88,8 @@ export function WidenFilters({
         />
       )}
       <Button
-        label={t('common.addPlace')}
+        {...growPoolAction}
         variant={canSwitchMode ? 'tinted' : 'primary'}
-        onPress={() => navigation.navigate('AddPlace')}
       />
     </WidenCard>
   );
