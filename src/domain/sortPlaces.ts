@@ -17,13 +17,15 @@ export function sortByDistance(
     .map(({ place }) => place);
 }
 
+/** Newest first. Places with the same `createdAt`, such as those of one import, keep their order. */
+export function compareByDateAdded(first: Place, second: Place): number {
+  return (
+    Number(first.createdAt < second.createdAt) -
+    Number(first.createdAt > second.createdAt)
+  );
+}
+
 /** Newest first. Places with the same `createdAt` are in the reverse of their order in `places`. */
 export function sortByDateAdded(places: readonly Place[]): Place[] {
-  return [...places]
-    .reverse()
-    .sort(
-      (first, second) =>
-        Number(first.createdAt < second.createdAt) -
-        Number(first.createdAt > second.createdAt),
-    );
+  return [...places].reverse().sort(compareByDateAdded);
 }

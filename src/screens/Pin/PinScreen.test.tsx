@@ -5,7 +5,7 @@ import { seedPlace, WICKER_PARK } from '../../../test/seed';
 import { openTestDiary, type TestDiary } from '../../../test/testDiary';
 
 const SOURCE_URL = 'https://maps.app.goo.gl/abc123';
-const SEARCH_LABEL = 'Search an area or paste a link';
+const SEARCH_LABEL = 'Area name or maps link';
 
 let diary: TestDiary;
 
@@ -30,6 +30,15 @@ it('opens on the hint and finishes after the last place', async () => {
   expect(await loadStoredPlaces(diary)).toMatchObject([
     { location: WICKER_PARK },
   ]);
+});
+
+it('starts with the place that was added last', async () => {
+  diary.services.clock.setTime(new Date('2027-06-01T12:00:00Z'));
+  await seedPlace(diary, 'Fig & Tinder');
+
+  await openPinScreen();
+
+  expect(screen.getByText('Fig & Tinder')).toBeOnTheScreen();
 });
 
 it('stores no location for a skipped place', async () => {

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import type { Place } from '../../domain/place';
+import { compareByDateAdded } from '../../domain/sortPlaces';
 import { useDiary } from '../../store/DiaryContext';
 import { getUnpinnedPlaces } from '../../store/selectors';
 
@@ -9,7 +10,8 @@ export function usePinQueue(placeId: string | undefined) {
   const [queue] = useState((): readonly Place[] => {
     const state = store.getState();
     if (placeId === undefined) {
-      return getUnpinnedPlaces(state);
+      // A place that was just shared must not wait behind a large import.
+      return [...getUnpinnedPlaces(state)].sort(compareByDateAdded);
     }
     const place = state.places.get(placeId);
     return place ? [place] : [];
