@@ -5,13 +5,21 @@ import type { PlaceDraft } from '../domain/place';
 import { useDiaryState } from '../store/DiaryContext';
 import { useKnownPosition } from './useKnownPosition';
 
-/** Where a map for pinning this place opens. It can change once the device's position is known. */
+/**
+ * Where a map for pinning this place opens. It can change once the device's position is known.
+ * With `prefersDevice`, that position takes precedence over where the Map was left.
+ */
 export function useStartCamera(
   place: Pick<PlaceDraft, 'location' | 'locationHint'>,
+  prefersDevice = false,
 ): Camera {
   const lastCamera = useDiaryState(state => state.settings.mapCamera);
   const devicePosition = useKnownPosition();
-  const { center, zoom } = getStartCamera(place, lastCamera, devicePosition);
+  const { center, zoom } = getStartCamera(
+    place,
+    prefersDevice && devicePosition ? null : lastCamera,
+    devicePosition,
+  );
   const { lat, lng } = center;
   // A new object moves the map, so equal values keep their identity.
   return useMemo(() => ({ center: { lat, lng }, zoom }), [lat, lng, zoom]);

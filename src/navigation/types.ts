@@ -32,8 +32,13 @@ export type RootStackParamList = {
   PlaceDetail: { placeId: string };
   /** Ranks or re-ranks each of `placeIds` in turn. */
   Ranking: { placeIds: string[] };
-  /** Edits `visitId`, or logs a visit to `placeId`; with neither, to the nearest place. */
-  VisitEditor: { visitId?: string; placeId?: string } | undefined;
+  /**
+   * Edits `visitId`, or logs a visit to `placeId`; with neither, to the nearest place.
+   * `isRestartRequested` replaces an open editor that has no changes with a new one.
+   */
+  VisitEditor:
+    | { visitId?: string; placeId?: string; isRestartRequested?: boolean }
+    | undefined;
   MediaViewer: { visitId: string; mediaIndex: number };
 
   ListDetail: { listId: string };

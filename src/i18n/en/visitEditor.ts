@@ -95,6 +95,7 @@ export const visitEditor = {
     title: 'Currency',
     label: 'Currency: {{code}}',
     search: 'Search currencies',
+    useLatest: 'Use {{code}}, like last time',
   },
   note: { label: 'Note', placeholder: 'Anything to remember?' },
   delete: {

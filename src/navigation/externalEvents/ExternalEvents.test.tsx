@@ -153,3 +153,38 @@ it('opens the visit editor with the nearest place from a cold start', async () =
     { visitCount: 0 },
   ]);
 });
+
+describe('the widget link in a running app', () => {
+  const FLORENCE = { lat: 43.77, lng: 11.25 };
+
+  it('restarts an unchanged visit editor at the current position', async () => {
+    await seedPlace(diary, 'Trattoria', { location: FLORENCE });
+    await renderApp(diary);
+    await deliverLink(LOG_VISIT_LINK);
+    diary.services.geolocation.setCoordinates(FLORENCE);
+
+    await deliverLink(LOG_VISIT_LINK);
+
+    expect(
+      await screen.findByRole('button', { name: /^Change place: Trattoria/ }),
+    ).toBeOnTheScreen();
+  });
+
+  it('keeps what was typed in the visit editor', async () => {
+    const user = await renderApp(diary);
+    await deliverLink(LOG_VISIT_LINK);
+    await user.paste(screen.getByLabelText('Note'), 'Terrace');
+
+    await deliverLink(LOG_VISIT_LINK);
+
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Terrace');
+  });
+
+  it('closes a sheet that would cover the visit editor', async () => {
+    await pressButton(await renderApp(diary), 'Price');
+
+    await deliverLink(LOG_VISIT_LINK);
+
+    expect(screen.queryByText('Cheap eats')).toBeNull();
+  });
+});

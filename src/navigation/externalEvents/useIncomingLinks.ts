@@ -9,11 +9,23 @@ export function useIncomingLinks(isVisitEditorOpen: boolean): void {
   const { links } = useServices();
   const navigation = useNavigation();
 
+  function openVisitEditor() {
+    if (!isVisitEditorOpen) {
+      navigation.navigate('VisitEditor');
+    } else if (navigation.getState()?.routes.at(-1)?.name === 'VisitEditor') {
+      navigation.navigate(
+        'VisitEditor',
+        { isRestartRequested: true },
+        { merge: true },
+      );
+    }
+  }
+
   const openLink = useEffectEvent((url: string) => {
     if (containsListLink(url)) {
       navigation.dispatch(StackActions.push('ImportList', { text: url }));
-    } else if (isLogVisitLink(url) && !isVisitEditorOpen) {
-      navigation.navigate('VisitEditor');
+    } else if (isLogVisitLink(url)) {
+      openVisitEditor();
     }
   });
 

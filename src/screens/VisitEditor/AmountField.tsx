@@ -11,15 +11,17 @@ import {
 } from '../../domain/parseAmount';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useServices } from '../../services/ServicesContext';
+import { CurrencySuggestion } from './CurrencySuggestion';
 import type { VisitFormControl } from './useVisitForm';
 
 const EXAMPLE_AMOUNT = 1250;
 
 interface AmountFieldProps {
   control: VisitFormControl;
+  isNewVisit: boolean;
 }
 
-export function AmountField({ control }: AmountFieldProps) {
+export function AmountField({ control, isNewVisit }: AmountFieldProps) {
   const { t } = useTranslation();
   const { formatAmount } = useFormatters();
   const decimalSeparator = useServices().locale.getDecimalSeparator();
@@ -56,6 +58,12 @@ export function AmountField({ control }: AmountFieldProps) {
           />
         }
       />
+      {isNewVisit && (
+        <CurrencySuggestion
+          selectedCode={currencyField.value}
+          onSelect={currencyField.onChange}
+        />
+      )}
       <CurrencySheet
         isOpen={isSheetOpen}
         selectedCode={currencyField.value}

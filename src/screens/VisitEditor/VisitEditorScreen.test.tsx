@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DEFAULT_COORDINATES } from '../../../dev/fakes/geolocation';
+import { loadStoredPlaces } from '../../../test/placeFlows';
 import { pressButton, renderApp, type User } from '../../../test/renderApp';
 import { seedPlace, seedRankedPlace, seedVisit } from '../../../test/seed';
 import {
@@ -7,6 +8,7 @@ import {
   setWritesFailing,
   type TestDiary,
 } from '../../../test/testDiary';
+import { updateSettings } from '../../store/actions/settings';
 import { getPlaceVisits } from '../../store/queries/visits';
 
 /** 40 m north of the device. */
@@ -218,5 +220,35 @@ describe('a stored visit', () => {
     await pressButton(user, 'Delete');
 
     expect(await screen.findByText('No visits yet')).toBeOnTheScreen();
+  });
+});
+
+describe('on a trip', () => {
+  const FLORENCE = { lat: 43.77, lng: 11.25 };
+
+  it('offers the currency of the latest amount', async () => {
+    await seedVisit(diary, placeId, { spent: 4200, currency: 'EUR' });
+    const user = await openNewVisit();
+
+    await pressButton(user, 'Use EUR, like last time');
+
+    const [visit] = await saveAndLoadVisits(user);
+    expect(visit?.currency).toBe('EUR');
+  });
+
+  it('starts the pin of a new place at the device, not where the map was left', async () => {
+    await updateSettings(diary, { mapCamera: { center: NEARBY, zoom: 15 } });
+    diary.services.geolocation.setCoordinates(FLORENCE);
+    const user = await openNewVisit();
+
+    await user.paste(await screen.findByRole('searchbox'), 'Trattoria');
+    await pressButton(user, 'Add a new place');
+    await pressButton(user, 'Confirm pin');
+    await pressButton(user, 'Save place');
+
+    expect(await loadStoredPlaces(diary)).toMatchObject([
+      { name: 'Noodle Almanac' },
+      { name: 'Trattoria', location: FLORENCE },
+    ]);
   });
 });

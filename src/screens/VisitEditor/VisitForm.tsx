@@ -26,6 +26,7 @@ import { PlaceField } from './PlaceField';
 import { PlacePicker } from './PlacePicker';
 import { showSavedVisit } from './showSavedVisit';
 import { useErrorScroll } from './useErrorScroll';
+import { useRestartRequest } from './useRestartRequest';
 import { useVisitForm } from './useVisitForm';
 import { useVisitMedia } from './useVisitMedia';
 import { useVisitPlace } from './useVisitPlace';
@@ -47,9 +48,10 @@ export function VisitForm({ visit }: VisitFormProps) {
   const visitPlace = useVisitPlace(visit?.placeId);
   const { place } = visitPlace;
   const isNewToPlace = place?.id !== visit?.placeId;
-  const { allowLeaving } = useDiscardPrompt(
-    formState.isDirty || media.hasChanges || (visit !== null && isNewToPlace),
-  );
+  const hasChanges =
+    formState.isDirty || media.hasChanges || (visit !== null && isNewToPlace);
+  const { allowLeaving } = useDiscardPrompt(hasChanges);
+  useRestartRequest(hasChanges);
 
   async function saveFields(fields: VisitFormOutput) {
     if (!place) {
@@ -124,7 +126,7 @@ export function VisitForm({ visit }: VisitFormProps) {
       </View>
       <CompanionsField control={control} />
       <View ref={registerSection('spent')}>
-        <AmountField control={control} />
+        <AmountField control={control} isNewVisit={visit === null} />
       </View>
       <View ref={registerSection('note')}>
         <NoteField control={control} />

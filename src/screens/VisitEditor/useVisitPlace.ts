@@ -5,6 +5,7 @@ import {
   findNearestPlace,
   NEAREST_PLACE_RADIUS_METERS,
 } from '../../domain/nearestPlace';
+import { parsePlaceQuery } from '../../domain/placeQuery';
 import { fail, succeed, type Result } from '../../domain/result';
 import type { RootScreenProps } from '../../navigation/types';
 import type { Geolocation } from '../../services/device';
@@ -94,7 +95,13 @@ export function useVisitPlace(storedPlaceId: string | undefined) {
     setHasOpenedAddPlace(true);
     // A merge can return the id that the route already holds, which must still count as a change.
     navigation.setParams({ placeId: undefined });
-    navigation.navigate('AddPlace', { query, isForVisit: true });
+    const parsedQuery = parsePlaceQuery(query);
+    if (parsedQuery.kind === 'name') {
+      const draft = { name: parsedQuery.name };
+      navigation.navigate('PlaceEditor', { draft, isForVisit: true });
+    } else {
+      navigation.navigate('AddPlace', { query, isForVisit: true });
+    }
   }
 
   return {

@@ -125,6 +125,17 @@ export async function insertVisits(
   await insertMedia(connection, visits);
 }
 
+/** The currency of the latest visit that has an amount. */
+export async function selectLatestCurrency(
+  connection: SqlConnection,
+): Promise<string | null> {
+  const [row] = await selectRows<{ currency: string }>(
+    connection,
+    'SELECT currency FROM visits WHERE spent IS NOT NULL ORDER BY date DESC LIMIT 1',
+  );
+  return row?.currency ?? null;
+}
+
 /** Also deletes the visit's media rows and companion entries. */
 export async function deleteVisitRow(
   connection: SqlConnection,

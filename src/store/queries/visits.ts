@@ -1,5 +1,6 @@
 import type { Visit } from '../../domain/visit';
 import {
+  selectLatestCurrency,
   selectPlaceVisits,
   selectVisit,
 } from '../../storage/repositories/visits';
@@ -19,4 +20,8 @@ export function getPlaceVisits(
   return diary.database.runExclusive(connection =>
     selectPlaceVisits(connection, placeId),
   );
+}
+
+export function getLatestCurrency(diary: Diary): Promise<string | null> {
+  return diary.database.runExclusive(selectLatestCurrency);
 }
