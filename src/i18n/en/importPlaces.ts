@@ -9,6 +9,10 @@ export const importPlaces = {
   chooseAnotherFile: 'Choose another file',
   openTakeout: 'Open Google Takeout',
   openTakeoutFailed: 'Couldn’t open a browser. Go to takeout.google.com.',
+  backup: {
+    name: 'A Platemark backup',
+    description: 'Your whole diary, from another phone',
+  },
   sources: {
     google: {
       name: 'Google Maps',

@@ -31,6 +31,15 @@ async function chooseFile(content: string | Uint8Array) {
   return { user, navigation };
 }
 
+it('leads from the empty map to restoring a backup', async () => {
+  const { user, navigation } = await renderNavigator(diary);
+
+  await pressButton(user, 'Import places');
+  await pressButton(user, /^A Platemark backup/);
+
+  expect(navigation.getCurrentRoute()?.name).toBe('Backup');
+});
+
 it('imports the ticked places with their chosen status', async () => {
   const { user } = await chooseFile(CSV);
 

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import type { RootScreenProps } from '../../navigation/types';
 import type { ImportSummary } from '../../store/actions/importPlaces';
 import { DirectionsStep } from './DirectionsStep';
 import { PreviewStep } from './preview/PreviewStep';
@@ -7,7 +8,9 @@ import { SourceStep } from './SourceStep';
 import { SummaryStep } from './SummaryStep';
 import { useImportFile } from './useImportFile';
 
-export function ImportPlacesScreen() {
+export function ImportPlacesScreen({
+  navigation,
+}: RootScreenProps<'ImportPlaces'>) {
   const [source, setSource] = useState<ImportSource | null>(null);
   const [summary, setSummary] = useState<ImportSummary | null>(null);
   const { file, pickFile, isReading, clearFile } = useImportFile();
@@ -43,6 +46,7 @@ export function ImportPlacesScreen() {
       isReading={isReading}
       onPickFile={pickFile}
       onSelect={setSource}
+      onOpenBackup={() => navigation.replace('Backup')}
     />
   );
 }

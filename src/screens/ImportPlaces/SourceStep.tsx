@@ -1,3 +1,4 @@
+import { faBoxArchive } from '@fortawesome/free-solid-svg-icons/faBoxArchive';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -17,12 +18,14 @@ interface SourceStepProps {
   isReading: boolean;
   onPickFile: () => void;
   onSelect: (source: ImportSource) => void;
+  onOpenBackup: () => void;
 }
 
 export function SourceStep({
   isReading,
   onPickFile,
   onSelect,
+  onOpenBackup,
 }: SourceStepProps) {
   const { t } = useTranslation();
   const isLargeText = useLargeText();
@@ -64,6 +67,15 @@ export function SourceStep({
             </View>
           </Fragment>
         ))}
+        <Divider />
+        <View style={styles.row}>
+          <ListRow
+            label={t('importPlaces.backup.name')}
+            description={t('importPlaces.backup.description')}
+            leading={!isLargeText && <IconCircle icon={faBoxArchive} />}
+            onPress={onOpenBackup}
+          />
+        </View>
       </Card>
       <Text variant="caption" color="muted" align="center">
         {t('importPlaces.privacy')}
