@@ -6,7 +6,6 @@ import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import type { Camera, Coordinates } from '../../domain/geo';
 import { PLACE_ZOOM } from '../../domain/mapCamera';
 import { getPinLocation } from '../../domain/pinCamera';
-import type { PlaceDraft } from '../../domain/place';
 import { isPaste, parsePlaceQuery } from '../../domain/placeQuery';
 import { useLargeText } from '../../hooks/useLargeText';
 import { useLocateDevice } from '../../hooks/useLocateDevice';
@@ -21,14 +20,14 @@ import { Text } from '../Text';
 import type { PinnedPlace } from './CenterPin';
 import { PinMap } from './PinMap';
 import { PinSearchResults } from './PinSearchResults';
-import { SourceLinkButton } from './SourceLinkButton';
+import { SourceLinkButton, type LinkedPlace } from './SourceLinkButton';
 import { usePinCamera } from './usePinCamera';
 
 /** How far a tap zooms in while the map is too far out for a pin. */
 const TAP_ZOOM_STEP = 3;
 
 interface PinPickerProps {
-  place: PinnedPlace & Pick<PlaceDraft, 'sourceUrl'>;
+  place: PinnedPlace & LinkedPlace;
   startCamera: Camera;
   confirmLabel: string;
   onConfirm: (location: Coordinates) => void;
@@ -115,16 +114,18 @@ export function PinPicker({
             })
           }
         />
-        <IconButton
-          icon={faLocationArrow}
-          label={t('pin.myLocation')}
-          variant="floating"
-          color="primary"
-          size={44}
-          isDisabled={locator.isLocating}
-          onPress={locator.locate}
-          style={styles.locateButton}
-        />
+        {!isSearching && (
+          <IconButton
+            icon={faLocationArrow}
+            label={t('pin.myLocation')}
+            variant="floating"
+            color="primary"
+            size={44}
+            isDisabled={locator.isLocating}
+            onPress={locator.locate}
+            style={styles.locateButton}
+          />
+        )}
         <View style={styles.searchOverlay}>
           <SearchField
             placeholder={t('pin.searchPlaceholder')}
@@ -158,9 +159,7 @@ export function PinPicker({
               <Text variant="subhead" color="muted">
                 {location ? instruction : t('pin.zoomIn')}
               </Text>
-              {place.sourceUrl ? (
-                <SourceLinkButton url={place.sourceUrl} />
-              ) : null}
+              <SourceLinkButton place={place} />
             </View>
             {/* Large buttons would leave no room for the details. */}
             {isLargeText && actions}

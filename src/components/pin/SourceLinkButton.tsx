@@ -1,24 +1,31 @@
 import { faArrowUpRightFromSquare } from '@fortawesome/free-solid-svg-icons/faArrowUpRightFromSquare';
 import { useTranslation } from 'react-i18next';
+import { getMapsSearchUrl } from '../../domain/mapsSearchUrl';
+import type { PlaceDraft } from '../../domain/place';
 import { useSubmit } from '../../hooks/useSubmit';
 import { useServices } from '../../services/ServicesContext';
 import { Button } from '../Button';
 
+export type LinkedPlace = Pick<PlaceDraft, 'name' | 'areaName' | 'sourceUrl'>;
+
 interface SourceLinkButtonProps {
-  url: string;
+  place: LinkedPlace;
 }
 
-/** Opens the link that a place was saved from. */
-export function SourceLinkButton({ url }: SourceLinkButtonProps) {
+/** Opens the link that a place was saved from, or else searches the maps app for its name. */
+export function SourceLinkButton({ place }: SourceLinkButtonProps) {
   const { t } = useTranslation();
-  const { links } = useServices();
+  const { links, platform } = useServices();
   const { submit } = useSubmit(
-    () => links.openUrl(url),
+    () => links.openUrl(place.sourceUrl ?? getMapsSearchUrl(place, platform)),
     t('pin.openSourceFailed'),
   );
+  if (!place.sourceUrl && place.name.trim() === '') {
+    return null;
+  }
   return (
     <Button
-      label={t('pin.openSource')}
+      label={t(place.sourceUrl ? 'pin.openSource' : 'pin.findInMaps')}
       icon={faArrowUpRightFromSquare}
       variant="tinted"
       isCompact

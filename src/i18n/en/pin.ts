@@ -1,7 +1,7 @@
 export const pin = {
   title: 'Set the pin',
   progress: 'Pin {{current, number}} of {{total, number}}',
-  searchPlaceholder: 'Search an area or paste a link',
+  searchPlaceholder: 'Area name or maps link',
   instruction: 'Drag the map to put the pin on the door.',
   zoomIn: 'Zoom in or search an area to place the pin.',
   offline: 'You’re offline, so the map may be blank. The pin still saves.',
@@ -14,9 +14,10 @@ export const pin = {
   linkWithoutPosition:
     'This link has no position in it. Open it in your maps app, copy the coordinates and paste them here.',
   openSource: 'Open in maps app',
+  findInMaps: 'Find it in maps app',
   openSourceFailed: 'No app on this phone can open that link.',
   locationDenied: {
-    title: 'Location is off for Platemark',
+    title: 'Location is off',
     message: 'Allow it in Settings, or search an area instead.',
   },
   locationFailed: {

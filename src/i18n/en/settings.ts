@@ -108,7 +108,7 @@ export const settings = {
     sharing: {
       title: 'What you share',
       message:
-        'A list link holds the list’s name and its places’ names, pins, cuisines and prices. Backup files and exports aren’t encrypted, and go only where you send them. Directions give the place to your maps app.',
+        'A list link holds the list’s name and its places’ names, pins, cuisines and prices. Backup files and exports aren’t encrypted, and go only where you send them. Directions and “Find it in maps app” give the place to your maps app.',
     },
     backups: {
       title: 'Phone backups',

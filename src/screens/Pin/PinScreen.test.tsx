@@ -3,6 +3,7 @@ import { dragMap, loadStoredPlaces } from '../../../test/placeFlows';
 import { pressButton, renderApp } from '../../../test/renderApp';
 import { seedPlace, WICKER_PARK } from '../../../test/seed';
 import { openTestDiary, type TestDiary } from '../../../test/testDiary';
+import { createNameRef } from '../../domain/sharing/sourceRef';
 
 const SOURCE_URL = 'https://maps.app.goo.gl/abc123';
 const SEARCH_LABEL = 'Area name or maps link';
@@ -124,4 +125,39 @@ it('merges into a duplicate at the confirmed position', async () => {
   expect(await loadStoredPlaces(diary)).toMatchObject([
     { id: keptId, sourceUrl: SOURCE_URL },
   ]);
+});
+
+describe('a place that was imported with only a city', () => {
+  beforeEach(async () => {
+    diary = await openTestDiary();
+    await seedPlace(diary, 'Thistledown', {
+      areaName: 'Portland, OR',
+      sourceRef: createNameRef('Thistledown', 'Portland, OR'),
+    });
+  });
+
+  it('opens on that city', async () => {
+    await pressButton(await openPinScreen(), 'Confirm pin');
+
+    const [place] = await loadStoredPlaces(diary);
+    expect(place?.location?.lng).toBeCloseTo(-122.68, 1);
+  });
+
+  it('takes its area from its first pin', async () => {
+    const user = await openPinScreen();
+
+    await user.paste(screen.getByLabelText(SEARCH_LABEL), '41.9088, -87.6796');
+    await pressButton(user, 'Confirm pin');
+
+    const [place] = await loadStoredPlaces(diary);
+    expect(place?.areaName).toMatch(/, Chicago$/);
+  });
+
+  it('can be looked up in the maps app', async () => {
+    await pressButton(await openPinScreen(), 'Find it in maps app');
+
+    expect(diary.services.links.getOutgoingLinks()).toMatchObject([
+      { url: 'https://maps.apple.com/?q=Thistledown%2C%20Portland%2C%20OR' },
+    ]);
+  });
 });

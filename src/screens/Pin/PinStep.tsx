@@ -5,6 +5,7 @@ import { PinPicker } from '../../components/pin/PinPicker';
 import { PlaceRow } from '../../components/PlaceRow';
 import type { Coordinates } from '../../domain/geo';
 import type { Place } from '../../domain/place';
+import { usePlaceSearch } from '../../hooks/usePlaceSearch';
 import { usePlaceWriter } from '../../hooks/usePlaceWriter';
 import { useStartCamera } from '../../hooks/useStartCamera';
 import { useSubmit } from '../../hooks/useSubmit';
@@ -13,6 +14,19 @@ import { useServices } from '../../services/ServicesContext';
 
 /** Long enough that the second tap of a double tap cannot confirm the next place. */
 const SAVED_STATE_MS = 500;
+
+const NO_PLACES: Place[] = [];
+
+/** The place's hint or, for an import that gives only a city, the centre of that area. */
+function useLocationHint({
+  areaName,
+  location,
+  locationHint,
+}: Place): Coordinates | null {
+  const query = location || locationHint ? '' : (areaName ?? '');
+  const results = usePlaceSearch(query, NO_PLACES, null);
+  return locationHint ?? results?.areas[0]?.location ?? null;
+}
 
 interface PinStepProps {
   place: Place;
@@ -23,7 +37,8 @@ interface PinStepProps {
 export function PinStep({ place, onSaved }: PinStepProps) {
   const { t } = useTranslation();
   const { haptics } = useServices();
-  const startCamera = useStartCamera(place);
+  const locationHint = useLocationHint(place);
+  const startCamera = useStartCamera({ ...place, locationHint });
   const { savePlaceEdits } = usePlaceWriter();
   const [savedPlaceId, setSavedPlaceId] = useState<string | null>(null);
   const handleSaved = useEffectEvent(onSaved);

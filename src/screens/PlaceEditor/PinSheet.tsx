@@ -9,10 +9,7 @@ export type PinSheetPurpose = 'move' | 'save';
 
 interface PinSheetProps {
   purpose: PinSheetPurpose;
-  place: Pick<
-    PlaceDraft,
-    'category' | 'cuisines' | 'status' | 'location' | 'sourceUrl'
-  >;
+  place: PlaceDraft;
   startCamera: Camera;
   /** Null means that the user chose to have no pin. */
   onSelect: (location: Coordinates | null) => void;

@@ -137,7 +137,7 @@ export function PlaceForm({ target }: PlaceFormProps) {
       {sheetPurpose && (
         <PinSheet
           purpose={sheetPurpose}
-          place={place}
+          place={{ ...place, name: getValues('name') }}
           startCamera={camera}
           onSelect={handlePinSelect}
           onClose={() => setSheetPurpose(null)}

@@ -3,6 +3,7 @@ import { areCoordinatesEqual } from '../../domain/geo';
 import { mergePlace } from '../../domain/mergePlace';
 import type { Place, PlaceDraft, PlaceRecord } from '../../domain/place';
 import { placeDraftSchema } from '../../domain/schemas';
+import { createNameRef } from '../../domain/sharing/sourceRef';
 import { getMediaFileNames } from '../../domain/visit';
 import {
   deletePlaceRow,
@@ -88,11 +89,16 @@ export async function addPlace(
   return change.placeId;
 }
 
-/** A moved pin discards the old area, unless the same edit names another one. */
+/** An import without coordinates stores the file's city as the area, and in `sourceRef`. */
+function hasImportedArea({ name, areaName, sourceRef }: Place): boolean {
+  return areaName !== null && sourceRef === createNameRef(name, areaName);
+}
+
+/** A moved pin discards the old area, and a first pin an imported one, unless the same edit names another one. */
 function applyEdits(place: Place, edits: Partial<PlaceDraft>): PlaceDraft {
   const edited = { ...place, ...edits };
   const hasMoved =
-    place.location !== null &&
+    (place.location !== null || hasImportedArea(place)) &&
     !areCoordinatesEqual(place.location, edited.location);
   return hasMoved && edited.areaName === place.areaName
     ? { ...edited, areaName: null }
