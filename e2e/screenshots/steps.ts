@@ -25,3 +25,21 @@ export function openTab(page: Page, name: string | RegExp): Promise<void> {
 export function waitForText(page: Page, text: string | RegExp): Promise<void> {
   return page.getByText(text).filter({ visible: true }).first().waitFor();
 }
+
+export function pickOption(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole('radio', { name, exact: true }).click();
+}
+
+export async function openSettings(page: Page): Promise<void> {
+  await openTab(page, 'Lists');
+  await pressButtons(page, 'Settings');
+}
+
+/** Scrolls until `text` is as near the top of its scroll view as it can be. */
+export function scrollToText(page: Page, text: string): Promise<void> {
+  return page
+    .getByText(text, { exact: true })
+    .filter({ visible: true })
+    .first()
+    .evaluate(element => element.scrollIntoView());
+}

@@ -1,0 +1,66 @@
+import { LONG_NAME_DIARY } from '../longNameDiary';
+import type { Scenes } from '../scene';
+import {
+  openTab,
+  pickOption,
+  pressButtons,
+  scrollToText,
+  waitForText,
+} from '../steps';
+
+export const statsScenes: Scenes = {
+  async 'no visits'({ phone, page, recordState }) {
+    await phone.launch({ diary: {} });
+    await openTab(page, 'Stats');
+    await waitForText(page, 'Your story starts with a visit');
+    await recordState('empty');
+  },
+
+  async 'one bare visit'({ phone, page, recordState }) {
+    const visits = [{ date: '2027-01-09T19:30:00-06:00' }];
+    await phone.launch({
+      diary: {
+        rankedPlaces: [{ name: 'Quiet Kettle', location: null, visits }],
+        proPlan: 'yearly',
+      },
+    });
+    await openTab(page, 'Stats');
+    await waitForText(page, 'Top cuisines');
+    await recordState('one-visit');
+    await scrollToText(page, 'Areas explored');
+    await recordState('one-visit-end');
+  },
+
+  async 'a full diary'({ phone, page, recordState }) {
+    await phone.launch({ diary: 'sample' });
+    await openTab(page, 'Stats');
+    await waitForText(page, 'Top cuisines');
+    await recordState('all-time');
+    await pressButtons(page, /^Year:/);
+    await recordState('year-sheet');
+    await pickOption(page, '2026');
+    await pressButtons(page, /^Top cuisines: show all/);
+    await recordState('cuisines-sheet');
+    await pressButtons(page, 'Close');
+    await scrollToText(page, 'Eating-out calendar');
+    await recordState('calendar');
+    await pressButtons(page, /^December 2026:/);
+    await recordState('day-sheet');
+    await pressButtons(page, 'Close');
+    await scrollToText(page, 'Who you eat with');
+    await recordState('spending-locked');
+    await phone.grantPurchase('yearly');
+    await waitForText(page, 'Average visit');
+    await scrollToText(page, 'Spending by month');
+    await recordState('spending');
+  },
+
+  async 'long names'({ phone, page, recordState }) {
+    await phone.launch({ diary: { ...LONG_NAME_DIARY, proPlan: 'yearly' } });
+    await openTab(page, 'Stats');
+    await waitForText(page, 'Average visit');
+    await recordState('long-names');
+    await scrollToText(page, 'Areas explored');
+    await recordState('long-names-end');
+  },
+};
