@@ -9,7 +9,8 @@ export function usePinCamera(startCamera: Camera) {
   const [hasUserMoved, setHasUserMoved] = useState(false);
   const [isMoving, setIsMoving] = useState(false);
 
-  if (!hasUserMoved && targetCamera !== startCamera) {
+  // A first drag sets `hasUserMoved` only when it ends.
+  if (!hasUserMoved && !isMoving && targetCamera !== startCamera) {
     setTargetCamera(startCamera);
     setCamera(startCamera);
   }
