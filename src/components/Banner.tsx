@@ -31,7 +31,7 @@ interface BannerProps {
   onPress?: () => void;
   /** A button below the text. */
   action?: ButtonAction;
-  /** Adds a shadow, for a banner over the map. */
+  /** For a banner over the map: adds a shadow, and shrinks a lone title to a pill. */
   isFloating?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -51,19 +51,29 @@ export function Banner({
   // A phone's screen reader does not announce the `status` role.
   const isProblem = variant === 'warning' || variant === 'error';
   useAnnouncement(isProblem && !onPress ? title : null);
+  const isPill = isFloating && !message && !action;
   const bannerStyle = [
     styles.banner,
     { backgroundColor: colors[fill] },
     isFloating && styles.floating,
+    isPill && styles.pill,
     style,
   ];
   const content = (
     <>
       <View style={message || action ? styles.topIcon : null}>
-        <Icon icon={icon ?? defaultIcon} size={18} color={foreground} />
+        <Icon
+          icon={icon ?? defaultIcon}
+          size={isPill ? 14 : 18}
+          color={foreground}
+        />
       </View>
-      <View style={styles.text}>
-        <Text variant="label" color={foreground}>
+      <View style={isPill ? styles.pillText : styles.text}>
+        <Text
+          variant={isPill ? 'caption' : 'label'}
+          weight="semibold"
+          color={foreground}
+        >
           {title}
         </Text>
         {message ? <Text variant="subhead">{message}</Text> : null}
@@ -101,6 +111,14 @@ const styles = StyleSheet.create({
     borderRadius: RADII.md,
   },
   floating: { boxShadow: SHADOWS.floating },
+  pill: {
+    maxWidth: '100%',
+    alignSelf: 'flex-start',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.sm,
+    borderRadius: MIN_TOUCH_SIZE / 2,
+  },
+  pillText: { flexShrink: 1 },
   topIcon: { alignSelf: 'flex-start', paddingTop: 1 },
   text: { flex: 1, gap: 2 },
   action: { alignSelf: 'flex-start', marginBottom: -SPACING.sm },

@@ -5,6 +5,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { useLargeText } from '../hooks/useLargeText';
 import type { ColorName } from '../theme/colors';
 import { useTheme } from '../theme/ThemeProvider';
 import {
@@ -65,6 +66,8 @@ export function Button({
   style,
 }: ButtonProps) {
   const { colors } = useTheme();
+  // An icon would make a large label wrap.
+  const showsIcon = !useLargeText() && !isBusy;
   const { fill, foreground } = VARIANTS[variant];
   return (
     <Touchable
@@ -85,7 +88,7 @@ export function Button({
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {!isBusy && icon && <Icon icon={icon} color={foreground} />}
+      {showsIcon && icon && <Icon icon={icon} color={foreground} />}
       <Text
         variant={isCompact ? 'label' : 'headline'}
         color={foreground}

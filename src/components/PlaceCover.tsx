@@ -7,17 +7,27 @@ import { TableSetting } from './tableSetting/TableSetting';
 interface PlaceCoverProps {
   place: PicturedPlace;
   height: number;
+  /** For a cover that is too small to need the full photo. */
+  usesThumbnail?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** A full-width picture: the place's cover photo, else its avatar, else its emoji on a laid table. */
-export function PlaceCover({ place, height, style }: PlaceCoverProps) {
+export function PlaceCover({
+  place,
+  height,
+  usesThumbnail,
+  style,
+}: PlaceCoverProps) {
   const avatarFileName =
     place.avatar?.kind === 'photo' ? place.avatar.fileName : undefined;
+  const coverFileName = usesThumbnail
+    ? place.cover?.thumbnailFileName
+    : place.cover?.fileName;
   return (
     <PlaceImage
       place={place}
-      fileName={place.cover?.fileName ?? avatarFileName}
+      fileName={coverFileName ?? avatarFileName}
       renderEmoji={emoji => (
         <>
           <Tablecloth stripeColor={getPlaceTint(place).stripeColor} />

@@ -10,6 +10,7 @@ import {
 import type { Place } from '../domain/place';
 import { useFormatters } from '../hooks/useFormatters';
 import { useLargeText } from '../hooks/useLargeText';
+import { useNarrowWindow } from '../hooks/useNarrowWindow';
 import { SPACING } from '../theme/tokens';
 import { PlaceThumbnail } from './PlaceThumbnail';
 import { ScoreBadge } from './ScoreBadge';
@@ -53,15 +54,27 @@ export const PlaceRow = memo(function PlaceRowContent({
   const { t } = useTranslation();
   const { formatPlaceSummary, formatScore } = useFormatters();
   const isLargeText = useLargeText();
+  const isCrowded = useNarrowWindow() && rank !== null;
   const lineCount = isLargeText ? 3 : 1;
+  // Alone on the first line of a large row, the thumbnail would only take up space.
+  const showsThumbnail =
+    !isLargeText || rank !== null || score !== null || Boolean(trailing);
   const summary = subtitle ?? formatPlaceSummary(place);
 
-  const rowStyle = [styles.row, isLargeText && styles.wrappingRow, style];
+  const rowStyle = [
+    styles.row,
+    isCrowded && styles.crowdedRow,
+    isLargeText && styles.wrappingRow,
+    style,
+  ];
 
   // Large text gets the row's full width, below the thumbnail and the score.
   const text = (
     <View style={isLargeText ? styles.fullWidthText : styles.text}>
-      <Text variant="headline" numberOfLines={lineCount}>
+      <Text
+        variant={isCrowded ? 'label' : 'headline'}
+        numberOfLines={isLargeText ? 3 : 2}
+      >
         {place.name}
       </Text>
       <Text variant="caption" color="muted" numberOfLines={lineCount}>
@@ -88,9 +101,13 @@ export const PlaceRow = memo(function PlaceRowContent({
           {rank}
         </Text>
       )}
-      <PlaceThumbnail place={place} />
+      {showsThumbnail && (
+        <PlaceThumbnail place={place} size={isCrowded ? 40 : 48} />
+      )}
       {isLargeText ? <View style={styles.text} /> : text}
-      {score !== null && <ScoreBadge score={score} />}
+      {score !== null && (
+        <ScoreBadge score={score} size={isCrowded ? 36 : 40} />
+      )}
       {trailing}
       {isLargeText && text}
     </>
@@ -129,6 +146,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   rank: { minWidth: 24, marginHorizontal: -SPACING.xs / 2 },
+  crowdedRow: { gap: SPACING.sm },
   wrappingRow: { flexWrap: 'wrap', rowGap: SPACING.xs },
   text: { flex: 1 },
   fullWidthText: { width: '100%' },

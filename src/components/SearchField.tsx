@@ -8,6 +8,9 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { TextInput, type TextInputProps } from './TextInput';
 
+/** A placeholder cannot wrap, and it is the field's only label. */
+const MAX_SEARCH_FONT_SCALE = 1.4;
+
 interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
   /** Also the label for screen readers. */
   placeholder: string;
@@ -41,6 +44,7 @@ export function SearchField({
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={MAX_SEARCH_FONT_SCALE}
         {...inputProps}
       />
       {inputProps.value !== '' && (

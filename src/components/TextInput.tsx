@@ -5,7 +5,7 @@ import {
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
 import { useTheme } from '../theme/ThemeProvider';
-import { MIN_TOUCH_SIZE } from '../theme/tokens';
+import { MIN_TOUCH_SIZE, SPACING } from '../theme/tokens';
 import { MAX_FONT_SCALE, TEXT_STYLES } from '../theme/typography';
 
 export type TextInputHandle = NativeTextInput;
@@ -35,7 +35,7 @@ const styles = StyleSheet.create({
     flex: 1,
     minWidth: 0,
     minHeight: MIN_TOUCH_SIZE,
-    paddingVertical: 0,
+    paddingVertical: SPACING.sm,
     paddingHorizontal: 0,
     fontFamily: TEXT_STYLES.body.fontFamily,
     fontSize: TEXT_STYLES.body.fontSize,

@@ -52,10 +52,12 @@ export const VisitRow = memo(function VisitRowContent({
       onPress={() => onPress(visit)}
       style={[styles.container, !isLargeText && styles.row]}
     >
-      <PlaceThumbnail
-        place={{ ...place, cover, avatar: cover ? null : place.avatar }}
-        size={56}
-      />
+      {!isLargeText && (
+        <PlaceThumbnail
+          place={{ ...place, cover, avatar: cover ? null : place.avatar }}
+          size={56}
+        />
+      )}
       <View style={!isLargeText && styles.text}>
         <View style={!isLargeText && styles.titleLine}>
           <Text

@@ -114,6 +114,16 @@ const ACCENT_COLORS: Record<ThemeName, Record<ColorScheme, AccentColors>> = {
   },
 };
 
+/** A neighbouring hue from which a gradient runs to the theme's light `primary`. Each carries `onMedia` text. */
+export const GRADIENT_START_COLORS: Record<ThemeName, string> = {
+  classic: '#5856D6',
+  tomato: '#B3124F',
+  basil: '#04655A',
+  plum: '#5B3CC4',
+  lagoon: '#1D4FA8',
+  espresso: '#42261A',
+};
+
 /** Fills for a person's initial, which is drawn in `onMedia`. */
 export const AVATAR_COLORS = [
   '#5856D6',

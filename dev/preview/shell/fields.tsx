@@ -39,6 +39,21 @@ export function SwitchField({ label, isOn, onChange }: SwitchFieldProps) {
   );
 }
 
+const OPTION_LABELS: Record<string, string> = {
+  ios: 'iOS',
+  'first-launch': 'First launch',
+};
+
+function formatOption(option: string): string {
+  const isLanguageTag = /^[a-z]{2}-[A-Z]{2}$/.test(option);
+  return (
+    OPTION_LABELS[option] ??
+    (isLanguageTag
+      ? option
+      : option.replace(/^./, letter => letter.toUpperCase()))
+  );
+}
+
 interface SelectFieldProps<Option> {
   label: string;
   options: readonly Option[];
@@ -59,7 +74,9 @@ export function SelectField<Option extends string>({
         onChange={event => onChange(event.target.value as Option)}
       >
         {options.map(option => (
-          <option key={option}>{option}</option>
+          <option key={option} value={option}>
+            {formatOption(option)}
+          </option>
         ))}
       </select>
     </Field>

@@ -76,7 +76,7 @@ export function SheetPanel({
     });
 
   return (
-    <View style={[styles.container, { marginTop: insets.top + SPACING.xl }]}>
+    <View style={[styles.container, { marginTop: insets.top + SPACING.sm }]}>
       <Animated.View
         role="dialog"
         aria-label={title}
@@ -98,6 +98,7 @@ export function SheetPanel({
                 role="heading"
                 variant="section"
                 numberOfLines={2}
+                maxFontSizeMultiplier={1.5}
                 style={styles.title}
               >
                 {title}
@@ -128,7 +129,11 @@ export function SheetPanel({
         ) : (
           children
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <View style={[styles.footer, { borderTopColor: colors.divider }]}>
+            {footer}
+          </View>
+        ) : null}
       </Animated.View>
     </View>
   );
@@ -163,5 +168,6 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingTop: SPACING.md,
     paddingHorizontal: GUTTER,
+    borderTopWidth: 1,
   },
 });

@@ -6,6 +6,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useLargeText } from '../../hooks/useLargeText';
 import { useTheme } from '../../theme/ThemeProvider';
 import {
   CONTROL_HEIGHT,
@@ -49,6 +50,7 @@ export function Toast({
   const slideStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: offset.get() }],
   }));
+  const isStacked = useLargeText() && action !== undefined;
   useAnnouncement(message);
 
   return (
@@ -60,14 +62,21 @@ export function Toast({
       ]}
     >
       <Animated.View
-        style={[styles.toast, { backgroundColor: colors[fill] }, slideStyle]}
+        style={[
+          styles.toast,
+          isStacked && styles.stacked,
+          { backgroundColor: colors[fill] },
+          slideStyle,
+        ]}
       >
-        <Icon icon={icon} size={18} color={foreground} />
+        {!isStacked && <Icon icon={icon} size={18} color={foreground} />}
         <Text
           role="alert"
           variant="callout"
           weight="medium"
           color={foreground}
+          // The screen reader announces the whole message.
+          numberOfLines={action ? 3 : undefined}
           style={styles.message}
         >
           {message}
@@ -107,6 +116,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     borderRadius: RADII.lg,
     boxShadow: SHADOWS.overlay,
+  },
+  stacked: {
+    flexDirection: 'column',
+    alignItems: 'flex-end',
+    gap: 0,
+    paddingBottom: SPACING.sm,
   },
   message: { flexShrink: 1, paddingVertical: SPACING.md },
 });

@@ -28,7 +28,7 @@ export const addPlace = {
       message: 'Tap Share on any place, then choose Platemark.',
     },
     longPress: {
-      title: 'Press and hold the map',
+      title: 'Touch and hold the map',
       message: 'The pin drops right under your finger.',
     },
     import: {

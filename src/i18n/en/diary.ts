@@ -24,7 +24,7 @@ export const diary = {
     locationDeniedTitle: 'Location is off',
     locationDeniedMessage: 'Allow it to see the nearest places first.',
     openSettingsFailed: 'Couldn’t open your phone’s settings.',
-    locationFailedTitle: 'Couldn’t find where you are',
+    locationFailedTitle: 'Couldn’t find you',
     locationFailedMessage: 'Showing the latest additions first for now.',
   },
   visits: {

@@ -47,10 +47,10 @@ export const map = {
   sameSpot_other: '{{count, number}} places here',
   locate: {
     label: 'Show my location',
-    deniedTitle: 'Location is off for Platemark',
+    deniedTitle: 'Location is off',
     deniedMessage:
       'Allow location access in Settings to see where you are and what’s nearby.',
-    failedTitle: 'Couldn’t find your location',
+    failedTitle: 'Couldn’t find you',
     failedMessage: 'Check that location is on for your phone, then try again.',
   },
   offline: 'Offline: the map may be blank',

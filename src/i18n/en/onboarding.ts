@@ -5,7 +5,7 @@ export const onboarding = {
   map: {
     title: 'Your own food map',
     message:
-      'Pin the places you’ve been and the ones you want to try. You can save them straight from your maps app.',
+      'Pin the places you’ve been and the ones you want to try, straight from your maps app.',
   },
   ranking: {
     title: 'Rank, don’t rate',

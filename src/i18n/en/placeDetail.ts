@@ -62,10 +62,11 @@ export const placeDetail = {
   },
   about: {
     note: 'Note',
+    map: 'Show {{name}} on the map',
     area: 'Area',
     noValue: '—',
-    areaOffline: 'We’ll look it up when you’re back online.',
-    areaNeedsPin: 'We’ll look it up once this place has a pin.',
+    areaOffline: 'Filled in once you’re back online.',
+    areaNeedsPin: 'Filled in once this place has a pin.',
     category: 'Category',
     cuisine_one: 'Cuisine',
     cuisine_other: 'Cuisines',

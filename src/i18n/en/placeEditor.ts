@@ -9,7 +9,7 @@ export const placeEditor = {
   status: 'Have you been?',
   category: 'Category',
   cuisines: 'Cuisines',
-  cuisineInput: 'Search or add a cuisine',
+  cuisineInput: 'Find or add a cuisine',
   addCuisine: 'Add “{{name}}”',
   removeCuisine: 'Remove {{name}}',
   price: 'Price',

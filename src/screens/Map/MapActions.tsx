@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import type { Coordinates } from '../../domain/geo';
-import { useLargeText } from '../../hooks/useLargeText';
 import { MAP_LOGO_HEIGHT } from '../../services/views';
 import { GUTTER, SHADOWS, SPACING } from '../../theme/tokens';
 import { EmptyMapCard } from './EmptyMapCard';
@@ -21,7 +20,6 @@ interface MapActionsProps {
 export function MapActions({ hasPlaces, ...locateProps }: MapActionsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const hasIcons = !useLargeText();
   return (
     <View style={styles.actions}>
       <LocateButton {...locateProps} />
@@ -29,14 +27,14 @@ export function MapActions({ hasPlaces, ...locateProps }: MapActionsProps) {
       <View style={styles.buttons}>
         <Button
           label={t('common.addPlace')}
-          icon={hasIcons ? faPlus : undefined}
+          icon={faPlus}
           variant={hasPlaces ? 'floating' : 'primary'}
           onPress={() => navigation.navigate('AddPlace')}
           style={styles.button}
         />
         <Button
           label={t('common.logVisit')}
-          icon={hasIcons ? faPen : undefined}
+          icon={faPen}
           variant={hasPlaces ? 'primary' : 'floating'}
           onPress={() => navigation.navigate('VisitEditor')}
           style={styles.button}

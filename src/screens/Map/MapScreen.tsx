@@ -20,6 +20,7 @@ import { MapSearch } from './MapSearch';
 import { PlacePreview } from './PlacePreview';
 import { PreviewSheet } from './PreviewSheet';
 import { SameSpotSheet } from './SameSpotSheet';
+import { StatusBarFade } from './StatusBarFade';
 import { useControlFontScale } from './useControlFontScale';
 import { useMapCamera } from './useMapCamera';
 import {
@@ -139,13 +140,13 @@ export function MapScreen({ navigation, route }: TabScreenProps<'Map'>) {
 
   const fittedPlaceIds = route.params?.fittedPlaceIds;
   const consumeFittedPlaceIds = useEffectEvent((placeIds: string[]) => {
-    changeFilter(EMPTY_FILTER);
+    changeFilter({ ...EMPTY_FILTER, listIds: route.params?.listIds ?? [] });
     setIsSearching(false);
     camera.fitPlaces(
       placeIds.flatMap(placeId => places.get(placeId) ?? []),
       false,
     );
-    navigation.setParams({ fittedPlaceIds: undefined });
+    navigation.setParams({ fittedPlaceIds: undefined, listIds: undefined });
   });
   useEffect(() => {
     if (fittedPlaceIds !== undefined && isFocused) {
@@ -178,6 +179,7 @@ export function MapScreen({ navigation, route }: TabScreenProps<'Map'>) {
           onLongPress={handleLongPress}
         />
       </View>
+      <StatusBarFade />
       <MapSearch
         isActive={isSearching}
         onActiveChange={setIsSearching}

@@ -69,7 +69,6 @@ export function MapSearch({
           onChangeText={setText}
           onFocus={handleFocus}
           isFloating={!isActive}
-          maxFontSizeMultiplier={controlFontScale}
           style={styles.field}
         />
         {isActive && (

@@ -16,6 +16,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDirections } from '../../hooks/useDirections';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useLargeText } from '../../hooks/useLargeText';
+import { useNarrowWindow } from '../../hooks/useNarrowWindow';
 import { useDiaryState } from '../../store/DiaryContext';
 import { getPlaceRank, getPlaceScore } from '../../store/selectors';
 import { CONTROL_HEIGHT, SPACING } from '../../theme/tokens';
@@ -49,6 +50,7 @@ export function PlacePreview({ place, position }: PlacePreviewProps) {
   const navigation = useNavigation();
   const { formatDistance, formatPlaceSummary, joinDetails } = useFormatters();
   const isLargeText = useLargeText();
+  const isNarrowWindow = useNarrowWindow();
   const openDirections = useDirections();
   const score = useDiaryState(state => getPlaceScore(state, place.id));
   const statusText = useStatusText(place);
@@ -74,14 +76,14 @@ export function PlacePreview({ place, position }: PlacePreviewProps) {
             <Text variant="section" numberOfLines={2}>
               {place.name}
             </Text>
-            <Text variant="caption" color="muted" numberOfLines={2}>
+            <Text variant="caption" color="muted" numberOfLines={1}>
               {formatPlaceSummary(place)}
             </Text>
             <Text variant="subhead" weight="semibold" color={place.status}>
               {joinDetails([statusText, distanceText])}
             </Text>
           </View>
-          {score !== null && !isLargeText && (
+          {score !== null && !isLargeText && !isNarrowWindow && (
             <ScoreBadge score={score} size={44} />
           )}
         </View>
@@ -89,7 +91,7 @@ export function PlacePreview({ place, position }: PlacePreviewProps) {
       <View style={styles.buttons}>
         <Button
           label={t('common.logVisit')}
-          icon={isLargeText ? undefined : faPen}
+          icon={faPen}
           onPress={() => navigation.navigate('VisitEditor', { placeId })}
           style={styles.visitButton}
         />

@@ -15,6 +15,9 @@ import {
 
 const ANIMATION_CONFIG = { duration: DURATIONS_MS.normal };
 
+/** The part of the handle's touch target that lies above the card. */
+const HANDLE_OVERHANG = 20;
+
 interface PreviewSheetProps {
   onClose: () => void;
   children: ReactNode;
@@ -37,7 +40,7 @@ export function PreviewSheet({ onClose, children }: PreviewSheetProps) {
       accessibilityLabel={null}
       backgroundComponent={null}
       handleComponent={null}
-      style={[styles.sheet, { backgroundColor: colors.card }]}
+      style={styles.sheet}
     >
       <BottomSheetView>
         <View
@@ -46,9 +49,9 @@ export function PreviewSheet({ onClose, children }: PreviewSheetProps) {
           onAccessibilityEscape={onClose}
           style={styles.content}
         >
+          <View style={[styles.card, { backgroundColor: colors.card }]} />
           <Touchable
             aria-label={t('map.preview.close')}
-            hitSlop={SPACING.md}
             onPress={onClose}
             style={styles.handleTarget}
           >
@@ -62,16 +65,20 @@ export function PreviewSheet({ onClose, children }: PreviewSheetProps) {
 }
 
 const styles = StyleSheet.create({
-  sheet: {
-    marginHorizontal: SPACING.sm,
+  sheet: { marginHorizontal: SPACING.sm },
+  card: {
+    position: 'absolute',
+    top: HANDLE_OVERHANG,
+    right: 0,
+    bottom: 0,
+    left: 0,
     borderRadius: RADII.lg,
     boxShadow: SHADOWS.floating,
   },
   content: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
   handleTarget: {
-    minHeight: SPACING.xl,
     alignSelf: 'center',
-    paddingTop: SPACING.sm,
+    paddingTop: HANDLE_OVERHANG + SPACING.sm,
     paddingHorizontal: GUTTER,
   },
   handle: { width: 36, height: 5, borderRadius: RADII.pill },

@@ -21,7 +21,9 @@ export function ArtCanvas({ tint, backdrop, children }: ArtCanvasProps) {
   const [scale, setScale] = useState(1);
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
-    setScale(Math.min(layout.width, layout.height) / CANVAS_SIZE);
+    setScale(
+      Math.min(layout.width, layout.height - 2 * SPACING.sm) / CANVAS_SIZE,
+    );
   }
 
   return (

@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { AppIconImage } from '../../components/AppIconImage';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
@@ -89,9 +90,12 @@ export function OnboardingScreen() {
       contentStyle={{ paddingBottom: bottomInset }}
       header={
         <View style={styles.header}>
-          <Text variant="section" maxFontSizeMultiplier={1.5}>
-            {t('common.appName')}
-          </Text>
+          <View style={styles.brand}>
+            <AppIconImage name="classic" size={28} />
+            <Text variant="section" maxFontSizeMultiplier={1.5}>
+              {t('common.appName')}
+            </Text>
+          </View>
           {!hasSeenCards && (
             <TextButton
               label={t('common.skip')}
@@ -117,8 +121,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    paddingHorizontal: SPACING.xl,
+    paddingHorizontal: GUTTER,
   },
+  brand: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   pager: { flex: 1 },
   footer: {
     gap: SPACING.xl,

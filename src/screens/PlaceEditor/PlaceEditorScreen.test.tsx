@@ -41,10 +41,7 @@ describe('a new place', () => {
 
     await selectOption(user, 'Café');
     await pressButton(user, 'Brunch');
-    await user.paste(
-      screen.getByLabelText('Search or add a cuisine'),
-      'Uyghur',
-    );
+    await user.paste(screen.getByLabelText('Find or add a cuisine'), 'Uyghur');
     await pressButton(user, 'Add “Uyghur”');
     await selectOption(user, '$$');
     await user.paste(screen.getByLabelText('Area'), 'Near home');

@@ -59,7 +59,6 @@ export function ComparisonCard({
   const { formatPlaceSummary } = useFormatters();
   const isShortWindow = useShortWindow();
   const isLargeText = useLargeText();
-  const lineCount = isLargeText ? 3 : 1;
   const summary = formatPlaceSummary(place);
   const visitSummary = useLatestVisitSummary(place);
 
@@ -90,22 +89,23 @@ export function ComparisonCard({
         style={styles.fill}
       >
         <CoverCard place={place} minCoverHeight={isShortWindow ? 68 : 124}>
-          <View style={[styles.details, !isLargeText && styles.detailsRow]}>
-            <View style={isLargeText ? styles.stackedText : styles.rowText}>
-              <Text variant="section" numberOfLines={lineCount + 1}>
+          <View style={styles.details}>
+            <View style={styles.text}>
+              <Text variant="section" numberOfLines={2}>
                 {place.name}
               </Text>
-              <Text variant="caption" color="muted" numberOfLines={lineCount}>
+              <Text variant="caption" color="muted" numberOfLines={1}>
                 {summary}
               </Text>
               {visitSummary ? (
-                <Text variant="caption" numberOfLines={lineCount}>
+                <Text variant="caption" numberOfLines={1}>
                   {visitSummary}
                 </Text>
               ) : null}
             </View>
-            {badge}
+            {!isLargeText && badge}
           </View>
+          {isLargeText && <View style={styles.coverBadge}>{badge}</View>}
         </CoverCard>
       </Touchable>
       <Animated.View
@@ -127,14 +127,14 @@ export function ComparisonCard({
 const styles = StyleSheet.create({
   fill: { flexGrow: 1 },
   details: {
-    alignItems: 'flex-start',
+    flexDirection: 'row',
+    alignItems: 'center',
     gap: SPACING.md,
     paddingVertical: SPACING.md,
     paddingHorizontal: SPACING.lg,
   },
-  detailsRow: { flexDirection: 'row', alignItems: 'center' },
-  rowText: { flex: 1 },
-  stackedText: { alignSelf: 'stretch' },
+  text: { flex: 1 },
+  coverBadge: { position: 'absolute', top: SPACING.sm, right: SPACING.sm },
   selection: {
     alignItems: 'flex-end',
     padding: SPACING.sm,

@@ -11,14 +11,25 @@ const COVER_RADIUS = RADII.lg - 1;
 interface CoverCardProps {
   place: Place;
   minCoverHeight: number;
+  /** The height of the cover's lower edge that `children` overlap. */
+  coverOverlap?: number;
   children: ReactNode;
 }
 
 /** A card whose cover picture grows into the free height of the screen. */
-export function CoverCard({ place, minCoverHeight, children }: CoverCardProps) {
+export function CoverCard({
+  place,
+  minCoverHeight,
+  coverOverlap = 0,
+  children,
+}: CoverCardProps) {
   return (
     <GlassCard padding="none" style={styles.card}>
-      <PlaceCover place={place} height={minCoverHeight} style={styles.cover} />
+      <PlaceCover
+        place={place}
+        height={minCoverHeight}
+        style={[styles.cover, { paddingBottom: coverOverlap }]}
+      />
       {children}
     </GlassCard>
   );

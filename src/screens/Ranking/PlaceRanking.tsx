@@ -17,6 +17,7 @@ import { RankResult } from './RankResult';
 import { Reveal } from './Reveal';
 import { useRankingFlow } from './useRankingFlow';
 import type { RankingQueue } from './useRankingQueue';
+import { useShortWindow } from './useShortWindow';
 
 interface PlaceRankingProps {
   place: Place;
@@ -27,6 +28,7 @@ interface PlaceRankingProps {
 export function PlaceRanking({ place, queue }: PlaceRankingProps) {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
+  const isShortWindow = useShortWindow();
   const flow = useRankingFlow(place);
   const rank = useDiaryState(state => getPlaceRank(state, place.id));
   const [previousRank] = useState(rank);
@@ -57,7 +59,7 @@ export function PlaceRanking({ place, queue }: PlaceRankingProps) {
   return (
     <Screen
       scrollRef={scrollRef}
-      contentStyle={styles.content}
+      contentStyle={{ gap: isShortWindow ? SPACING.sm : SPACING.md }}
       header={
         <RankingHeader
           maxQuestionCount={flow.maxQuestionCount}
@@ -107,7 +109,6 @@ export function PlaceRanking({ place, queue }: PlaceRankingProps) {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.md },
   fill: { flexGrow: 1 },
-  leaveButton: { marginTop: -SPACING.sm, marginBottom: -SPACING.lg },
+  leaveButton: { marginTop: -SPACING.xs, marginBottom: -SPACING.lg },
 });

@@ -62,11 +62,17 @@ export function Question({
         <Text
           role="heading"
           variant={isShortWindow ? 'title' : 'pageTitle'}
+          maxFontSizeMultiplier={1.5}
           align="center"
         >
           {t('ranking.question')}
         </Text>
-        <Text variant="subhead" color="muted" align="center">
+        <Text
+          variant="subhead"
+          color="muted"
+          align="center"
+          maxFontSizeMultiplier={1.5}
+        >
           {laterQuestionCount > 0
             ? t('ranking.laterQuestionCount', { count: laterQuestionCount })
             : t('ranking.lastQuestion')}
@@ -91,7 +97,13 @@ export function Question({
           }
         />
       </Reveal>
-      <Text variant="caption" weight="semibold" color="muted" align="center">
+      <Text
+        variant="caption"
+        weight="semibold"
+        color="muted"
+        align="center"
+        maxFontSizeMultiplier={1.5}
+      >
         {t('ranking.or')}
       </Text>
       <Reveal key={opponent.id} initialScale={0.9} style={styles.card}>

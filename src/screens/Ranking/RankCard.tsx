@@ -20,6 +20,8 @@ import { CoverCard } from './CoverCard';
 import { Reveal } from './Reveal';
 
 const MAX_SHOWN_CUISINE_RANK = 3;
+/** The rank badge overlaps the cover by half its height. */
+const BADGE_OVERLAP = SPACING.xxl;
 
 interface RankCardProps {
   place: Place;
@@ -55,6 +57,7 @@ export function RankCard({ place, rank, previousRank }: RankCardProps) {
     <CoverCard
       place={place}
       minCoverHeight={rankedPlaces.length > 1 ? 148 : 240}
+      coverOverlap={BADGE_OVERLAP}
     >
       <View style={styles.details}>
         <Reveal delayMs={DURATIONS_MS.fast} initialScale={0.3}>
@@ -124,8 +127,7 @@ export function RankCard({ place, rank, previousRank }: RankCardProps) {
 const styles = StyleSheet.create({
   details: {
     gap: 2,
-    // The rank badge overlaps the cover by half its height.
-    marginTop: -SPACING.xxl,
+    marginTop: -BADGE_OVERLAP,
     paddingHorizontal: SPACING.lg,
     paddingBottom: SPACING.lg,
   },

@@ -12,6 +12,7 @@ import { RankCard } from './RankCard';
 import { RankNeighbours } from './RankNeighbours';
 import { Reveal } from './Reveal';
 import type { RankingQueue } from './useRankingQueue';
+import { useShortWindow } from './useShortWindow';
 
 const TOP_RANK_COUNT = 10;
 
@@ -52,6 +53,7 @@ export function RankResult({
 }: RankResultProps) {
   const { t } = useTranslation();
   const isLargeText = useLargeText();
+  const isShortWindow = useShortWindow();
   const total = useDiaryState(state => state.ranking.length);
   const hasNext = queue.queuedCount > 0;
   useAnnouncement(
@@ -87,7 +89,12 @@ export function RankResult({
 
   return (
     <Screen footer={footer} contentStyle={styles.content}>
-      <Text role="heading" variant="pageTitle" align="center">
+      <Text
+        role="heading"
+        variant={isShortWindow ? 'title' : 'pageTitle'}
+        maxFontSizeMultiplier={1.5}
+        align="center"
+      >
         {t(`ranking.result.${getHeadlineKey(rank, previousRank, total)}`)}
       </Text>
       <Reveal style={total > 1 && styles.rankCard}>

@@ -2,7 +2,8 @@ import { useWindowDimensions } from 'react-native';
 
 const SHORT_WINDOW_HEIGHT = 760;
 
-/** Whether a question must be drawn smaller to fit the window without scrolling. */
+/** Whether the ranking must be drawn smaller to fit the window at the current text size. */
 export function useShortWindow(): boolean {
-  return useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  return height / Math.max(fontScale, 1) < SHORT_WINDOW_HEIGHT;
 }

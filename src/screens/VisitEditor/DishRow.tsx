@@ -3,7 +3,7 @@ import { faHeart } from '@fortawesome/free-solid-svg-icons/faHeart';
 import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { FieldError } from '../../components/FieldError';
 import { IconButton } from '../../components/IconButton';
 import { Tag } from '../../components/Tag';
@@ -11,11 +11,9 @@ import { TextInput } from '../../components/TextInput';
 import { Touchable } from '../../components/Touchable';
 import { MAX_DISH_NAME_LENGTH } from '../../domain/visit';
 import { useLargeText } from '../../hooks/useLargeText';
+import { useNarrowWindow } from '../../hooks/useNarrowWindow';
 import { SPACING } from '../../theme/tokens';
 import type { VisitFormControl } from './useVisitForm';
-
-/** In a narrower window, "Order again" would leave too little room for the name. */
-const MIN_INLINE_WINDOW_WIDTH = 360;
 
 interface DishRowProps {
   control: VisitFormControl;
@@ -26,8 +24,8 @@ interface DishRowProps {
 
 export function DishRow({ control, index, onRemove, onSubmit }: DishRowProps) {
   const { t } = useTranslation();
-  const { width } = useWindowDimensions();
-  const isStacked = useLargeText() || width < MIN_INLINE_WINDOW_WIDTH;
+  const isNarrowWindow = useNarrowWindow();
+  const isStacked = useLargeText() || isNarrowWindow;
   const { field: nameField, fieldState } = useController({
     control,
     name: `dishes.${index}.name`,

@@ -1,3 +1,4 @@
+import { faImages } from '@fortawesome/free-solid-svg-icons/faImages';
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { useTranslation } from 'react-i18next';
 import {
@@ -10,6 +11,7 @@ import { FieldError } from '../../components/FieldError';
 import { Icon } from '../../components/Icon';
 import { ProBadge } from '../../components/ProBadge';
 import { SectionHeader } from '../../components/SectionHeader';
+import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { getMediaLimit } from '../../domain/mediaLimits';
 import { useIsPro } from '../../store/useIsPro';
@@ -40,6 +42,8 @@ export function MediaField({ media }: MediaFieldProps) {
   const tileSize = getTileSize(useWindowDimensions().width);
   const { items, pendingCount, failedCount } = media;
   const limit = getMediaLimit(isPro);
+  const isEmpty = items.length === 0;
+  const addLabel = t(`visitEditor.media.${isPro ? 'addMedia' : 'addPhotos'}`);
   const tileStyle = [styles.tile, { minWidth: tileSize, minHeight: tileSize }];
 
   function formatDetail() {
@@ -82,21 +86,34 @@ export function MediaField({ media }: MediaFieldProps) {
         ))}
         {pendingCount === 0 && (
           <Touchable
-            aria-label={t(
-              `visitEditor.media.${isPro ? 'addMedia' : 'addPhotos'}`,
-            )}
+            aria-label={addLabel}
             aria-busy={media.isAdding}
             onPress={media.addItems}
             style={[
               tileStyle,
               styles.addTile,
+              isEmpty && styles.fullWidthTile,
               { borderColor: colors.controlBorder },
             ]}
           >
             {media.isAdding ? (
               <ActivityIndicator aria-hidden color={colors.primary} />
             ) : (
-              <Icon icon={faPlus} size={20} color="primary" />
+              <Icon
+                icon={isEmpty ? faImages : faPlus}
+                size={20}
+                color="primary"
+              />
+            )}
+            {isEmpty && (
+              <Text
+                variant="callout"
+                weight="medium"
+                color="primary"
+                align="center"
+              >
+                {addLabel}
+              </Text>
             )}
             {!isPro && items.length >= limit && <ProBadge />}
           </Touchable>
@@ -126,5 +143,6 @@ const styles = StyleSheet.create({
     padding: SPACING.xs,
     borderRadius: RADII.md,
   },
+  fullWidthTile: { width: '100%' },
   addTile: { borderWidth: 1, borderStyle: 'dashed' },
 });

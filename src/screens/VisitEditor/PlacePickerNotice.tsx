@@ -20,6 +20,7 @@ export function PlacePickerNotice({ reason }: PlacePickerNoticeProps) {
   if (reason === 'locationOff') {
     return (
       <Banner
+        variant="warning"
         icon={faLocationArrow}
         title={t('placePicker.locationOff.title')}
         message={t('placePicker.locationOff.message')}

@@ -41,9 +41,10 @@
 
 .map-pin {
   top: -43px;
-  left: -17px;
-  width: 34px;
+  left: -22px;
+  width: 44px;
   height: 44px;
+  padding: 0 5px;
   transform-origin: bottom;
   transition: scale 180ms ease-out;
 }
@@ -60,7 +61,7 @@
 .map-pin-face {
   position: absolute;
   top: 5.5px;
-  left: 5.5px;
+  left: 10.5px;
   width: 23px;
   height: 23px;
   border-radius: 50%;
@@ -75,7 +76,7 @@
 .map-pin-badge {
   position: absolute;
   top: -4px;
-  right: -5px;
+  right: 0;
   width: 16px;
 }
 

@@ -12,6 +12,7 @@ import { Text } from '../../../components/Text';
 import type { Place } from '../../../domain/place';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useLargeText } from '../../../hooks/useLargeText';
+import { useNarrowWindow } from '../../../hooks/useNarrowWindow';
 import { useSubmit } from '../../../hooks/useSubmit';
 import { updatePlace } from '../../../store/actions/places';
 import { useDiary, useDiaryState } from '../../../store/DiaryContext';
@@ -43,6 +44,7 @@ export function HeaderCard({
   const navigation = useNavigation();
   const diary = useDiary();
   const isLargeText = useLargeText();
+  const isNarrowWindow = useNarrowWindow();
   const rank = useDiaryState(state => getPlaceRank(state, place.id));
   const score = useDiaryState(state => getPlaceScore(state, place.id));
   const rankedCount = useDiaryState(state => state.ranking.length);
@@ -67,7 +69,11 @@ export function HeaderCard({
         <View style={isLargeText ? styles.stackedText : styles.text}>
           <Text
             role="heading"
-            variant={place.name.length > LONG_NAME_LENGTH ? 'section' : 'title'}
+            variant={
+              place.name.length > LONG_NAME_LENGTH || isNarrowWindow
+                ? 'section'
+                : 'title'
+            }
             maxFontSizeMultiplier={1.6}
           >
             {place.name}
@@ -94,6 +100,7 @@ export function HeaderCard({
                 })}
               </Text>
             )}
+            {score !== null && isLargeText && <ScoreBadge score={score} />}
             {needsRank && (
               <Text variant="subhead" color="muted">
                 {t('placeDetail.notRanked')}
@@ -101,7 +108,9 @@ export function HeaderCard({
             )}
           </View>
         </View>
-        {score !== null && <ScoreBadge score={score} size={54} />}
+        {score !== null && !isLargeText && (
+          <ScoreBadge score={score} size={54} />
+        )}
         {needsRank && (
           <Button
             label={t('placeDetail.rankIt')}

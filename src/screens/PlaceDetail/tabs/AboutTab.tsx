@@ -12,6 +12,7 @@ import type { Place } from '../../../domain/place';
 import { useDiaryState } from '../../../store/DiaryContext';
 import { GUTTER, SPACING } from '../../../theme/tokens';
 import { FactsCard } from './FactsCard';
+import { MapCard } from './MapCard';
 
 interface AboutTabProps {
   place: Place;
@@ -38,6 +39,7 @@ export function AboutTab({ place, onAddToList }: AboutTabProps) {
           <Text selectable>{place.note}</Text>
         </Card>
       )}
+      {place.location && <MapCard place={place} location={place.location} />}
       <FactsCard place={place} />
       <View style={styles.section}>
         <SectionHeader title={t('placeDetail.about.lists')} size="small" />

@@ -28,7 +28,12 @@ function Fact({ label, value, explanation }: FactProps) {
       <Text variant="callout" color="muted">
         {label}
       </Text>
-      <Text variant="callout" weight="medium" style={styles.value}>
+      <Text
+        variant="callout"
+        weight="medium"
+        align="right"
+        style={styles.wrappingValue}
+      >
         {value ?? t('placeDetail.about.noValue')}
       </Text>
       {explanation ? (
@@ -146,6 +151,8 @@ const styles = StyleSheet.create({
     paddingVertical: 13,
   },
   value: { flexShrink: 1 },
+  // Moves below the label only when less than this width is left beside it.
+  wrappingValue: { flexGrow: 1, flexBasis: '55%' },
   explanation: { width: '100%' },
   link: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

@@ -1,0 +1,23 @@
+import { PHOTOLESS_DIARY } from '../diaries';
+import type { Scenes } from '../scene';
+import { LONG_NAME, pressButtons, waitForText } from '../steps';
+
+export const launchScenes: Scenes = {
+  async 'places shared from a maps app'({ phone, page, recordState }) {
+    await phone.install({ diary: PHOTOLESS_DIARY });
+    await phone.writeInboxFile('damaged.json', '{');
+    await phone.openApp();
+    await waitForText(page, 'A shared place couldn’t be read');
+    await recordState('share-unreadable');
+    await pressButtons(page, 'OK');
+    await phone.sharePlace({ name: LONG_NAME.replace('Wine', 'Beer') });
+    await waitForText(page, /^Saved The/);
+    await recordState('share-saved');
+  },
+
+  async 'a diary that cannot be opened'({ phone, page, recordState }) {
+    await phone.launch({ device: { isDiskFull: true } });
+    await waitForText(page, 'Your diary can’t be opened');
+    await recordState('recovery');
+  },
+};

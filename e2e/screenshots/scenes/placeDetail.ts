@@ -1,0 +1,42 @@
+import { PHOTOLESS_DIARY } from '../diaries';
+import type { Scenes } from '../scene';
+import { getButton, openTab, pressButtons } from '../steps';
+
+export const placeDetailScenes: Scenes = {
+  async 'a place with photos'({ phone, page, recordState }) {
+    await phone.launch({ diary: 'sample' });
+    await openTab(page, 'Diary');
+    await pressButtons(page, /^Osteria Lumachella, Number/);
+    await recordState('visits');
+    await openTab(page, 'Dishes');
+    await recordState('dishes');
+    await pressButtons(page, 'More');
+    await recordState('menu-pro-locked');
+    await pressButtons(page, 'Delete place');
+    await recordState('delete-prompt');
+    await pressButtons(page, 'Cancel', 'Add to list');
+    await recordState('add-to-list');
+    await pressButtons(page, 'Close');
+    await openTab(page, /^Visits \(/);
+    await getButton(page, /^Photo 1 of/)
+      .first()
+      .click();
+    await recordState('photo-viewer');
+  },
+
+  async 'places without photos'({ phone, page, recordState }) {
+    await phone.launch({ diary: { ...PHOTOLESS_DIARY, proPlan: 'yearly' } });
+    await openTab(page, 'Diary');
+    await pressButtons(page, /^The Extraordinarily.*Number/);
+    await recordState('long-name');
+    await openTab(page, 'About');
+    await page.mouse.wheel(0, 600);
+    await recordState('about');
+    await pressButtons(page, 'More', 'Set avatar');
+    await recordState('avatar-sheet');
+    await pressButtons(page, 'Close', 'Back');
+    await openTab(page, 'Want to try');
+    await pressButtons(page, /^Pierogi Comet/);
+    await recordState('want-without-pin');
+  },
+};
