@@ -1,0 +1,3 @@
+# The files in subflows/ run only through runFlow.
+flows:
+  - 'check-*'
