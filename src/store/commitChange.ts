@@ -4,6 +4,7 @@ import { runTransaction } from '../storage/database';
 import { getMediaPath, removeMediaFiles } from '../storage/mediaFiles';
 import { selectEntitlement } from '../storage/repositories/entitlement';
 import { selectLists } from '../storage/repositories/lists';
+import { selectReferencedFileNames } from '../storage/repositories/media';
 import { selectPeople } from '../storage/repositories/people';
 import { selectPlacesByIds } from '../storage/repositories/places';
 import {
@@ -84,6 +85,73 @@ async function readChangedState(
   };
 }
 
+/** Cleans up after a failed transaction. A repeated save adds names that rows already refer to, and those stay. */
+async function removeAddedFiles(
+  { services }: Diary,
+  connection: SqlConnection,
+  fileNames: readonly string[],
+): Promise<void> {
+  if (fileNames.length === 0) {
+    return;
+  }
+  // If the query fails, the next launch removes the unreferenced files.
+  const keptNames = await selectReferencedFileNames(connection).catch(
+    () => new Set(fileNames),
+  );
+  await removeMediaFiles(
+    services.fileSystem,
+    fileNames.filter(name => !keptNames.has(name)),
+  );
+}
+
+/** `commitChange` for a caller that already holds the connection. */
+export async function commitChangeWithConnection<Written extends Change>(
+  diary: Diary,
+  connection: SqlConnection,
+  write: (transaction: Transaction) => Promise<Written>,
+): Promise<Written> {
+  const { clock, fileSystem } = diary.services;
+  const addedFileNames: string[] = [];
+  const transaction: Transaction = {
+    connection,
+    state: diary.store.getState(),
+    timestamp: clock.now().toISOString(),
+    addMediaFile: (sourcePath, fileName) => {
+      addedFileNames.push(fileName);
+      return fileSystem.copyFile(
+        sourcePath,
+        getMediaPath(fileSystem, fileName),
+      );
+    },
+    moveMediaFile: (sourcePath, fileName) => {
+      addedFileNames.push(fileName);
+      return fileSystem.moveFile(
+        sourcePath,
+        getMediaPath(fileSystem, fileName),
+      );
+    },
+  };
+  const { change, changedState } = await runTransaction(
+    connection,
+    async () => {
+      const written = await write(transaction);
+      await (written.everything
+        ? updateAllPlaceSummaries(connection)
+        : updatePlaceSummaries(connection, written.placeIds ?? []));
+      return {
+        change: written,
+        changedState: await readChangedState(diary, transaction, written),
+      };
+    },
+  ).catch(async (error: unknown) => {
+    await removeAddedFiles(diary, connection, addedFileNames);
+    throw error;
+  });
+  diary.store.setState(changedState);
+  await removeMediaFiles(fileSystem, change.removedFileNames ?? []);
+  return change;
+}
+
 /**
  * Runs `write` as one transaction, then updates the store from the rows it changed.
  * If anything fails, the database, the media directory and the store stay as they were.
@@ -93,46 +161,7 @@ export function commitChange<Written extends Change>(
   diary: Diary,
   write: (transaction: Transaction) => Promise<Written>,
 ): Promise<Written> {
-  const { clock, fileSystem } = diary.services;
-  return diary.database.runExclusive(async connection => {
-    const addedFileNames: string[] = [];
-    const transaction: Transaction = {
-      connection,
-      state: diary.store.getState(),
-      timestamp: clock.now().toISOString(),
-      addMediaFile: (sourcePath, fileName) => {
-        addedFileNames.push(fileName);
-        return fileSystem.copyFile(
-          sourcePath,
-          getMediaPath(fileSystem, fileName),
-        );
-      },
-      moveMediaFile: (sourcePath, fileName) => {
-        addedFileNames.push(fileName);
-        return fileSystem.moveFile(
-          sourcePath,
-          getMediaPath(fileSystem, fileName),
-        );
-      },
-    };
-    const { change, changedState } = await runTransaction(
-      connection,
-      async () => {
-        const written = await write(transaction);
-        await (written.everything
-          ? updateAllPlaceSummaries(connection)
-          : updatePlaceSummaries(connection, written.placeIds ?? []));
-        return {
-          change: written,
-          changedState: await readChangedState(diary, transaction, written),
-        };
-      },
-    ).catch(async (error: unknown) => {
-      await removeMediaFiles(fileSystem, addedFileNames);
-      throw error;
-    });
-    diary.store.setState(changedState);
-    await removeMediaFiles(fileSystem, change.removedFileNames ?? []);
-    return change;
-  });
+  return diary.database.runExclusive(connection =>
+    commitChangeWithConnection(diary, connection, write),
+  );
 }

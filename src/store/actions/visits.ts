@@ -63,6 +63,18 @@ async function saveCompanions(
   return { personIds, hasNewPeople: newPeople.length > 0 };
 }
 
+/** Takes each stored item from `previous`: since the editor opened, one can have been removed or renamed. */
+function getCurrentMedia(
+  media: readonly Media[],
+  previous: Visit | null,
+): Media[] {
+  return media.flatMap(item =>
+    isStagedMedia(item)
+      ? item
+      : (previous?.media.find(({ id }) => id === item.id) ?? []),
+  );
+}
+
 /** Only new media counts against the limits, so a visit stays editable after Pro lapses. */
 async function copyStagedMedia(
   { addMediaFile, state, timestamp }: Transaction,
@@ -101,7 +113,8 @@ export async function saveVisit(
     ) {
       throw new RangeError(`date "${fields.date}" is after ${timestamp}.`);
     }
-    await copyStagedMedia(transaction, draft.media);
+    const media = getCurrentMedia(draft.media, previous);
+    await copyStagedMedia(transaction, media);
     const { personIds, hasNewPeople } = await saveCompanions(
       transaction,
       draft.companionNames,
@@ -115,7 +128,7 @@ export async function saveVisit(
         id: visitId,
         placeId: place.id,
         personIds,
-        media: [...draft.media],
+        media,
         createdAt: previous?.createdAt ?? timestamp,
       },
     ]);
@@ -126,7 +139,7 @@ export async function saveVisit(
         updatedAt: timestamp,
       });
     }
-    const keptFileNames = getMediaFileNames(draft.media);
+    const keptFileNames = getMediaFileNames(media);
     return {
       placeIds: previous ? [place.id, previous.placeId] : [place.id],
       visits: true,
