@@ -2,7 +2,7 @@ import type { FileSystem } from '../../services/files';
 import { deleteAllRows, purgeDeletedRows } from '../../storage/eraseDatabase';
 import { getMediaDirectory } from '../../storage/mediaFiles';
 import { removeTemporaryFiles } from '../../storage/temporaryFiles';
-import { commitChange } from '../commitChange';
+import { commitChangeWithConnection } from '../commitChange';
 import type { Diary } from '../diary';
 
 async function emptyMediaDirectory(fileSystem: FileSystem): Promise<void> {
@@ -23,19 +23,22 @@ export async function deleteAllData(
   diary: Diary,
 ): Promise<{ isComplete: boolean }> {
   const { appIcon, fileSystem } = diary.services;
-  await commitChange(diary, async ({ connection }) => {
-    await deleteAllRows(connection);
-    return { everything: true };
+  // One lock spans every step, so that no action adds a file between the rows and the files.
+  const results = await diary.database.runExclusive(async connection => {
+    await commitChangeWithConnection(diary, connection, async () => {
+      await deleteAllRows(connection);
+      return { everything: true };
+    });
+    return [
+      ...(await Promise.allSettled([
+        emptyMediaDirectory(fileSystem),
+        removeInbox(fileSystem),
+        removeTemporaryFiles(fileSystem),
+      ])),
+      // VACUUM needs free space, so it runs after the files are gone.
+      ...(await Promise.allSettled([purgeDeletedRows(connection)])),
+    ];
   });
-  const results = await diary.database.runExclusive(async connection => [
-    ...(await Promise.allSettled([
-      emptyMediaDirectory(fileSystem),
-      removeInbox(fileSystem),
-      removeTemporaryFiles(fileSystem),
-    ])),
-    // VACUUM needs free space, so it runs after the files are gone.
-    ...(await Promise.allSettled([purgeDeletedRows(connection)])),
-  ]);
   // The icon holds no data, so its failure does not make the deletion incomplete.
   await Promise.allSettled([appIcon.setIcon('classic')]);
   return { isComplete: results.every(result => result.status === 'fulfilled') };

@@ -21,7 +21,7 @@ export interface InboxOutcome {
   /** Shared list links, which stay in the inbox until `takeSharedList`. */
   lists: InboxFile[];
   unreadableCount: number;
-  /** Shares that could not be written, and stay in the inbox for the next merge. */
+  /** Shares that could not be read or written, and stay in the inbox for the next merge. */
   failedCount: number;
 }
 
@@ -33,6 +33,10 @@ export async function saveSharedPlace(
 ): Promise<string> {
   const draft = toPlaceDraft(file.item);
   const change = await commitChange(diary, async transaction => {
+    // Delete all data can have emptied the inbox since `file` was read.
+    if (!(await diary.services.fileSystem.exists(file.path))) {
+      throw new Error(`file.path "${file.path}" no longer exists.`);
+    }
     await markInboxItemMerged(transaction.connection, file.item.id);
     if (mergeTargetId !== null) {
       await writeMergedDraft(diary, transaction, mergeTargetId, draft);
@@ -82,13 +86,12 @@ async function mergeFile(
 
 /** Saves every share that needs no answer from the user. One bad share never blocks the others. */
 export async function mergeInbox(diary: Diary): Promise<InboxOutcome> {
-  const { files, unreadableCount } = await readInbox(diary.services.fileSystem);
+  const { files, ...counts } = await readInbox(diary.services.fileSystem);
   const outcome: InboxOutcome = {
     addedPlaceIds: [],
     duplicates: [],
     lists: [],
-    unreadableCount,
-    failedCount: 0,
+    ...counts,
   };
   for (const file of files) {
     await mergeFile(diary, file, outcome).catch(() => {
