@@ -18,8 +18,9 @@ export async function runTransaction<Value>(
   connection: SqlConnection,
   work: () => Promise<Value>,
 ): Promise<Value> {
-  await connection.execute('BEGIN');
   try {
+    // BEGIN fails if a failed ROLLBACK left a transaction open, which the one below then ends.
+    await connection.execute('BEGIN');
     const value = await work();
     await connection.execute('COMMIT');
     return value;

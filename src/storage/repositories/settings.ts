@@ -2,19 +2,31 @@ import { settingsSchema, type Settings } from '../../domain/settings';
 import type { SqlConnection } from '../../services/database';
 import { selectRows } from '../sql';
 
-/** A setting that has no row takes its value from `defaults`. */
+interface SettingRow {
+  name: string;
+  json: string;
+}
+
+/** Ignores an invalid row, such as a theme that this release lacks, so that it cannot keep the diary from opening. */
+function applySettingRow(settings: Settings, row: SettingRow): Settings {
+  try {
+    const value: unknown = JSON.parse(row.json);
+    return settingsSchema.parse({ ...settings, [row.name]: value });
+  } catch {
+    return settings;
+  }
+}
+
+/** A setting that has no valid row takes its value from `defaults`. */
 export async function selectSettings(
   connection: SqlConnection,
   defaults: Settings,
 ): Promise<Settings> {
-  const rows = await selectRows<{ name: string; json: string }>(
+  const rows = await selectRows<SettingRow>(
     connection,
     'SELECT name, json FROM settings',
   );
-  const stored = Object.fromEntries(
-    rows.map(row => [row.name, JSON.parse(row.json) as unknown]),
-  );
-  return settingsSchema.parse({ ...defaults, ...stored });
+  return rows.reduce(applySettingRow, { ...defaults });
 }
 
 export async function writeSettings(
