@@ -2,7 +2,8 @@ import { normalizeCuisines } from './cuisines';
 import type { PlaceDraft } from './place';
 
 function appendNote(existingNote: string, newNote: string): string {
-  if (existingNote.includes(newNote)) {
+  // Only whole lines count as a repeat: "good" adds to "not good".
+  if (newNote === '' || `\n${existingNote}\n`.includes(`\n${newNote}\n`)) {
     return existingNote;
   }
   return existingNote === '' ? newNote : `${existingNote}\n\n${newNote}`;

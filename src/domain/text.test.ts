@@ -32,4 +32,8 @@ describe('cleanText', () => {
   it('removes NUL and surrounding space', () => {
     expect(cleanText(' a\0b ')).toBe('ab');
   });
+
+  it('removes lone surrogates and keeps pairs', () => {
+    expect(cleanText('a\udf55🍕\udf55b\ud83c')).toBe('a🍕b');
+  });
 });

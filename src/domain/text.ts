@@ -59,9 +59,15 @@ export function toSearchTerms(query: string): string[] {
   return toSearchKey(query).split(' ').filter(Boolean);
 }
 
-/** Trims `text` and removes NUL, at which the iOS bridge truncates a string. */
+/** Captures a valid pair. Babel rewrites the shorter `u` pattern into one that also matches the preceding character. */
+const SURROGATES = /([\ud800-\udbff][\udc00-\udfff])|[\ud800-\udfff]/g;
+
+/**
+ * Trims `text` and removes what the database would not return unchanged: NUL, at which
+ * the iOS bridge truncates a string, and lone surrogates, which UTF-8 cannot encode.
+ */
 export function cleanText(text: string): string {
-  return text.replaceAll('\0', '').trim();
+  return text.replaceAll('\0', '').replace(SURROGATES, '$1').trim();
 }
 
 /** Counts Unicode code points, the unit of every length limit. */
