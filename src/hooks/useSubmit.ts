@@ -1,9 +1,9 @@
-import { useRef, useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToast } from './useToast';
 
 /**
- * Wraps `action` so that a call made while it is running is ignored, and a
+ * Wraps `action` so that a call is ignored until the previous call's outcome is rendered, and a
  * rejection shows `failureMessage` (by default, that nothing was saved).
  */
 export function useSubmit<Args extends unknown[]>(
@@ -13,24 +13,30 @@ export function useSubmit<Args extends unknown[]>(
   const { t } = useTranslation();
   const { showToast } = useToast();
   const [isBusy, setIsBusy] = useState(false);
+  const [settledCount, setSettledCount] = useState(0);
   // State alone would let through a second tap that arrives before the next render.
-  const isRunning = useRef(false);
+  const isLocked = useRef(false);
+
+  // Until this render, the control of a finished action is still on the screen.
+  useLayoutEffect(() => {
+    isLocked.current = false;
+  }, [settledCount]);
 
   async function runAction(args: Args) {
-    isRunning.current = true;
+    isLocked.current = true;
     setIsBusy(true);
     try {
       await action(...args);
     } catch {
       showToast(failureMessage ?? t('common.saveFailed'), { tone: 'error' });
     } finally {
-      isRunning.current = false;
       setIsBusy(false);
+      setSettledCount(count => count + 1);
     }
   }
 
   const submit = (...args: Args) => {
-    if (!isRunning.current) {
+    if (!isLocked.current) {
       void runAction(args);
     }
   };
