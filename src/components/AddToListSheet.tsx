@@ -44,7 +44,7 @@ export function AddToListSheet({
       : addPlacesToList(diary, listId, [placeId]),
   );
 
-  const options = lists.map(list => ({
+  const options = [...lists].reverse().map(list => ({
     value: list.id,
     label: list.name,
     description: t('common.placeCount', { count: list.placeIds.length }),

@@ -7,6 +7,8 @@ import { PlaceCover } from './PlaceCover';
 import { PlaceImage, type PicturedPlace } from './PlaceImage';
 
 const TILE_GAP = 2;
+/** In dp. A taller collage spans the screen and needs the full photo. */
+const MAX_THUMBNAIL_HEIGHT = 160;
 
 interface ListCollageProps {
   places: readonly PicturedPlace[];
@@ -28,19 +30,28 @@ export function ListCollage({ places, height, style }: ListCollageProps) {
   if (!firstPlace) {
     return (
       <View
-        style={[frameStyle, styles.empty, { backgroundColor: colors.surface }]}
+        style={[
+          frameStyle,
+          styles.empty,
+          { backgroundColor: colors.primaryTint },
+        ]}
       >
         <Icon
           icon={faLayerGroup}
           size={Math.min(32, height / 2.5)}
-          color="muted"
+          color="primary"
         />
       </View>
     );
   }
   return (
     <View style={frameStyle}>
-      <PlaceCover place={firstPlace} height={height} style={styles.main} />
+      <PlaceCover
+        place={firstPlace}
+        height={height}
+        usesThumbnail={height <= MAX_THUMBNAIL_HEIGHT}
+        style={styles.main}
+      />
       {sidePlaces.length > 0 && (
         <View style={styles.side}>
           {sidePlaces.map((place, index) => (

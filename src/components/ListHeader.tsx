@@ -1,10 +1,10 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING } from '../theme/tokens';
 import { ListCollage } from './ListCollage';
 import type { PicturedPlace } from './PlaceImage';
 import { Text } from './Text';
 
-const COLLAGE_HEIGHT = 168;
+const COLLAGE_WINDOW_FRACTION = 0.2;
 
 interface ListHeaderProps {
   name: string;
@@ -14,12 +14,13 @@ interface ListHeaderProps {
 
 /** The collage, name and summary above the places of a list. */
 export function ListHeader({ name, summary, places }: ListHeaderProps) {
+  const { height } = useWindowDimensions();
   return (
     <View style={styles.header}>
       {places.length > 0 && (
         <ListCollage
           places={places}
-          height={COLLAGE_HEIGHT}
+          height={Math.round(height * COLLAGE_WINDOW_FRACTION)}
           style={styles.collage}
         />
       )}

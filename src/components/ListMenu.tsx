@@ -1,6 +1,6 @@
 import { faArrowUpFromBracket } from '@fortawesome/free-solid-svg-icons/faArrowUpFromBracket';
 import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
-import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
+import { faTrashCan } from '@fortawesome/free-solid-svg-icons/faTrashCan';
 import { useTranslation } from 'react-i18next';
 import type { PlaceList } from '../domain/placeList';
 import { useDialogs } from '../hooks/useDialogs';
@@ -56,7 +56,7 @@ export function ListMenu({ list, isOpen, onClose }: ListMenuProps) {
         { label: t('lists.rename'), icon: faPen, onPress: promptRename },
         {
           label: t('lists.delete.action'),
-          icon: faTrash,
+          icon: faTrashCan,
           isDestructive: true,
           onPress: promptDelete,
         },

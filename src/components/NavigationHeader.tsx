@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { GUTTER, SPACING } from '../theme/tokens';
+import { GUTTER, MIN_TOUCH_SIZE, SPACING } from '../theme/tokens';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
@@ -30,9 +30,14 @@ export function NavigationHeader({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const handleLeadingPress = onLeadingPress ?? (() => navigation.goBack());
+  // Equal sides keep the title centred.
+  const sideStyle = [
+    styles.side,
+    (leading === 'cancel' || Boolean(children)) && styles.wideSide,
+  ];
   return (
     <View style={styles.header}>
-      <View style={styles.side}>
+      <View style={sideStyle}>
         {leading === 'cancel' && (
           <TextButton label={t('common.cancel')} onPress={handleLeadingPress} />
         )}
@@ -57,7 +62,7 @@ export function NavigationHeader({
           {title}
         </Text>
       ) : null}
-      <View style={[styles.side, styles.trailing]}>{children}</View>
+      <View style={[sideStyle, styles.trailing]}>{children}</View>
     </View>
   );
 }
@@ -70,13 +75,13 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingHorizontal: GUTTER,
   },
-  // Equal sides keep the title centred.
   side: {
     flexGrow: 1,
-    flexBasis: 88,
+    flexBasis: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
   },
+  wideSide: { flexBasis: 88 },
   trailing: { justifyContent: 'flex-end' },
   leadingIcon: { marginLeft: -3 },
   title: { flexShrink: 1, fontSize: 17 },

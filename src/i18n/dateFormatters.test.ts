@@ -15,6 +15,18 @@ it('includes any other year', () => {
   );
 });
 
+it.each([
+  ['2026-02-01', 'February'],
+  ['2026-01-31', 'January 2026'],
+])('in January 2027, names the month of %s "%s"', (date, expected) => {
+  const { formatMonth } = createDateFormatters(
+    () => new Date(2027, 0, 15),
+    true,
+  );
+
+  expect(formatMonth(date)).toBe(expected);
+});
+
 it.each(['-11:00', '+00:00', '+14:00'])(
   'keeps the local date and time of a visit at offset %s',
   offset => {

@@ -6,6 +6,7 @@ dayjs.extend(utc);
 
 const LOCAL_PART_LENGTH = 'YYYY-MM-DDTHH:mm:ss'.length;
 const DAY_FORMAT = 'YYYY-MM-DD';
+const MONTH_FORMAT = 'YYYY-MM';
 
 /** Reads the wall-clock part of `date`. UTC mode keeps the device's zone and its DST gaps out of it. */
 function parseLocalPart(date: string): Dayjs {
@@ -57,11 +58,15 @@ export function createDateFormatters(
   const formatMonthHeading = (date: string) =>
     parseLocalPart(date).format('MMMM YYYY');
 
-  /** "October", with the year if it is not the current one. */
-  const formatMonth = (date: string) => formatWithOptionalYear(date, 'MMMM');
-
   /** "October". */
   const formatMonthName = (date: string) => parseLocalPart(date).format('MMMM');
+
+  /** "October", with the year once that month has come round again. */
+  const formatMonth = (date: string) =>
+    date.slice(0, MONTH_FORMAT.length) >
+    dayjs(getNow()).subtract(1, 'year').format(MONTH_FORMAT)
+      ? formatMonthName(date)
+      : formatMonthHeading(date);
 
   /** "Oct". */
   const formatShortMonthName = (date: string) =>

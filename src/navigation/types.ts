@@ -10,8 +10,10 @@ import type { PlaceDraft } from '../domain/place';
 // Routes carry ids, and screens read the records from the store.
 
 export type TabParamList = {
-  /** `focusedPlaceId` moves the map to that place and opens its preview; `fittedPlaceIds` shows all of those places. */
-  Map: { focusedPlaceId?: string; fittedPlaceIds?: string[] } | undefined;
+  /** `focusedPlaceId` moves the map to that place and opens its preview; `fittedPlaceIds` shows all of those places, with `listIds` as the list filter. */
+  Map:
+    | { focusedPlaceId?: string; fittedPlaceIds?: string[]; listIds?: string[] }
+    | undefined;
   Diary: undefined;
   Decide: undefined;
   Lists: undefined;

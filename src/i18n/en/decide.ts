@@ -3,10 +3,11 @@ export const decide = {
   empty: {
     title: 'Nothing to choose from yet',
     message:
-      'Add a few places you love or want to try, and Platemark picks three for you.',
+      'Add a few places you love or want to try, and Platemark picks three.',
   },
   modeLabel: 'Kind of place',
   mode: { favourite: 'Favourite', new: 'New' },
+  moodLabel: 'Mood',
   mood: {
     comfort: 'Comfort',
     celebrate: 'Celebrate',
@@ -35,7 +36,7 @@ export const decide = {
     title: 'Area',
     any: 'Anywhere',
     within: 'Within {{distance}} km',
-    aroundYou: 'Around where you are now',
+    aroundYou: 'From where you are',
     search: 'Search areas',
     locating: 'Finding where you are',
   },

@@ -1,7 +1,7 @@
 export const importList = {
   title: 'Import list',
-  savedCount: '{{count, number}} already yours',
-  saved: 'Already yours',
+  savedCount: '{{count, number}} already saved',
+  saved: 'Saved',
   placesLabel: 'Places in this list',
   explanation:
     'New places are saved as Want. Places you already have stay as they are.',

@@ -96,11 +96,12 @@ export const importPlaces = {
     found_other: '{{count, number}} places found',
     repeats_one: '{{count, number}} duplicate merged',
     repeats_other: '{{count, number}} duplicates merged',
+    groupsLabel: 'Rows to show',
     groups: {
-      new: 'New · {{count, number}}',
-      unpinned: 'Needs a pin · {{count, number}}',
-      saved: 'Already saved · {{count, number}}',
-      skipped: 'Skipped · {{count, number}}',
+      new: 'New',
+      unpinned: 'Needs a pin',
+      saved: 'Already saved',
+      skipped: 'Skipped',
     },
     hints: {
       new: 'Tap Been or Want to switch a place.',

@@ -26,11 +26,12 @@ export const lists = {
   },
   paste: {
     title: 'Paste a list link',
-    description: 'Add a list that a friend sent you',
+    description: 'Add a list from a friend',
     message: 'Paste the link, or the whole message it came in.',
     label: 'Link or message',
     confirm: 'Preview',
-    missing: 'There’s no list link here. It starts with platemark://list',
+    missing:
+      'There’s no list link here. Look for one that starts with platemark://list',
   },
   membership: {
     title: 'Add to list',
@@ -62,6 +63,7 @@ export const lists = {
     emptyTitle: 'Nothing here yet',
     emptyMessage: 'Add places you’ve been to or want to try, in any order.',
     addPlaces: 'Add places',
+    showOnMap: 'Show on the map',
     reorderHint: 'Hold a place, then drag it to change the order.',
     moveToTop: 'Move to top',
     moveUp: 'Move up',

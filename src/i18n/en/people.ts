@@ -15,7 +15,8 @@ export const people = {
   merge: {
     action: 'Merge with someone else',
     description: 'For one person saved under two names',
-    pickerTitle: 'Merge {{name}} into',
+    pickerTitle: 'Merge into',
+    pickerMessage: 'Who is the same person as {{name}}?',
     search: 'Search people',
     title: 'Merge {{source}} into {{target}}?',
     duplicateTitle: '{{target}} is already in your diary',

@@ -28,7 +28,7 @@ export const recap = {
     title: 'Nothing beat\n{{name}}',
     highlight: '#{{rank}} of {{total}} in your ranking',
     detail_one: 'One visit was all it took',
-    detail_other: 'You went {{count, number}} times',
+    detail_other: 'Worth {{count, number}} visits',
   },
   topCuisine: {
     subject: 'Top cuisine',

@@ -64,7 +64,7 @@ export const settings = {
     option: { theme: '{{name}} theme', icon: '{{name}} icon' },
     lockedOption: '{{name}}, needs Pro',
     theme: 'Theme',
-    themeHint: 'Light and dark follow your phone’s setting.',
+    themeHint: 'Light and dark follow your phone.',
     icon: 'App icon',
     iconHint: {
       ios: 'Shown on your Home Screen.',
@@ -129,7 +129,7 @@ export const settings = {
   },
   credits: {
     title: 'Credits',
-    subtitle: 'Made with the work of these projects. Thank you.',
+    subtitle: 'Made with thanks to these projects.',
     website: 'Website',
     websiteOf: '{{name}} website',
     licenseOf: '{{name}} licence: {{license}}',

@@ -6,7 +6,7 @@ export const stats = {
   showAllLabel: '{{title}}: show all {{count, number}}',
   figureLabel: '{{name}}: {{value}}',
   recapTitle: 'Your {{year}} recap',
-  recapMessage: 'A year of eating out, ready to share',
+  recapMessage: 'Relive a year of eating out',
   totals: {
     visits: 'Visits',
     places: 'Places',
@@ -20,7 +20,7 @@ export const stats = {
     message:
       'Log where you eat, and your top cuisines, calendar and year recap appear here.',
     noPlacesMessage:
-      'Add a place and log a visit. Your top cuisines, calendar and year recap appear here.',
+      'Add a place and log a visit to see your top cuisines, calendar and recap.',
   },
   cuisines: {
     title: 'Top cuisines',
@@ -36,14 +36,14 @@ export const stats = {
     title: 'Areas explored',
     count_one: '{{count, number}} area',
     count_other: '{{count, number}} areas',
-    empty: 'The areas of the places you’ve been to appear here.',
+    empty: 'Areas appear here once the places you’ve been to have a pin.',
   },
   calendar: {
     title: 'Eating-out calendar',
     dayCount_one: '{{count, number}} day',
     dayCount_other: '{{count, number}} days',
     monthLabel: '{{month}}: {{visits}} on {{days}}',
-    hint: 'Tap a day to see its visits',
+    hint: 'Tap a day, or swipe for more',
     weekdayInitials: 'M T W T F S S',
   },
   spending: {

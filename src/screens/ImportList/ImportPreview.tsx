@@ -81,7 +81,9 @@ export function ImportPreview({ sharedList, onOpenList }: ImportPreviewProps) {
       {savedList ? (
         <Banner title={t('importList.alreadyImported')} />
       ) : (
-        <Text variant="subhead">{t('importList.explanation')}</Text>
+        <Text variant="subhead" color="muted">
+          {t('importList.explanation')}
+        </Text>
       )}
       <View role="list" aria-label={t('importList.placesLabel')}>
         {entries.map((entry, index) => (

@@ -94,5 +94,5 @@ const styles = StyleSheet.create({
   },
   directions: { gap: SPACING.lg },
   direction: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.md },
-  directionText: { flex: 1 },
+  directionText: { flex: 1, minWidth: 0 },
 });

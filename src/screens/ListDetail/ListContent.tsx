@@ -1,5 +1,6 @@
 import { faArrowUpFromBracket } from '@fortawesome/free-solid-svg-icons/faArrowUpFromBracket';
 import { faEllipsis } from '@fortawesome/free-solid-svg-icons/faEllipsis';
+import { faMapLocationDot } from '@fortawesome/free-solid-svg-icons/faMapLocationDot';
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -14,6 +15,7 @@ import { Screen } from '../../components/Screen';
 import type { PlaceList } from '../../domain/placeList';
 import { useListPlaces } from '../../hooks/useListPlaces';
 import { useShareList } from '../../hooks/useShareList';
+import type { RootScreenProps } from '../../navigation/types';
 import { AddPlacesSheet } from './AddPlacesSheet';
 import { ReorderablePlaces } from './ReorderablePlaces';
 import { useListEditor } from './useListEditor';
@@ -24,7 +26,8 @@ interface ListContentProps {
 
 export function ListContent({ list }: ListContentProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const navigation =
+    useNavigation<RootScreenProps<'ListDetail'>['navigation']>();
   const [openSheet, setOpenSheet] = useState<'menu' | 'places' | null>(null);
   const { placeIds, movePlace, removePlace } = useListEditor(list);
   const { places, summary } = useListPlaces(placeIds);
@@ -33,6 +36,11 @@ export function ListContent({ list }: ListContentProps) {
   const isEmpty = places.length === 0;
   const openPlacesSheet = () => setOpenSheet('places');
   const closeSheet = () => setOpenSheet(null);
+  const showOnMap = () =>
+    navigation.popTo('Tabs', {
+      screen: 'Map',
+      params: { fittedPlaceIds: [...placeIds], listIds: [list.id] },
+    });
   const listHeader = (
     <ListHeader name={list.name} summary={summary} places={places} />
   );
@@ -42,6 +50,13 @@ export function ListContent({ list }: ListContentProps) {
       layout={isEmpty ? 'scroll' : 'fixed'}
       header={
         <NavigationHeader>
+          {places.some(place => place.location) && (
+            <IconButton
+              icon={faMapLocationDot}
+              label={t('lists.detail.showOnMap')}
+              onPress={showOnMap}
+            />
+          )}
           {!isEmpty && (
             <IconButton
               icon={faPlus}

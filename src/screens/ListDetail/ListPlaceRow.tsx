@@ -12,11 +12,12 @@ import { ActionSheet } from '../../components/overlays/ActionSheet';
 import { PlaceRow } from '../../components/PlaceRow';
 import { StatusTag } from '../../components/StatusTag';
 import type { Place } from '../../domain/place';
+import { useLargeText } from '../../hooks/useLargeText';
 import { useServices } from '../../services/ServicesContext';
 import { useDiaryState } from '../../store/DiaryContext';
 import { getPlaceScore } from '../../store/selectors';
 import { useTheme } from '../../theme/ThemeProvider';
-import { GUTTER, RADII, SHADOWS } from '../../theme/tokens';
+import { GUTTER, RADII, SHADOWS, SPACING } from '../../theme/tokens';
 
 export interface PlaceHandlers {
   onOpen: (placeId: string) => void;
@@ -42,6 +43,7 @@ export function ListPlaceRow({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { haptics } = useServices();
+  const isLargeText = useLargeText();
   const startDrag = useReorderableDrag();
   const isDragged = useIsActive();
   const score = useDiaryState(state => getPlaceScore(state, place.id));
@@ -104,6 +106,7 @@ export function ListPlaceRow({
         variant="plain"
         color="muted"
         onPress={() => setIsMenuOpen(true)}
+        style={isLargeText && styles.topMenuButton}
       />
       {!isLast && !isDragged && (
         <View style={[styles.divider, { backgroundColor: colors.divider }]} />
@@ -122,6 +125,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingLeft: GUTTER },
   dragged: { borderRadius: RADII.md, boxShadow: SHADOWS.floating },
   place: { flex: 1 },
+  topMenuButton: { alignSelf: 'flex-start', marginTop: SPACING.lg },
   divider: {
     position: 'absolute',
     left: GUTTER,

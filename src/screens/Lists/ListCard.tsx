@@ -43,9 +43,8 @@ export function ListCard({ list, onOpen }: ListCardProps) {
       <IconButton
         icon={faEllipsis}
         label={t('lists.options', { name: list.name })}
-        variant="plain"
-        color="muted"
-        size={34}
+        variant="floating"
+        size={28}
         onPress={() => setIsMenuOpen(true)}
         style={styles.menuButton}
       />
@@ -61,10 +60,6 @@ export function ListCard({ list, onOpen }: ListCardProps) {
 
 const styles = StyleSheet.create({
   card: { margin: LIST_CARD_MARGIN, paddingBottom: SPACING.sm },
-  text: { paddingTop: SPACING.sm, paddingLeft: 2, paddingRight: SPACING.xl },
-  menuButton: {
-    position: 'absolute',
-    top: COLLAGE_HEIGHT - 3,
-    right: -SPACING.sm,
-  },
+  text: { paddingTop: SPACING.sm, paddingHorizontal: 2 },
+  menuButton: { position: 'absolute', top: 0, right: 0 },
 });

@@ -155,6 +155,17 @@ describe('list detail', () => {
   });
 });
 
+it('shows only the places of a list on the map', async () => {
+  await seedPlace(diary, 'Unlisted', { location: WICKER_PARK });
+
+  await pressButton(await openListOf(['Lula']), 'Show on the map');
+
+  // With the other place, the two pins would form one cluster.
+  expect(
+    await screen.findByRole('button', { name: 'Lula, Want' }),
+  ).toBeOnTheScreen();
+});
+
 describe('sharing', () => {
   it('sends instructions with the link', async () => {
     const shareText = jest.spyOn(diary.services.shareSheet, 'shareText');
@@ -213,7 +224,7 @@ describe('pasting a link', () => {
 
     await pasteText(`Try these: ${url}`);
 
-    expect(screen.getAllByText('Already yours')).toHaveLength(1);
+    expect(screen.getAllByText('Saved')).toHaveLength(1);
   });
 
   it('opens the imported list', async () => {

@@ -12,6 +12,8 @@ interface PlanCardProps {
   product: Product;
   badge: string | null;
   isSelected: boolean;
+  /** Puts the name beside the price, for a card that has the full width. */
+  isWide: boolean;
   onPress: () => void;
 }
 
@@ -19,6 +21,7 @@ export function PlanCard({
   product,
   badge,
   isSelected,
+  isWide,
   onPress,
 }: PlanCardProps) {
   const { t } = useTranslation();
@@ -35,13 +38,20 @@ export function PlanCard({
       onPress={onPress}
       style={[
         styles.card,
+        isWide ? styles.wideCard : styles.narrowCard,
         isSelected
           ? { backgroundColor: colors.proTint, borderColor: colors.pro }
           : { backgroundColor: colors.card, borderColor: colors.border },
       ]}
     >
       {badge !== null && (
-        <View style={[styles.badge, { backgroundColor: colors.pro }]}>
+        <View
+          style={[
+            styles.badge,
+            isWide && styles.cornerBadge,
+            { backgroundColor: colors.pro },
+          ]}
+        >
           <Text
             variant="micro"
             weight="bold"
@@ -59,28 +69,38 @@ export function PlanCard({
       >
         {name}
       </Text>
-      <Text variant="section" align="center">
-        {product.displayPrice}
-      </Text>
-      <Text variant="caption" color="muted">
-        {period}
-      </Text>
+      <View style={isWide ? styles.widePrice : styles.narrowPrice}>
+        <Text variant="section" align="center">
+          {product.displayPrice}
+        </Text>
+        <Text variant="caption" color="muted">
+          {period}
+        </Text>
+      </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
+  card: { alignItems: 'center', borderWidth: 2, borderRadius: RADII.lg },
+  narrowCard: {
     minHeight: PLAN_CARD_HEIGHT,
     flexGrow: 1,
-    alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
     paddingVertical: SPACING.lg,
     paddingHorizontal: SPACING.xs,
-    borderWidth: 2,
-    borderRadius: RADII.lg,
   },
+  wideCard: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: SPACING.md,
+    paddingVertical: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+  },
+  narrowPrice: { alignItems: 'center', gap: 2 },
+  widePrice: { flexShrink: 1, alignItems: 'flex-end' },
+  cornerBadge: { left: SPACING.lg },
   badge: {
     position: 'absolute',
     top: -11,

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
-import type { ProPlan } from '../../domain/entitlement';
+import { PRO_PLANS, type ProPlan } from '../../domain/entitlement';
 import { getYearlySavingPercent } from '../../domain/planSaving';
 import { useLargeText } from '../../hooks/useLargeText';
 import type { Product } from '../../services/billing';
@@ -57,6 +57,7 @@ export function PlanPicker({
                 product={product}
                 badge={getBadge(product)}
                 isSelected={product === selectedProduct}
+                isWide={isStacked}
                 onPress={() => onSelect(product.plan)}
               />
             </View>
@@ -81,8 +82,17 @@ export function PlanPickerSkeleton() {
       aria-label={t('paywall.plans.loading')}
       style={styles.container}
     >
-      <View style={[styles.skeleton, { backgroundColor: colors.card }]}>
-        <ActivityIndicator aria-hidden color={colors.pro} />
+      <View style={styles.columns}>
+        {PRO_PLANS.map(plan => (
+          <View
+            key={plan}
+            style={[styles.skeleton, { backgroundColor: colors.card }]}
+          >
+            {plan === 'yearly' && (
+              <ActivityIndicator aria-hidden color={colors.pro} />
+            )}
+          </View>
+        ))}
       </View>
       <Text variant="caption" align="center">
         {t('paywall.plans.loading')}
@@ -97,6 +107,7 @@ const styles = StyleSheet.create({
   column: { flex: 1 },
   stack: { gap: SPACING.lg },
   skeleton: {
+    flex: 1,
     height: PLAN_CARD_HEIGHT,
     justifyContent: 'center',
     borderRadius: RADII.lg,

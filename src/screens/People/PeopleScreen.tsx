@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Divider } from '../../components/Divider';
 import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
@@ -52,18 +52,20 @@ export function PeopleScreen({ navigation }: RootScreenProps<'People'>) {
 
   function renderPerson({ item: person }: { item: Person }) {
     return (
-      <ListRow
-        leading={<PersonAvatar name={person.name} size={40} />}
-        label={person.name}
-        description={
-          visitCounts.status === 'success'
-            ? t('common.visitCount', {
-                count: visitCounts.data.get(person.id) ?? 0,
-              })
-            : undefined
-        }
-        onPress={() => setSelectedPerson(person)}
-      />
+      <View style={styles.row}>
+        <ListRow
+          leading={<PersonAvatar name={person.name} size={40} />}
+          label={person.name}
+          description={
+            visitCounts.status === 'success'
+              ? t('common.visitCount', {
+                  count: visitCounts.data.get(person.id) ?? 0,
+                })
+              : undefined
+          }
+          onPress={() => setSelectedPerson(person)}
+        />
+      </View>
     );
   }
 
@@ -95,5 +97,6 @@ export function PeopleScreen({ navigation }: RootScreenProps<'People'>) {
 }
 
 const styles = StyleSheet.create({
+  row: { paddingVertical: SPACING.xs },
   introduction: { paddingVertical: SPACING.sm },
 });

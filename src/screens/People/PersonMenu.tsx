@@ -1,5 +1,5 @@
-import { faCodeMerge } from '@fortawesome/free-solid-svg-icons/faCodeMerge';
 import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
+import { faPeopleArrows } from '@fortawesome/free-solid-svg-icons/faPeopleArrows';
 import { faTrashCan } from '@fortawesome/free-solid-svg-icons/faTrashCan';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -29,7 +29,8 @@ export function PersonMenu({ person, people, onClose }: PersonMenuProps) {
       <OptionSheet
         isOpen
         onClose={() => setMergeSource(null)}
-        title={t('people.merge.pickerTitle', { name: mergeSource.name })}
+        title={t('people.merge.pickerTitle')}
+        message={t('people.merge.pickerMessage', { name: mergeSource.name })}
         searchPlaceholder={
           targets.length >= MIN_SEARCHABLE_COUNT
             ? t('people.merge.search')
@@ -68,7 +69,7 @@ export function PersonMenu({ person, people, onClose }: PersonMenuProps) {
         {
           label: t('people.merge.action'),
           description: t('people.merge.description'),
-          icon: faCodeMerge,
+          icon: faPeopleArrows,
           isDisabled: people.length < 2,
           onPress: () => setMergeSource(person),
         },

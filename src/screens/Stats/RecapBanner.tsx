@@ -6,6 +6,7 @@ import { Gradient } from '../../components/Gradient';
 import { IconCircle } from '../../components/IconCircle';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { GRADIENT_START_COLORS } from '../../theme/colors';
 import { ThemeProvider, useTheme } from '../../theme/ThemeProvider';
 import { RADII, SPACING } from '../../theme/tokens';
 
@@ -15,7 +16,7 @@ interface RecapBannerProps {
 
 function BannerButton({ year }: RecapBannerProps) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, name: themeName } = useTheme();
   const navigation = useNavigation();
   const title = t('stats.recapTitle', { year });
   return (
@@ -24,7 +25,10 @@ function BannerButton({ year }: RecapBannerProps) {
       onPress={() => navigation.navigate('Recap', { year })}
       style={styles.banner}
     >
-      <Gradient colors={[colors.pro, colors.primary]} direction="horizontal" />
+      <Gradient
+        colors={[GRADIENT_START_COLORS[themeName], colors.primary]}
+        direction="horizontal"
+      />
       <View style={styles.content}>
         <View style={styles.text}>
           <Text variant="section" color="onMedia">
@@ -34,7 +38,7 @@ function BannerButton({ year }: RecapBannerProps) {
             {t('stats.recapMessage')}
           </Text>
         </View>
-        <IconCircle icon={faPlay} tone="pro" />
+        <IconCircle icon={faPlay} />
       </View>
     </Touchable>
   );

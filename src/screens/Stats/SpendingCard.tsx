@@ -45,10 +45,12 @@ function SpendingChart({ spending }: { spending: Spending }) {
           <FigureTile
             name={t('stats.spending.total')}
             value={formatAmount(spending.totalSpent, currency)}
+            style={styles.tile}
           />
           <FigureTile
             name={t('stats.spending.average')}
             value={formatAmount(averageSpent, currency)}
+            style={styles.tile}
           />
         </View>
       )}
@@ -88,6 +90,7 @@ export function SpendingCard({ year }: SpendingCardProps) {
 }
 
 const styles = StyleSheet.create({
+  tile: { minWidth: '48%' },
   tiles: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -6,10 +6,13 @@ import { SPACING } from '../../theme/tokens';
 import { FigureTile } from './FigureTile';
 
 /** Four tiles need this window width at the default text size. */
-const MIN_SINGLE_ROW_WIDTH = 360;
+const MIN_SINGLE_ROW_WIDTH = 320;
 
-/** The largest count that fits a quarter of the row. */
-const MAX_SINGLE_ROW_COUNT = 9999;
+/** Counts with more digits need a wider tile. */
+const MAX_SINGLE_ROW_COUNT = 999;
+
+/** Keeps "Best month" on one line. */
+const MIN_MONTH_TILE_WIDTH = 78;
 
 interface TotalsProps {
   stats: Stats;
@@ -48,7 +51,7 @@ export function Totals({ stats }: TotalsProps) {
         spokenValue={
           month ? formatMonthHeading(month) : t('stats.totals.noValueLabel')
         }
-        style={tileStyle}
+        style={[tileStyle, { minWidth: MIN_MONTH_TILE_WIDTH * fontScale }]}
       />
     </View>
   );

@@ -16,8 +16,9 @@ import { ListCard } from './ListCard';
 /** Above this count, a value is too wide to share a line with its bar. */
 const MAX_INLINE_COUNT = 999;
 
-/** The window width that each character of a name needs beside its bar. */
-const WIDTH_PER_INLINE_CHARACTER = 26;
+/** The window width that a row needs to put a name beside its bar: a fixed part, and a part for each character. */
+const INLINE_BASE_WIDTH = 200;
+const INLINE_CHARACTER_WIDTH = 13;
 
 interface CountCardProps {
   /** Highest count first. */
@@ -45,7 +46,8 @@ function VisitChartCard({
   const isStacked =
     maxCount > MAX_INLINE_COUNT ||
     entries.some(
-      ({ name }) => name.length * WIDTH_PER_INLINE_CHARACTER > width,
+      ({ name }) =>
+        INLINE_BASE_WIDTH + name.length * INLINE_CHARACTER_WIDTH > width,
     );
   return (
     <ListCard
@@ -91,6 +93,19 @@ export function CompanionsCard({ entries }: CountCardProps) {
   );
 }
 
+function AreaCountRow({ name, count }: NamedCount) {
+  const { t } = useTranslation();
+  const [neighbourhood = name, ...cityParts] = name.split(', ');
+  return (
+    <ListRow
+      label={neighbourhood}
+      description={cityParts.join(', ')}
+      value={t('common.placeCount', { count })}
+      leading={<IconCircle icon={faLocationDot} tone="been" size={32} />}
+    />
+  );
+}
+
 export function AreasCard({ entries }: CountCardProps) {
   const { t } = useTranslation();
   return (
@@ -100,13 +115,7 @@ export function AreasCard({ entries }: CountCardProps) {
       emptyMessage={t('stats.areas.empty')}
       entries={entries}
       getKey={getName}
-      renderEntry={({ name, count }) => (
-        <ListRow
-          label={name}
-          value={t('common.placeCount', { count })}
-          leading={<IconCircle icon={faLocationDot} tone="been" size={32} />}
-        />
-      )}
+      renderEntry={entry => <AreaCountRow {...entry} />}
     />
   );
 }

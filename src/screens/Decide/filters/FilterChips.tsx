@@ -1,7 +1,12 @@
+import { faEarthEurope } from '@fortawesome/free-solid-svg-icons/faEarthEurope';
+import { faLocationArrow } from '@fortawesome/free-solid-svg-icons/faLocationArrow';
+import { faSignsPost } from '@fortawesome/free-solid-svg-icons/faSignsPost';
+import { faUserGroup } from '@fortawesome/free-solid-svg-icons/faUserGroup';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ChipRow } from '../../../components/ChipRow';
+import { IconCircle } from '../../../components/IconCircle';
 import { PersonAvatar } from '../../../components/PersonAvatar';
 import { Text } from '../../../components/Text';
 import {
@@ -10,13 +15,24 @@ import {
 } from '../../../domain/decide/filters';
 import { listAreas } from '../../../domain/decide/listAreas';
 import { PRICES } from '../../../domain/place';
+import { useLargeText } from '../../../hooks/useLargeText';
 import { useDiaryState } from '../../../store/DiaryContext';
 import { getAllPlaces } from '../../../store/selectors';
-import { GUTTER } from '../../../theme/tokens';
+import { GUTTER, SPACING } from '../../../theme/tokens';
 import { useFilterLabels } from '../hooks/useFilterLabels';
 import { ChoiceChip } from './ChoiceChip';
 
 const MIN_SEARCHABLE_AREA_COUNT = 8;
+
+const OPTION_ICON_SIZE = 32;
+
+function AreaIcon({ area }: Pick<DecideFilters, 'area'>) {
+  if (typeof area === 'number') {
+    return <IconCircle icon={faLocationArrow} size={OPTION_ICON_SIZE} />;
+  }
+  const icon = area === null ? faEarthEurope : faSignsPost;
+  return <IconCircle icon={icon} tone="neutral" size={OPTION_ICON_SIZE} />;
+}
 
 interface FilterChipsProps {
   filters: DecideFilters;
@@ -26,6 +42,7 @@ interface FilterChipsProps {
 export function FilterChips({ filters, onChange }: FilterChipsProps) {
   const { t } = useTranslation();
   const { getPriceLabel, getAreaLabel, getPersonLabel } = useFilterLabels();
+  const isLargeText = useLargeText();
   const places = useDiaryState(getAllPlaces);
   const people = useDiaryState(state => state.people);
   const areaNames = useMemo(() => listAreas(places), [places]);
@@ -40,19 +57,29 @@ export function FilterChips({ filters, onChange }: FilterChipsProps) {
     label: getAreaLabel(area),
     description:
       typeof area === 'number' ? t('decide.area.aroundYou') : undefined,
+    leading: <AreaIcon area={area} />,
   }));
   const personOptions = [
-    { value: null, label: t('decide.person.any') },
+    {
+      value: null,
+      label: t('decide.person.any'),
+      leading: (
+        <IconCircle icon={faUserGroup} tone="neutral" size={OPTION_ICON_SIZE} />
+      ),
+    },
     ...people.map(({ id, name }) => ({
       value: id,
       label: name,
-      leading: <PersonAvatar name={name} size={28} />,
+      leading: <PersonAvatar name={name} size={OPTION_ICON_SIZE} />,
     })),
   ];
 
   return (
     <>
-      <ChipRow style={styles.chips}>
+      <ChipRow
+        layout={isLargeText ? 'wrap' : 'scroll'}
+        style={!isLargeText && styles.scrollingChips}
+      >
         <ChoiceChip
           title={t('decide.price.title')}
           message={t('decide.price.message')}
@@ -87,7 +114,7 @@ export function FilterChips({ filters, onChange }: FilterChipsProps) {
         />
       </ChipRow>
       {person && filters.mode === 'new' && (
-        <Text variant="caption" color="muted">
+        <Text variant="caption" color="muted" style={styles.explanation}>
           {t('decide.person.newExplanation', { name: person.name })}
         </Text>
       )}
@@ -96,5 +123,6 @@ export function FilterChips({ filters, onChange }: FilterChipsProps) {
 }
 
 const styles = StyleSheet.create({
-  chips: { marginHorizontal: -GUTTER },
+  scrollingChips: { marginHorizontal: -GUTTER },
+  explanation: { marginTop: -SPACING.xs, marginBottom: SPACING.sm },
 });

@@ -1,11 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Emoji } from '../../../components/Emoji';
-import { Text } from '../../../components/Text';
-import { Touchable } from '../../../components/Touchable';
+import { OptionTile } from '../../../components/OptionTile';
 import { MOODS, type Mood } from '../../../domain/decide/filters';
-import { useTheme } from '../../../theme/ThemeProvider';
-import { RADII, SPACING } from '../../../theme/tokens';
+import { SPACING } from '../../../theme/tokens';
 
 const MOOD_EMOJI = {
   comfort: '🍲',
@@ -25,43 +23,26 @@ interface MoodPickerProps {
 /** Pressing the selected mood returns to Any. */
 export function MoodPicker({ mood: selectedMood, onChange }: MoodPickerProps) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { width, fontScale } = useWindowDimensions();
   const isSingleRow = width / fontScale >= MIN_SINGLE_ROW_WIDTH;
   return (
-    <View style={[styles.moods, !isSingleRow && styles.wrapping]}>
-      {MOODS.map(mood => {
-        const isSelected = mood === selectedMood;
-        return (
-          <Touchable
-            key={mood}
-            role="checkbox"
-            aria-checked={isSelected}
-            aria-label={t(`decide.mood.${mood}`)}
-            onPress={() => onChange(isSelected ? null : mood)}
-            style={[
-              styles.mood,
-              isSingleRow ? styles.quarter : styles.half,
-              { backgroundColor: colors.card, borderColor: colors.border },
-              isSelected && {
-                backgroundColor: colors.primaryTint,
-                borderColor: colors.primary,
-                boxShadow: `inset 0 0 0 1px ${colors.primary}`,
-              },
-            ]}
-          >
-            <Emoji emoji={MOOD_EMOJI[mood]} size={24} />
-            <Text
-              variant="footnote"
-              weight="semibold"
-              color={isSelected ? 'primary' : 'text'}
-              maxFontSizeMultiplier={1.7}
-            >
-              {t(`decide.mood.${mood}`)}
-            </Text>
-          </Touchable>
-        );
-      })}
+    <View
+      role="group"
+      aria-label={t('decide.moodLabel')}
+      style={[styles.moods, !isSingleRow && styles.wrapping]}
+    >
+      {MOODS.map(mood => (
+        <OptionTile
+          key={mood}
+          role="checkbox"
+          label={t(`decide.mood.${mood}`)}
+          isSelected={mood === selectedMood}
+          onPress={() => onChange(mood === selectedMood ? null : mood)}
+          style={isSingleRow ? styles.quarter : styles.half}
+        >
+          <Emoji emoji={MOOD_EMOJI[mood]} size={isSingleRow ? 26 : 20} />
+        </OptionTile>
+      ))}
     </View>
   );
 }
@@ -73,15 +54,13 @@ const styles = StyleSheet.create({
     marginTop: SPACING.xs,
   },
   wrapping: { flexWrap: 'wrap', gap: SPACING.sm },
-  mood: {
-    alignItems: 'center',
-    gap: 2,
-    paddingVertical: SPACING.sm,
-    paddingHorizontal: SPACING.xs,
-    borderWidth: 1,
-    borderRadius: RADII.md,
-  },
   // Only a minimum, so that the longest label fits on a narrow phone.
   quarter: { minWidth: '23.3%' },
-  half: { flexGrow: 1, flexBasis: '40%' },
+  half: {
+    flexGrow: 1,
+    minWidth: '48%',
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+  },
 });

@@ -59,7 +59,7 @@ export function SuggestionCard({
       <Text variant="headline" numberOfLines={isLargeText ? 4 : 2}>
         {place.name}
       </Text>
-      <Text variant="caption" color="muted">
+      <Text variant="caption" color="muted" numberOfLines={isLargeText ? 4 : 2}>
         {summary}
       </Text>
       <Text

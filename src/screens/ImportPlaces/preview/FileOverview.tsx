@@ -59,7 +59,7 @@ export function FileOverview({
         />
       )}
       {newEntries.some(entry => entry.fileStatus === null) && (
-        <View style={styles.section}>
+        <View style={styles.field}>
           <SectionHeader title={statusLabel} size="small" />
           <SegmentedControl
             label={statusLabel}
@@ -78,5 +78,6 @@ export function FileOverview({
 
 const styles = StyleSheet.create({
   overview: { gap: SPACING.lg, paddingVertical: SPACING.md },
+  field: { gap: SPACING.sm },
   section: { gap: SPACING.xs },
 });

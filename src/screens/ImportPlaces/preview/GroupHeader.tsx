@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Chip } from '../../../components/Chip';
-import { ChipRow } from '../../../components/ChipRow';
+import { OptionTile } from '../../../components/OptionTile';
 import { Text } from '../../../components/Text';
 import { TextButton } from '../../../components/TextButton';
 import { hasChanges, type ImportEntry } from '../../../domain/planImport';
+import { useFormatters } from '../../../hooks/useFormatters';
 import { useLargeText } from '../../../hooks/useLargeText';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../theme/tokens';
 import type { PreviewGroup } from './previewGroups';
@@ -25,25 +25,42 @@ export function GroupHeader({
   onIncludedChange,
 }: GroupHeaderProps) {
   const { t } = useTranslation();
+  const { formatCount, joinDetails } = useFormatters();
   const isLargeText = useLargeText();
   const entries = group.id === 'skipped' ? [] : group.items.filter(hasChanges);
   const hasExcluded = entries.some(({ index }) => excludedIndexes.has(index));
 
   return (
     <>
-      <ChipRow layout="wrap">
-        {groups.map(option => (
-          <Chip
-            key={option.id}
-            role="radio"
-            label={t(`importPlaces.preview.groups.${option.id}`, {
-              count: option.items.length,
-            })}
-            isSelected={option === group}
-            onPress={() => onSelect(option)}
-          />
-        ))}
-      </ChipRow>
+      <View
+        role="radiogroup"
+        aria-label={t('importPlaces.preview.groupsLabel')}
+        style={styles.tiles}
+      >
+        {groups.map(option => {
+          const name = t(`importPlaces.preview.groups.${option.id}`);
+          const count = formatCount(option.items.length);
+          return (
+            <OptionTile
+              key={option.id}
+              role="radio"
+              label={name}
+              aria-label={joinDetails([name, count])}
+              isSelected={option === group}
+              onPress={() => onSelect(option)}
+              style={styles.tile}
+            >
+              <Text
+                variant="section"
+                color={option === group ? 'primary' : 'text'}
+                isTabular
+              >
+                {count}
+              </Text>
+            </OptionTile>
+          );
+        })}
+      </View>
       <View style={!isLargeText && styles.hintRow}>
         <Text
           variant="caption"
@@ -69,6 +86,13 @@ export function GroupHeader({
 }
 
 const styles = StyleSheet.create({
+  tiles: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 6,
+    marginBottom: SPACING.xs,
+  },
+  tile: { flexGrow: 1 },
   hintRow: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',

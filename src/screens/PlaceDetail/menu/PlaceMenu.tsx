@@ -3,7 +3,7 @@ import { faCircleXmark } from '@fortawesome/free-solid-svg-icons/faCircleXmark';
 import { faFaceSmile } from '@fortawesome/free-solid-svg-icons/faFaceSmile';
 import { faMapLocationDot } from '@fortawesome/free-solid-svg-icons/faMapLocationDot';
 import { faPenToSquare } from '@fortawesome/free-solid-svg-icons/faPenToSquare';
-import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
+import { faTrashCan } from '@fortawesome/free-solid-svg-icons/faTrashCan';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -82,7 +82,7 @@ export function PlaceMenu({ place, isOpen, onClose }: PlaceMenuProps) {
     },
     {
       label: t('placeDetail.menu.delete'),
-      icon: faTrash,
+      icon: faTrashCan,
       isDestructive: true,
       onPress: confirmDelete,
     },

@@ -58,7 +58,7 @@ export function CalendarCard({ stats }: CalendarCardProps) {
           {t('stats.calendar.hint')}
         </Text>
         {LEGEND_VISIT_COUNTS.map(visitCount => (
-          <HeatmapCell key={visitCount} visitCount={visitCount} />
+          <HeatmapCell key={visitCount} visitCount={visitCount} size={12} />
         ))}
       </View>
       <Divider />
@@ -85,7 +85,11 @@ export function CalendarCard({ stats }: CalendarCardProps) {
             selectedDay={selectedDay}
             onSelect={setSelectedDay}
           />
-          <DayVisits day={selectedDay} onVisitPress={openVisit} />
+          <DayVisits
+            key={selectedDay}
+            day={selectedDay}
+            onVisitPress={openVisit}
+          />
         </Sheet>
       )}
     </Card>
@@ -100,5 +104,5 @@ const styles = StyleSheet.create({
     gap: CELL_GAP,
     paddingBottom: SPACING.xs,
   },
-  hint: { flex: 1 },
+  hint: { flex: 1, paddingRight: SPACING.sm },
 });

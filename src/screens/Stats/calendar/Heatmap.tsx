@@ -9,12 +9,13 @@ import {
 } from '../../../domain/visitDate';
 import { useServices } from '../../../services/ServicesContext';
 import { GUTTER, SPACING } from '../../../theme/tokens';
-import { getMonthWidth, HeatmapMonth } from './HeatmapMonth';
+import { layOutHeatmap } from './heatmapLayout';
+import { HeatmapMonth } from './HeatmapMonth';
 
-/** The page's gutters and the card's padding. */
-const HORIZONTAL_INSET = 2 * (GUTTER + SPACING.lg);
+/** The page's gutters, and the card's border and padding. */
+const HORIZONTAL_INSET = 2 * (GUTTER + 1 + SPACING.lg);
 
-function layOutMonths(stats: Stats, today: string) {
+function layOutMonths(stats: Stats, today: string, visibleWidth: number) {
   const months =
     stats.year === null
       ? listAllTimeMonths(
@@ -22,13 +23,10 @@ function layOutMonths(stats: Stats, today: string) {
           getVisitMonth(today),
         )
       : listYearMonths(stats.year);
-  let nextOffset = 0;
-  return months.map((month, index) => {
-    const length = getMonthWidth(month);
-    const offset = nextOffset;
-    nextOffset += length;
-    return { month, index, offset, length };
-  });
+  const lastMonth = months
+    .filter(month => stats.visitCountsByMonth.has(month))
+    .pop();
+  return layOutHeatmap(months, lastMonth ?? getVisitMonth(today), visibleWidth);
 }
 
 interface HeatmapProps {
@@ -41,33 +39,31 @@ export function Heatmap({ stats, onDayPress }: HeatmapProps) {
   const { clock } = useServices();
   const visibleWidth = useWindowDimensions().width - HORIZONTAL_INSET;
   const today = getVisitDay(toVisitDate(clock.now()));
-  const layouts = useMemo(() => layOutMonths(stats, today), [stats, today]);
-
-  const lastVisited = layouts
-    .filter(({ month }) => stats.visitCountsByMonth.has(month))
-    .pop();
-  const endOffset = lastVisited ? lastVisited.offset + lastVisited.length : 0;
-  const initialIndex = layouts.findIndex(
-    ({ offset }) => endOffset - offset <= visibleWidth,
+  const { items, cellPitch, initialIndex } = useMemo(
+    () => layOutMonths(stats, today, visibleWidth),
+    [stats, today, visibleWidth],
   );
 
   return (
     <FlatList
       // `initialScrollIndex` applies only on mount.
-      key={`${stats.year ?? 'all'}/${initialIndex}`}
+      key={`${stats.year ?? 'all'}/${initialIndex}/${cellPitch}`}
       horizontal
-      data={layouts}
+      data={items}
       keyExtractor={({ month }) => month}
       getItemLayout={(_, index) =>
-        layouts[index] ?? { index, offset: 0, length: 0 }
+        items[index] ?? { index, offset: 0, length: 0 }
       }
       initialScrollIndex={initialIndex}
       initialNumToRender={6}
       windowSize={5}
+      snapToOffsets={items.map(({ offset }) => offset)}
       showsHorizontalScrollIndicator={false}
       renderItem={({ item }) => (
         <HeatmapMonth
           month={item.month}
+          width={item.length}
+          cellPitch={cellPitch}
           stats={stats}
           today={today}
           onDayPress={onDayPress}

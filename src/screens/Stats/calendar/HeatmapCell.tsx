@@ -1,11 +1,7 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useTheme } from '../../../theme/ThemeProvider';
 
-export const CELL_SIZE = 14;
 export const CELL_GAP = 3;
-
-/** The distance between the origins of neighbouring cells. */
-export const CELL_PITCH = CELL_SIZE + CELL_GAP;
 
 /** Indexed by visit count. */
 const LEVELS = [
@@ -17,16 +13,25 @@ const HIGHEST_LEVEL = { color: 'been', opacity: 1 } as const;
 
 interface HeatmapCellProps {
   visitCount: number;
+  size: number;
   style?: StyleProp<ViewStyle>;
 }
 
-export function HeatmapCell({ visitCount, style }: HeatmapCellProps) {
+export function HeatmapCell({ visitCount, size, style }: HeatmapCellProps) {
   const { colors } = useTheme();
   const { color, opacity } = LEVELS[visitCount] ?? HIGHEST_LEVEL;
   const backgroundColor = colors[color];
-  return <View style={[styles.cell, { backgroundColor, opacity }, style]} />;
+  return (
+    <View
+      style={[
+        styles.cell,
+        { width: size, height: size, backgroundColor, opacity },
+        style,
+      ]}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
-  cell: { width: CELL_SIZE, height: CELL_SIZE, borderRadius: 4 },
+  cell: { borderRadius: 3 },
 });

@@ -4,7 +4,6 @@ import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import {
-  countWeeks,
   DAYS_PER_WEEK,
   findNearestDay,
   listMonthDays,
@@ -13,18 +12,16 @@ import {
 import type { Stats } from '../../../domain/stats';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { SPACING } from '../../../theme/tokens';
-import { CELL_GAP, CELL_PITCH, HeatmapCell } from './HeatmapCell';
+import { CELL_GAP, HeatmapCell } from './HeatmapCell';
 
 const FIRST_CELL: GridPosition = { weekIndex: 0, weekdayIndex: 0 };
-
-/** Includes the gap before the next month. */
-export function getMonthWidth(month: string): number {
-  return countWeeks(month) * CELL_PITCH + CELL_GAP;
-}
 
 interface HeatmapMonthProps {
   /** `YYYY-MM`. */
   month: string;
+  width: number;
+  /** The distance between the origins of neighbouring cells. */
+  cellPitch: number;
   stats: Stats;
   /** `YYYY-MM-DD`. Later days are faded. */
   today: string;
@@ -34,6 +31,8 @@ interface HeatmapMonthProps {
 /** A day is too small to hit, so the whole month is one button that picks the visit day nearest the touch. */
 export const HeatmapMonth = memo(function HeatmapMonthContent({
   month,
+  width,
+  cellPitch,
   stats,
   today,
   onDayPress,
@@ -48,8 +47,8 @@ export const HeatmapMonth = memo(function HeatmapMonthContent({
     // A key press has no location.
     touchPosition.current = Number.isFinite(nativeEvent.locationX)
       ? {
-          weekIndex: nativeEvent.locationX / CELL_PITCH - 0.5,
-          weekdayIndex: nativeEvent.locationY / CELL_PITCH - 0.5,
+          weekIndex: nativeEvent.locationX / cellPitch - 0.5,
+          weekdayIndex: nativeEvent.locationY / cellPitch - 0.5,
         }
       : FIRST_CELL;
   }
@@ -62,14 +61,15 @@ export const HeatmapMonth = memo(function HeatmapMonthContent({
   }
 
   const cells = (
-    <View style={styles.grid}>
+    <View style={[styles.grid, { height: DAYS_PER_WEEK * cellPitch }]}>
       {days.map(({ day, weekIndex, weekdayIndex }) => (
         <HeatmapCell
           key={day}
+          size={cellPitch - CELL_GAP}
           visitCount={stats.visitCountsByDay.get(day) ?? 0}
           style={[
             styles.cell,
-            { left: weekIndex * CELL_PITCH, top: weekdayIndex * CELL_PITCH },
+            { left: weekIndex * cellPitch, top: weekdayIndex * cellPitch },
             day > today && styles.future,
           ]}
         />
@@ -78,13 +78,13 @@ export const HeatmapMonth = memo(function HeatmapMonthContent({
   );
 
   return (
-    <View style={[styles.month, { width: getMonthWidth(month) }]}>
+    <View style={[styles.month, { width }]}>
       <Text
         aria-hidden
         variant="footnote"
         color="muted"
         numberOfLines={1}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={1.15}
       >
         {formatShortMonthName(month)}
         {stats.year === null && ` ${month.slice(0, 4)}`}
@@ -113,7 +113,7 @@ export const HeatmapMonth = memo(function HeatmapMonthContent({
 const styles = StyleSheet.create({
   month: { gap: SPACING.xs },
   // A touch's location is relative to the view that it hits, which must be the button.
-  grid: { height: DAYS_PER_WEEK * CELL_PITCH, pointerEvents: 'none' },
+  grid: { pointerEvents: 'none' },
   cell: { position: 'absolute' },
   future: { opacity: 0.4 },
 });
