@@ -1,14 +1,31 @@
-import { gpx } from '@tmcw/togeojson';
-import type { Document } from '@xmldom/xmldom';
+import { gpx, kml } from '@tmcw/togeojson';
+import type { Document, Element, Node } from '@xmldom/xmldom';
 import { z } from 'zod';
+import { memoizeByIdentity } from '../collections';
+import { toCoordinates } from '../geo';
 import { fail, succeed, type Result } from '../result';
 import { parseAngles } from '../sharing/coordinateText';
-import { readKmlRows } from './kmlRows';
 import { createParsedFile, isPresent, type PlaceRow } from './placeRows';
 import type { ImportError, ParsedFile } from './types';
-import { convertHtmlToText, findElements, parseXmlDocument } from './xml';
+import {
+  convertHtmlToText,
+  findChild,
+  findElements,
+  getChildText,
+  parseXmlDocument,
+} from './xml';
 
 const text = z.string().optional().catch(undefined);
+
+const placemarkSchema = z.object({
+  name: text,
+  address: text,
+  timestamp: text,
+  description: z.union([
+    z.object({ value: z.string() }).transform(html => html.value),
+    text,
+  ]),
+});
 
 const waypointSchema = z.object({
   name: text,
@@ -20,6 +37,54 @@ const waypointSchema = z.object({
   osmand_icon: text,
   osmand_amenity_subtype: text,
 });
+
+/** Organic Maps writes types such as `amenity-cafe` and `cuisine-pizza`, which togeojson leaves out. */
+function readFeatureTypes(placemark: Element | undefined): string[] {
+  const featureTypes = findChild(
+    findChild(placemark, 'ExtendedData'),
+    'featureTypes',
+  );
+  return Array.from(featureTypes?.childNodes ?? [])
+    .map(value => value.textContent?.trim().split('-')[1])
+    .filter(isPresent);
+}
+
+/** Cached, because a container without a name is searched to its last placemark. */
+const readContainerNames = memoizeByIdentity((container: Node) =>
+  [getChildText(container, 'name')].filter(isPresent),
+);
+
+/** The list of a placemark is the folder that contains it, or else its document. */
+function readListNames(placemark: Element | undefined): string[] {
+  const container = placemark?.parentNode;
+  return container ? [...readContainerNames(container)] : [];
+}
+
+function readKmlRows(xmlDocument: Document): PlaceRow[] {
+  const placemarks = findElements(xmlDocument, 'Placemark');
+  // togeojson returns one feature for each placemark, in order, before overlays and network links.
+  const features = kml(xmlDocument).features.slice(0, placemarks.length);
+  return features.map(({ geometry, properties }, index) => {
+    const values = placemarkSchema.parse(properties);
+    const shapes =
+      geometry?.type === 'GeometryCollection'
+        ? geometry.geometries
+        : [geometry];
+    const point = shapes.find(shape => shape?.type === 'Point');
+    const [lng = NaN, lat = NaN] = point?.coordinates ?? [];
+    return {
+      rowNumber: index + 1,
+      skipReason: geometry && !point ? 'notAPoint' : undefined,
+      name: values.name ?? values.address,
+      address: values.address,
+      location: toCoordinates(lat, lng),
+      notes: [convertHtmlToText(values.description ?? '')],
+      placeTypes: readFeatureTypes(placemarks[index]),
+      listNames: readListNames(placemarks[index]),
+      savedDate: values.timestamp?.trim(),
+    };
+  });
+}
 
 function readGpxRows(xmlDocument: Document): PlaceRow[] {
   const locations = findElements(xmlDocument, 'wpt').map(waypoint => {

@@ -1,7 +1,12 @@
-import { DOMParser, type Document, Element, type Node } from '@xmldom/xmldom';
+import {
+  DOMParser,
+  type Document,
+  type Element,
+  type Node,
+} from '@xmldom/xmldom';
 
 /**
- * Building and searching the DOM takes time for each node, so indentation, styles and GPX tracks
+ * togeojson searches each placemark's nodes about 20 times, so indentation, styles and GPX tracks
  * are removed first. The pattern captures CDATA and comments, which stay as they are.
  */
 const UNUSED_MARKUP =
@@ -21,25 +26,15 @@ export function parseXmlDocument(text: string): Document {
   );
 }
 
-export function listChildElements(parent: Node | undefined): Element[] {
-  const elements: Element[] = [];
-  for (let child = parent?.firstChild; child; child = child.nextSibling) {
-    if (child instanceof Element) {
-      elements.push(child);
-    }
-  }
-  return elements;
-}
-
 export function findChild(
   parent: Node | null | undefined,
   localName: string,
-): Element | undefined {
+): Node | undefined {
   let child = parent?.firstChild;
   while (child && child.localName !== localName) {
     child = child.nextSibling;
   }
-  return child instanceof Element ? child : undefined;
+  return child ?? undefined;
 }
 
 export function getChildText(
