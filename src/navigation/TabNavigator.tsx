@@ -9,6 +9,7 @@ import {
   type BottomTabBarProps,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '../components/Icon';
 import { TabBar } from '../components/TabBar';
@@ -17,6 +18,7 @@ import { DiaryScreen } from '../screens/Diary/DiaryScreen';
 import { ListsScreen } from '../screens/Lists/ListsScreen';
 import { MapScreen } from '../screens/Map/MapScreen';
 import { StatsScreen } from '../screens/Stats/StatsScreen';
+import { TabLayout } from './TabLayout';
 import type { TabParamList } from './types';
 import { useCloudBackupPrompt } from './useCloudBackupPrompt';
 
@@ -24,6 +26,13 @@ const Tabs = createBottomTabNavigator<TabParamList>();
 
 function renderTabBar(props: BottomTabBarProps) {
   return <TabBar {...props} />;
+}
+
+function renderTabLayout(props: {
+  route: { key: string };
+  children: ReactNode;
+}) {
+  return <TabLayout routeKey={props.route.key}>{props.children}</TabLayout>;
 }
 
 function createTabOptions(
@@ -44,6 +53,7 @@ export function TabNavigator() {
   return (
     <Tabs.Navigator
       tabBar={renderTabBar}
+      screenLayout={renderTabLayout}
       screenOptions={{ headerShown: false }}
     >
       <Tabs.Screen

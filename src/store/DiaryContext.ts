@@ -1,8 +1,13 @@
 import { createContext, useContext } from 'react';
-import { useStore } from 'zustand';
+import { useStore, type StoreApi } from 'zustand';
 import type { Diary, DiaryState } from './diary';
 
 export const DiaryContext = createContext<Diary | null>(null);
+
+/** Replaces the diary's store for `useDiaryState` in a hidden part of the app. Actions always use the live store. */
+export const StoreSnapshotContext = createContext<StoreApi<DiaryState> | null>(
+  null,
+);
 
 export function useDiary(): Diary {
   const diary = useContext(DiaryContext);
@@ -16,5 +21,6 @@ export function useDiary(): Diary {
 export function useDiaryState<Selected>(
   selector: (state: DiaryState) => Selected,
 ): Selected {
-  return useStore(useDiary().store, selector);
+  const { store } = useDiary();
+  return useStore(useContext(StoreSnapshotContext) ?? store, selector);
 }
