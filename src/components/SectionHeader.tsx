@@ -47,5 +47,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: SPACING.sm,
   },
-  title: { flexGrow: 1, flexShrink: 1 },
+  // With `flexShrink` too, Yoga would give the title a basis of 0, and the row would never wrap.
+  title: { flexGrow: 1, maxWidth: '100%' },
 });
