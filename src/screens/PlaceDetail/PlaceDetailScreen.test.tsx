@@ -142,7 +142,7 @@ describe('tabs', () => {
     await openDetail(placeId);
 
     expect(screen.getByText('—')).toBeOnTheScreen();
-    expect(screen.getByText(/when you’re back online/)).toBeOnTheScreen();
+    expect(screen.getByText(/once you’re back online/)).toBeOnTheScreen();
   });
 
   it('shows only the lists that hold the place', async () => {
