@@ -34,18 +34,8 @@ export function groupByKey<Key, Item>(
   return groups;
 }
 
-/** Caches the result of `compute` for each immutable argument, for as long as the argument lives. */
-export function memoizeByIdentity<
-  Argument extends object,
-  Value extends object,
->(compute: (argument: Argument) => Value): (argument: Argument) => Value {
-  const cache = new WeakMap<Argument, Value>();
-  return argument => {
-    let value = cache.get(argument);
-    if (!value) {
-      value = compute(argument);
-      cache.set(argument, value);
-    }
-    return value;
-  };
+export function isPresent<Value>(
+  value: Value | null | undefined,
+): value is Value {
+  return value !== null && value !== undefined;
 }

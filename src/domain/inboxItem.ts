@@ -9,7 +9,7 @@ import {
   type PlaceDraft,
 } from './place';
 import { toPlaceName } from './sharing/placeName';
-import { shortenText } from './sharing/shortenText';
+import { shortenText } from './shortenText';
 import { cleanText } from './text';
 
 /** One file that a native share sheet wrote. */

@@ -4,8 +4,8 @@ import type { LinkedPlace } from './sharing/linkedPlace';
 import { parseMapLink } from './sharing/parseMapLink';
 import { toPlaceName } from './sharing/placeName';
 import { parseSharedText } from './sharing/sharedText';
-import { createNameRef } from './sharing/sourceRef';
 import { parseVCard } from './sharing/vCard';
+import { createNameRef } from './sourceRef';
 import { cleanText } from './text';
 
 /** What a share sheet or the clipboard delivers. */

@@ -6,7 +6,7 @@ import {
   MAX_LIST_NAME_LENGTH,
   type PlaceList,
 } from './placeList';
-import { shortenText } from './sharing/shortenText';
+import { shortenText } from './shortenText';
 
 export interface ListImportEntry {
   draft: PlaceDraft;

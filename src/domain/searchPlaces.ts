@@ -1,4 +1,5 @@
-import { groupByKey, memoizeByIdentity } from './collections';
+import { groupByKey } from './collections';
+import { memoizeByIdentity } from './memoize';
 import type { Place } from './place';
 import { toSearchKey, toSearchTerms } from './text';
 

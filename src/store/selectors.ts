@@ -1,5 +1,5 @@
-import { memoizeByIdentity } from '../domain/collections';
 import { isDuplicate } from '../domain/duplicates';
+import { memoizeByIdentity } from '../domain/memoize';
 import type { Place, PlaceDraft } from '../domain/place';
 import { getScore } from '../domain/score';
 import type { DiaryData } from './diary';

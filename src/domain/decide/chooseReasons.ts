@@ -1,6 +1,6 @@
-import { memoizeByIdentity } from '../collections';
 import { getCuisineKey } from '../cuisines';
 import { getDistanceMeters } from '../geo';
+import { memoizeByIdentity } from '../memoize';
 import type { Place } from '../place';
 import { toVisitDate } from '../visitDate';
 import { wasVisitedRecently } from './drawSuggestions';

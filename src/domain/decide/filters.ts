@@ -1,4 +1,3 @@
-import { memoizeByIdentity } from '../collections';
 import { getCuisineKey } from '../cuisines';
 import { filterPlaces } from '../filterPlaces';
 import {
@@ -6,6 +5,7 @@ import {
   METERS_PER_LATITUDE_DEGREE,
   type Coordinates,
 } from '../geo';
+import { memoizeByIdentity } from '../memoize';
 import type { Place, Price } from '../place';
 import type { Settings } from '../settings';
 import { toMatchKey } from '../text';

@@ -1,4 +1,4 @@
-import { memoizeByIdentity } from '../collections';
+import { memoizeByIdentity } from '../memoize';
 import type { Place } from '../place';
 import {
   getActiveFilters,

@@ -1,11 +1,12 @@
+import { isPresent } from '../collections';
 import { CSV_VALUE_SEPARATOR, removeFormulaGuard } from '../csvCells';
 import { MAX_CUISINE_LENGTH } from '../place';
 import { parseAngles, parseCoordinateText } from '../sharing/coordinateText';
-import { toSingleLine } from '../sharing/placeName';
+import { toSingleLine } from '../shortenText';
 import type { Column, Header } from './csvColumns';
 import type { CsvRecord } from './csvTable';
 import { splitDates } from './dates';
-import { isPresent, type PlaceRow } from './placeRows';
+import type { PlaceRow } from './placeRows';
 import type { TextFormat } from './types';
 import { findStatus, parsePrice, toCuisine } from './vocabulary';
 

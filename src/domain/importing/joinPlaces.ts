@@ -1,6 +1,7 @@
-import { isNameRef } from '../sharing/sourceRef';
+import { isPresent } from '../collections';
+import { isNameRef } from '../sourceRef';
 import { removeDuplicateNames } from '../text';
-import { isPresent, joinNotes } from './placeRows';
+import { joinNotes } from './placeRows';
 import type { ImportedPlace } from './types';
 
 /** Completes `target` from `other`; where both have a value, `target` keeps its own. */

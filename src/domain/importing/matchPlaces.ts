@@ -1,6 +1,6 @@
 import { createDuplicateIndex, isDuplicate } from '../duplicates';
 import { UNNAMED_PLACE_NAME, type PlaceRecord } from '../place';
-import { isNameRef } from '../sharing/sourceRef';
+import { isNameRef } from '../sourceRef';
 import { mergeImportedPlace } from './joinPlaces';
 import type { ImportedPlace } from './types';
 

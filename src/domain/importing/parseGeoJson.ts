@@ -1,8 +1,9 @@
 import { z } from 'zod';
+import { isPresent } from '../collections';
 import { toCoordinates, type Coordinates } from '../geo';
 import { fail, succeed, type Result } from '../result';
 import { parseAngles } from '../sharing/coordinateText';
-import { createParsedFile, isPresent, type PlaceRow } from './placeRows';
+import { createParsedFile, type PlaceRow } from './placeRows';
 import type { ImportError, ParsedFile, TextFormat } from './types';
 import { toCuisine, toTermKey } from './vocabulary';
 

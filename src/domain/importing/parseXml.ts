@@ -1,11 +1,12 @@
 import { gpx, kml } from '@tmcw/togeojson';
 import type { Document, Element, Node } from '@xmldom/xmldom';
 import { z } from 'zod';
-import { memoizeByIdentity } from '../collections';
+import { isPresent } from '../collections';
 import { toCoordinates } from '../geo';
+import { memoizeByIdentity } from '../memoize';
 import { fail, succeed, type Result } from '../result';
 import { parseAngles } from '../sharing/coordinateText';
-import { createParsedFile, isPresent, type PlaceRow } from './placeRows';
+import { createParsedFile, type PlaceRow } from './placeRows';
 import type { ImportError, ParsedFile } from './types';
 import {
   convertHtmlToText,

@@ -1,4 +1,6 @@
+import { isPresent } from '../collections';
 import type { Coordinates } from '../geo';
+import { memoizeByText } from '../memoizeByText';
 import {
   MAX_AREA_NAME_LENGTH,
   MAX_PLACE_NAME_LENGTH,
@@ -8,8 +10,9 @@ import {
 import { MAX_LIST_NAME_LENGTH } from '../placeList';
 import { parseLink } from '../sharing/link';
 import { parseMapLink } from '../sharing/parseMapLink';
-import { toPlaceName, toSingleLine } from '../sharing/placeName';
-import { createNameRef } from '../sharing/sourceRef';
+import { toPlaceName } from '../sharing/placeName';
+import { toSingleLine } from '../shortenText';
+import { createNameRef } from '../sourceRef';
 import { cleanText, removeDuplicateNames } from '../text';
 import {
   detectDateOrder,
@@ -17,7 +20,6 @@ import {
   toTimestamp,
   type DateOrder,
 } from './dates';
-import { memoize } from './memoize';
 import type {
   ImportedPlace,
   ParsedFile,
@@ -54,12 +56,6 @@ export interface PlaceRow {
 
 const MAX_ADDRESS_LENGTH = 300;
 
-export function isPresent<Value>(
-  value: Value | null | undefined,
-): value is Value {
-  return value !== null && value !== undefined;
-}
-
 /** Joins the distinct `notes` into one, or returns null when all are blank. */
 export function joinNotes(notes: (string | null | undefined)[]): string | null {
   const texts = notes.filter(isPresent).map(cleanText).filter(Boolean);
@@ -73,7 +69,9 @@ function toDistinctNames(names: (string | null)[]): string[] {
     : presentNames;
 }
 
-const toListName = memoize(name => toSingleLine(name, MAX_LIST_NAME_LENGTH));
+const toListName = memoizeByText(name =>
+  toSingleLine(name, MAX_LIST_NAME_LENGTH),
+);
 
 type Labels = Pick<
   ImportedPlace,

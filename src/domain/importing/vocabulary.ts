@@ -1,4 +1,5 @@
 import { findBuiltInCuisine } from '../cuisines';
+import { memoizeByText } from '../memoizeByText';
 import {
   MAX_CUISINE_LENGTH,
   PRICES,
@@ -6,9 +7,8 @@ import {
   type PlaceStatus,
   type Price,
 } from '../place';
-import { toSingleLine } from '../sharing/placeName';
+import { toSingleLine } from '../shortenText';
 import { toSearchKey } from '../text';
-import { memoize } from './memoize';
 
 /** The key under which headers and tags are equal: ignores case, accents and word separators. */
 export function toTermKey(term: string): string {
@@ -25,7 +25,7 @@ export function createTermLookup<Value extends string>(
       valuesByKey.set(toTermKey(synonym), value);
     }
   }
-  return memoize(term => valuesByKey.get(toTermKey(term)) ?? null);
+  return memoizeByText(term => valuesByKey.get(toTermKey(term)) ?? null);
 }
 
 /** Includes OpenStreetMap's amenity values and Beli's category codes. */
@@ -76,13 +76,13 @@ export function findStatus(cell: string): PlaceStatus | null {
 }
 
 /** Returns the built-in cuisine that a tag such as `coffee_shop` or "🍕 Pizza" stands for. */
-export const findCuisine = memoize(tag => {
+export const findCuisine = memoizeByText(tag => {
   const words = tag.replace(/[\p{Extended_Pictographic}\ufe0f_-]/gu, ' ');
   return findBuiltInCuisine(words) ?? findCuisineBySynonym(words);
 });
 
 /** Returns the built-in spelling of `tag`, else `tag` as the user's own cuisine: `sri_lankan` becomes "Sri lankan". */
-export const toCuisine = memoize(tag => {
+export const toCuisine = memoizeByText(tag => {
   const words = tag.replaceAll('_', ' ').trim();
   return (
     findCuisine(tag) ??

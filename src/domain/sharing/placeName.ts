@@ -1,7 +1,7 @@
 import { MAX_PLACE_NAME_LENGTH } from '../place';
-import { cleanText, toMatchKey } from '../text';
+import { toSingleLine } from '../shortenText';
+import { toMatchKey } from '../text';
 import { isDecimalPair, parseCoordinateText } from './coordinateText';
-import { shortenText } from './shortenText';
 
 /** What map apps call a point that has no name. */
 const PLACEHOLDER_KEYS = new Set(
@@ -51,16 +51,6 @@ const PLACEHOLDER_KEYS = new Set(
     '고정된 핀',
   ].map(toMatchKey),
 );
-
-/** Puts `text` on one line of at most `maxLength` code points. Returns null when it is blank. */
-export function toSingleLine(
-  text: string | null | undefined,
-  maxLength: number,
-): string | null {
-  return text
-    ? shortenText(cleanText(text).replace(/\s+/g, ' '), maxLength) || null
-    : null;
-}
 
 /** Returns null when `text` is blank, a map app's placeholder or a coordinate pair. */
 export function toPlaceName(text: string | null | undefined): string | null {

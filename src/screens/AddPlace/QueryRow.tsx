@@ -7,7 +7,7 @@ import { IconCircle } from '../../components/IconCircle';
 import { ListRow } from '../../components/ListRow';
 import { MAX_PLACE_NAME_LENGTH } from '../../domain/place';
 import type { PlaceQuery } from '../../domain/placeQuery';
-import { shortenText } from '../../domain/sharing/shortenText';
+import { shortenText } from '../../domain/shortenText';
 
 type FilledQuery = Exclude<PlaceQuery, { kind: 'blank' }>;
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { PRO_PLANS, type ProPlan } from '../../domain/entitlement';
-import { getYearlySavingPercent } from '../../domain/planSaving';
+import { getYearlySavingPercent } from '../../domain/yearlySaving';
 import { useLargeText } from '../../hooks/useLargeText';
 import type { Product } from '../../services/billing';
 import { useTheme } from '../../theme/ThemeProvider';

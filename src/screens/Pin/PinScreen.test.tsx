@@ -3,7 +3,7 @@ import { dragMap, loadStoredPlaces } from '../../../test/placeFlows';
 import { pressButton, renderApp } from '../../../test/renderApp';
 import { seedPlace, WICKER_PARK } from '../../../test/seed';
 import { openTestDiary, type TestDiary } from '../../../test/testDiary';
-import { createNameRef } from '../../domain/sharing/sourceRef';
+import { createNameRef } from '../../domain/sourceRef';
 
 const SOURCE_URL = 'https://maps.app.goo.gl/abc123';
 const SEARCH_LABEL = 'Area name or maps link';

@@ -3,7 +3,7 @@ import { areCoordinatesEqual } from '../../domain/geo';
 import { mergePlace } from '../../domain/mergePlace';
 import type { Place, PlaceDraft, PlaceRecord } from '../../domain/place';
 import { placeDraftSchema } from '../../domain/schemas';
-import { createNameRef } from '../../domain/sharing/sourceRef';
+import { createNameRef } from '../../domain/sourceRef';
 import { getMediaFileNames } from '../../domain/visit';
 import {
   deletePlaceRow,

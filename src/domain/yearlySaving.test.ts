@@ -1,4 +1,4 @@
-import { getYearlySavingPercent } from './planSaving';
+import { getYearlySavingPercent } from './yearlySaving';
 
 it('rounds the saving down', () => {
   expect(getYearlySavingPercent(3_000_000, 19_900_000)).toBe(44);

@@ -1,3 +1,5 @@
+import { cleanText } from './text';
+
 /** Marks, variation selectors, joiners, skin tones, emoji tags and Hangul vowel and final jamo. */
 const EXTENDER = String.raw`[\p{M}\p{Emoji_Modifier}\u200c\u200d\u1160-\u11ff\u{e0020}-\u{e007f}]`;
 const FLAG = String.raw`[\u{1f1e6}-\u{1f1ff}]{2}`;
@@ -26,4 +28,14 @@ export function shortenText(text: string, maxLength: number): string {
     shortened += grapheme;
   }
   return shortened;
+}
+
+/** Puts `text` on one line of at most `maxLength` code points. Returns null when it is blank. */
+export function toSingleLine(
+  text: string | null | undefined,
+  maxLength: number,
+): string | null {
+  return text
+    ? shortenText(cleanText(text).replace(/\s+/g, ' '), maxLength) || null
+    : null;
 }

@@ -1,4 +1,4 @@
-import { toMatchKey } from '../text';
+import { toMatchKey } from './text';
 
 const NAME_REF_PREFIX = 'name:';
 
