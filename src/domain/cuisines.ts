@@ -1,3 +1,4 @@
+import { memoizeByText } from './memoize';
 import type { PlaceDraft } from './place';
 import { removeDuplicateNames, toMatchKey } from './text';
 
@@ -75,6 +76,17 @@ const builtInCuisinesByKey = new Map(
   ]),
 );
 
+/** The match key of a cuisine, cached because filters compare it for every place. */
+export const getCuisineKey = memoizeByText(toMatchKey);
+
+/** Returns a predicate for the cuisines that equal one of `cuisines` in any spelling. */
+export function createCuisinePredicate(
+  cuisines: readonly string[],
+): (cuisine: string) => boolean {
+  const keys = new Set(cuisines.map(getCuisineKey));
+  return cuisine => keys.has(getCuisineKey(cuisine));
+}
+
 /** Returns the built-in spelling of `name`, or null for a user's own cuisine. */
 export function findBuiltInCuisine(name: string): string | null {
   return builtInCuisinesByKey.get(getCuisineKey(name))?.name ?? null;
@@ -85,18 +97,6 @@ export function normalizeCuisines(cuisines: readonly string[]): string[] {
   return removeDuplicateNames(
     cuisines.map(name => findBuiltInCuisine(name) ?? name),
   );
-}
-
-const cuisineKeysByName = new Map<string, string>();
-
-/** The match key of `cuisine`, cached because filters compare it for every place. */
-export function getCuisineKey(cuisine: string): string {
-  let key = cuisineKeysByName.get(cuisine);
-  if (key === undefined) {
-    key = toMatchKey(cuisine);
-    cuisineKeysByName.set(cuisine, key);
-  }
-  return key;
 }
 
 /** On Hermes, each call of `localeCompare` constructs a native collator. */

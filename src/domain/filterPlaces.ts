@@ -1,4 +1,4 @@
-import { getCuisineKey } from './cuisines';
+import { createCuisinePredicate } from './cuisines';
 import type { Category, Place, PlaceStatus, Price } from './place';
 import type { PlaceList } from './placeList';
 
@@ -39,8 +39,7 @@ export function filterPlaces(
     matches = matches.filter(place => place.personIds.some(isSelected));
   }
   if (cuisines?.length) {
-    const cuisineKeys = new Set(cuisines.map(getCuisineKey));
-    const isSelected = (name: string) => cuisineKeys.has(getCuisineKey(name));
+    const isSelected = createCuisinePredicate(cuisines);
     matches = matches.filter(place => place.cuisines.some(isSelected));
   }
   return matches;

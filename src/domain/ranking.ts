@@ -1,5 +1,5 @@
 import type { ComparisonAnswer } from './comparison';
-import { getCuisineKey } from './cuisines';
+import { createCuisinePredicate } from './cuisines';
 import { PRICES, type Place } from './place';
 
 export type RankablePlace = Pick<
@@ -96,9 +96,7 @@ function getRankRange(
 }
 
 function createSimilarityScorer(place: RankablePlace) {
-  const cuisineKeys = new Set(place.cuisines.map(getCuisineKey));
-  const isSharedCuisine = (name: string) =>
-    cuisineKeys.has(getCuisineKey(name));
+  const isSharedCuisine = createCuisinePredicate(place.cuisines);
   return ({ category, cuisines, price }: RankablePlace): number =>
     (category === place.category ? CATEGORY_SIMILARITY : 0) +
     (cuisines.some(isSharedCuisine) ? CUISINE_SIMILARITY : 0) +

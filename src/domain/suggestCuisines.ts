@@ -1,4 +1,4 @@
-import { BUILT_IN_CUISINES, getCuisineKey } from './cuisines';
+import { BUILT_IN_CUISINES, createCuisinePredicate } from './cuisines';
 import type { Category } from './place';
 import { removeDuplicateNames, toSearchKey } from './text';
 
@@ -30,12 +30,10 @@ export function suggestCuisines({
     category === 'restaurant'
       ? [...usedCuisines, ...typicalCuisines]
       : [...typicalCuisines, ...usedCuisines];
-  const selectedKeys = new Set(selectedCuisines.map(getCuisineKey));
+  const isSelected = createCuisinePredicate(selectedCuisines);
   const textKey = toSearchKey(text);
   const matches = [...preferredCuisines, ...BUILT_IN_CUISINES].filter(
-    name =>
-      !selectedKeys.has(getCuisineKey(name)) &&
-      toSearchKey(name).includes(textKey),
+    name => !isSelected(name) && toSearchKey(name).includes(textKey),
   );
   const prefixMatches = matches.filter(name =>
     toSearchKey(name).startsWith(textKey),

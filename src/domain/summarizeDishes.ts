@@ -1,3 +1,4 @@
+import { memoizeByText } from './memoize';
 import { toMatchKey } from './text';
 import type { Visit } from './visit';
 
@@ -20,11 +21,10 @@ export function summarizeDishes(
 ): DishSummary[] {
   const summariesByKey = new Map<string, DishSummary>();
   // Names repeat across visits, and computing a key is the slowest step.
-  const matchKeysByName = new Map<string, string>();
+  const getMatchKey = memoizeByText(toMatchKey);
   for (const visit of visits) {
     for (const dish of visit.dishes) {
-      const matchKey = matchKeysByName.get(dish.name) ?? toMatchKey(dish.name);
-      matchKeysByName.set(dish.name, matchKey);
+      const matchKey = getMatchKey(dish.name);
       const summary = summariesByKey.get(matchKey) ?? {
         matchKey,
         name: dish.name,

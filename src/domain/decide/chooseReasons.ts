@@ -1,4 +1,4 @@
-import { getCuisineKey } from '../cuisines';
+import { createCuisinePredicate } from '../cuisines';
 import { getDistanceMeters } from '../geo';
 import { memoizeByIdentity } from '../memoize';
 import type { Place } from '../place';
@@ -47,9 +47,7 @@ const listTriedCuisines = memoizeByIdentity((places: readonly Place[]) =>
 );
 
 function findCommonCuisine(place: Place, cuisines: readonly string[]) {
-  return place.cuisines.find(cuisine =>
-    cuisines.some(other => getCuisineKey(other) === getCuisineKey(cuisine)),
-  );
+  return place.cuisines.find(createCuisinePredicate(cuisines));
 }
 
 function listFavouriteReasons(

@@ -1,4 +1,4 @@
-import { getCuisineKey } from '../cuisines';
+import { createCuisinePredicate } from '../cuisines';
 import { filterPlaces } from '../filterPlaces';
 import {
   getDistanceMeters,
@@ -90,8 +90,7 @@ export function getSharedCuisines(
 
 /** Matches the places that have any of `cuisines`. */
 export function matchCuisines(cuisines: readonly string[]): PlacePredicate {
-  const keys = new Set(cuisines.map(getCuisineKey));
-  const isIncluded = (cuisine: string) => keys.has(getCuisineKey(cuisine));
+  const isIncluded = createCuisinePredicate(cuisines);
   return place => place.cuisines.some(isIncluded);
 }
 
