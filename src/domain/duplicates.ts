@@ -1,11 +1,9 @@
 import { appendToGroup } from './collections';
-import { getDistanceMeters, METERS_PER_LATITUDE_DEGREE } from './geo';
+import { isWithinRadius } from './geo';
 import type { PlaceDraft } from './place';
 import { toMatchKey } from './text';
 
 const DUPLICATE_RADIUS_METERS = 50;
-const DUPLICATE_RADIUS_DEGREES =
-  DUPLICATE_RADIUS_METERS / METERS_PER_LATITUDE_DEGREE;
 
 /** A band is 111 m high, so a duplicate lies in the same band or an adjacent one. */
 const LATITUDE_BANDS_PER_DEGREE = 1000;
@@ -26,11 +24,7 @@ export function isDuplicate(
     return hasSameSource;
   }
   return (
-    // The latitude alone rules out most pairs without trigonometry.
-    Math.abs(first.location.lat - second.location.lat) <=
-      DUPLICATE_RADIUS_DEGREES &&
-    getDistanceMeters(first.location, second.location) <=
-      DUPLICATE_RADIUS_METERS &&
+    isWithinRadius(first.location, second.location, DUPLICATE_RADIUS_METERS) &&
     (hasSameSource || toMatchKey(first.name) === toMatchKey(second.name))
   );
 }

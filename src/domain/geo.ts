@@ -22,7 +22,7 @@ export interface Viewport extends Camera {
 }
 
 const EARTH_RADIUS_METERS = 6_371_008.8;
-const RADIANS_PER_DEGREE = Math.PI / 180;
+export const RADIANS_PER_DEGREE = Math.PI / 180;
 
 export const METERS_PER_LATITUDE_DEGREE =
   EARTH_RADIUS_METERS * RADIANS_PER_DEGREE;
@@ -51,4 +51,17 @@ export function getDistanceMeters(from: Coordinates, to: Coordinates): number {
       lngSine *
       lngSine;
   return 2 * EARTH_RADIUS_METERS * Math.asin(Math.sqrt(Math.min(1, haversine)));
+}
+
+export function isWithinRadius(
+  location: Coordinates,
+  center: Coordinates,
+  radiusMeters: number,
+): boolean {
+  // The latitude alone rules out most pairs without trigonometry.
+  return (
+    Math.abs(location.lat - center.lat) <=
+      radiusMeters / METERS_PER_LATITUDE_DEGREE &&
+    getDistanceMeters(location, center) <= radiusMeters
+  );
 }

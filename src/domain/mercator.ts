@@ -1,4 +1,4 @@
-import type { Coordinates } from './geo';
+import { RADIANS_PER_DEGREE, type Coordinates } from './geo';
 
 /** A Web Mercator position: `x` runs east from the antimeridian and `y` south from the top, both from 0 to 1. */
 export interface WorldPoint {
@@ -8,7 +8,6 @@ export interface WorldPoint {
 
 const MAX_LATITUDE = 85.05;
 const TILE_SIZE = 256;
-const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** The width of the world in dp at `zoom`. */
 export function getWorldSize(zoom: number): number {

@@ -1,8 +1,4 @@
-import {
-  getDistanceMeters,
-  METERS_PER_LATITUDE_DEGREE,
-  type Coordinates,
-} from './geo';
+import { isWithinRadius, type Coordinates } from './geo';
 import type { Place } from './place';
 import { sortByDistance } from './sortPlaces';
 
@@ -15,13 +11,9 @@ export function findNearbyPlaces(
   center: Coordinates,
   radiusMeters: number,
 ): Place[] {
-  const radiusDegrees = radiusMeters / METERS_PER_LATITUDE_DEGREE;
   const nearbyPlaces = places.filter(
     ({ location }) =>
-      location &&
-      // The latitude alone rules out most places without trigonometry.
-      Math.abs(location.lat - center.lat) <= radiusDegrees &&
-      getDistanceMeters(center, location) <= radiusMeters,
+      location && isWithinRadius(location, center, radiusMeters),
   );
   return sortByDistance(nearbyPlaces, center);
 }

@@ -1,5 +1,5 @@
 import { createCuisinePredicate } from '../cuisines';
-import { getDistanceMeters } from '../geo';
+import { isWithinRadius } from '../geo';
 import { memoizeByIdentity } from '../memoize';
 import type { Place } from '../place';
 import { toVisitDate } from '../visitDate';
@@ -94,7 +94,7 @@ function listNewReasons(
   if (
     position &&
     place.location &&
-    getDistanceMeters(position, place.location) <= NEARBY_METERS
+    isWithinRadius(place.location, position, NEARBY_METERS)
   ) {
     preferred.push({ kind: 'nearby' });
   }

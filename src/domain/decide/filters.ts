@@ -1,10 +1,6 @@
 import { createCuisinePredicate } from '../cuisines';
 import { filterPlaces } from '../filterPlaces';
-import {
-  getDistanceMeters,
-  METERS_PER_LATITUDE_DEGREE,
-  type Coordinates,
-} from '../geo';
+import { isWithinRadius, type Coordinates } from '../geo';
 import { memoizeByIdentity } from '../memoize';
 import type { Place, Price } from '../place';
 import type { Settings } from '../settings';
@@ -115,13 +111,10 @@ function matchArea(
   { places, position }: DecideContext,
 ): PlacePredicate {
   if (typeof area === 'number') {
-    // The latitude test spares most distant places the trigonometry.
-    const maxLatitudeDelta = area / METERS_PER_LATITUDE_DEGREE;
     return ({ location }) =>
       position !== null &&
       location !== null &&
-      Math.abs(location.lat - position.lat) <= maxLatitudeDelta &&
-      getDistanceMeters(position, location) <= area;
+      isWithinRadius(location, position, area);
   }
   // Computes one match key for each spelling, not for each place.
   const areaKey = toMatchKey(area);
