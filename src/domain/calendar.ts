@@ -1,8 +1,9 @@
 import dayjs from 'dayjs';
 
+export const MS_PER_DAY = 24 * 60 * 60 * 1000;
 export const DAYS_PER_WEEK = 7;
 
-const MONTHS_PER_YEAR = 12;
+export const MONTHS_PER_YEAR = 12;
 
 /** The all-time calendar spans at least this many months, so that it fills its card. */
 const MIN_MONTH_COUNT = 6;

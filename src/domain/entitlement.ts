@@ -1,3 +1,5 @@
+import { MS_PER_DAY } from './calendar';
+
 export const PRO_PLANS = ['monthly', 'yearly', 'lifetime'] as const;
 
 export const PRO_FEATURES = [
@@ -22,7 +24,7 @@ export interface Entitlement {
   checkedAt: string;
 }
 
-const GRACE_PERIOD_MS = 3 * 24 * 60 * 60 * 1000;
+const GRACE_PERIOD_MS = 3 * MS_PER_DAY;
 
 /** The last instant at which a cached subscription holds: `expiresAt` plus the 3-day grace period. */
 export function getGracePeriodEndMs(expiresAt: string): number {

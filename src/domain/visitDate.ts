@@ -9,6 +9,13 @@ export function toVisitDate(instant: Date): string {
   return dayjs(instant).format('YYYY-MM-DDTHH:mm:ssZ');
 }
 
+const LOCAL_TIME_LENGTH = 'YYYY-MM-DDTHH:mm:ss'.length;
+
+/** `visitDate` without its UTC offset. */
+export function getVisitLocalTime(visitDate: string): string {
+  return visitDate.slice(0, LOCAL_TIME_LENGTH);
+}
+
 /** The local date of a visit, `YYYY-MM-DD`, wherever the device is now. */
 export function getVisitDay(visitDate: string): string {
   return visitDate.slice(0, 10);
@@ -23,11 +30,9 @@ export function isFutureVisitDate(visitDate: string, now: Date): boolean {
   return Date.parse(visitDate) > now.getTime();
 }
 
-const WALL_CLOCK_LENGTH = 'YYYY-MM-DDTHH:mm:ss'.length;
-
 /** The instant at which the device's clock reads the visit's local time, for a date picker. */
 export function toPickerDate(visitDate: string): Date {
-  return dayjs(visitDate.slice(0, WALL_CLOCK_LENGTH)).toDate();
+  return dayjs(getVisitLocalTime(visitDate)).toDate();
 }
 
 /** Sets a visit to the local time of `pickerDate`. A visit from another time zone keeps its offset. */
@@ -36,8 +41,7 @@ export function applyPickerDate(visitDate: string, pickerDate: Date): string {
   const isInDeviceZone = toVisitDate(new Date(visitDate)) === visitDate;
   return isInDeviceZone
     ? pickedDate
-    : pickedDate.slice(0, WALL_CLOCK_LENGTH) +
-        visitDate.slice(WALL_CLOCK_LENGTH);
+    : getVisitLocalTime(pickedDate) + visitDate.slice(LOCAL_TIME_LENGTH);
 }
 
 /** The `date` of a visit of which only the local `day` is known: noon, or `now` if that is earlier. */

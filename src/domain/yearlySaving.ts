@@ -1,4 +1,4 @@
-const MONTHS_PER_YEAR = 12;
+import { MONTHS_PER_YEAR } from './calendar';
 
 /** The yearly plan's saving over twelve monthly payments, rounded down. Null if it is under 1%. */
 export function getYearlySavingPercent(

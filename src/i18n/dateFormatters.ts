@@ -1,16 +1,16 @@
 import dayjs, { type Dayjs } from 'dayjs';
 import utc from 'dayjs/plugin/utc';
+import { getVisitLocalTime, getVisitMonth } from '../domain/visitDate';
 import { i18n } from './i18n';
 
 dayjs.extend(utc);
 
-const LOCAL_PART_LENGTH = 'YYYY-MM-DDTHH:mm:ss'.length;
 const DAY_FORMAT = 'YYYY-MM-DD';
 const MONTH_FORMAT = 'YYYY-MM';
 
 /** Reads the wall-clock part of `date`. UTC mode keeps the device's zone and its DST gaps out of it. */
 function parseLocalPart(date: string): Dayjs {
-  return dayjs.utc(date.slice(0, LOCAL_PART_LENGTH));
+  return dayjs.utc(getVisitLocalTime(date));
 }
 
 /** Each `date` is a visit date or a prefix of one, such as `2026-12-19` or `2026-12`. */
@@ -63,7 +63,7 @@ export function createDateFormatters(
 
   /** "October", with the year once that month has come round again. */
   const formatMonth = (date: string) =>
-    date.slice(0, MONTH_FORMAT.length) >
+    getVisitMonth(date) >
     dayjs(getNow()).subtract(1, 'year').format(MONTH_FORMAT)
       ? formatMonthName(date)
       : formatMonthHeading(date);

@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex';
+import { MS_PER_DAY } from '../domain/calendar';
 import { getGracePeriodEndMs, isProActive } from '../domain/entitlement';
 import type { Unsubscribe } from '../services/device';
 import { refreshEntitlement } from './actions/entitlement';
@@ -6,7 +7,7 @@ import type { Diary } from './diary';
 import { runInBackground } from './runInBackground';
 
 /** Also keeps the delay within the 32-bit range of `setTimeout`. */
-const MAX_CHECK_INTERVAL_MS = 24 * 60 * 60 * 1000;
+const MAX_CHECK_INTERVAL_MS = MS_PER_DAY;
 
 /** The delay until the cached subscription needs a check, or null if there is none. */
 function getCheckDelayMs({ services, store }: Diary): number | null {

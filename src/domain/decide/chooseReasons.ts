@@ -1,3 +1,4 @@
+import { MS_PER_DAY } from '../calendar';
 import { createCuisinePredicate } from '../cuisines';
 import { isWithinRadius } from '../geo';
 import { memoizeByIdentity } from '../memoize';
@@ -13,7 +14,7 @@ import {
 } from './filters';
 import { getPool } from './findCandidates';
 
-const LONG_ABSENCE_MS = 45 * 24 * 60 * 60 * 1000;
+const LONG_ABSENCE_MS = 45 * MS_PER_DAY;
 const NEARBY_METERS = 1000;
 
 /** Each `date` is a visit date. */

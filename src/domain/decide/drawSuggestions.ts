@@ -1,10 +1,11 @@
+import { MS_PER_DAY } from '../calendar';
 import { groupByKey } from '../collections';
 import type { Place } from '../place';
 import type { Candidate } from './findCandidates';
 
 export const SUGGESTION_COUNT = 3;
 
-const RECENT_VISIT_MS = 14 * 24 * 60 * 60 * 1000;
+const RECENT_VISIT_MS = 14 * MS_PER_DAY;
 
 /** Returns a number from 0 up to, but not including, 1. */
 export type Random = () => number;

@@ -1,3 +1,4 @@
+import { MS_PER_DAY } from '../calendar';
 import { fail, succeed, type Result } from '../result';
 import type { SkippedDate } from './types';
 import { createTermLookup } from './vocabulary';
@@ -8,7 +9,6 @@ export type DateOrder = 'dayFirst' | 'monthFirst';
 type DateResult = Result<string, SkippedDate['reason']>;
 
 const MAX_DATE_LENGTH = 60;
-const MILLISECONDS_PER_DAY = 86_400_000;
 const SPREADSHEET_EPOCH = Date.UTC(1899, 11, 30);
 
 const YEAR_FIRST = /^(\d{4})[-/.年] ?(\d{1,2})[-/.月] ?(\d{1,2})(?!\d)/;
@@ -109,9 +109,7 @@ export function parseDate(
     return createDate(yearFirst[1], yearFirst[2], yearFirst[3]);
   }
   if (/^[3-6]\d{4}(?:[.,]\d+)?$/.test(text)) {
-    const date = new Date(
-      SPREADSHEET_EPOCH + parseInt(text, 10) * MILLISECONDS_PER_DAY,
-    );
+    const date = new Date(SPREADSHEET_EPOCH + parseInt(text, 10) * MS_PER_DAY);
     return parseDate(date.toISOString().slice(0, 10));
   }
   const yearLast = YEAR_LAST.exec(text);
