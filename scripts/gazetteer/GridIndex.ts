@@ -1,3 +1,4 @@
+import { appendToGroup } from '../../src/domain/collections';
 import { getDistanceMeters, type Coordinates } from '../../src/domain/geo';
 import { getCell, getCellRanges } from '../../src/storage/gazetteer/grid';
 
@@ -6,8 +7,7 @@ export class GridIndex<Item extends Coordinates> {
   private readonly itemsByCell = new Map<number, Item[]>();
 
   add(item: Item): void {
-    const cell = getCell(item);
-    this.itemsByCell.set(cell, [...(this.itemsByCell.get(cell) ?? []), item]);
+    appendToGroup(this.itemsByCell, getCell(item), item);
   }
 
   /** Returns the items within `radiusMeters` of `center`, nearest first. */

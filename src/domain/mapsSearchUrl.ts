@@ -1,14 +1,17 @@
 import type { PlaceDraft } from './place';
 
+/** Also encodes parentheses, which delimit a label in a `geo:` URI and which `encodeURIComponent` keeps. */
+export function encodeGeoUriText(text: string): string {
+  return encodeURIComponent(text).replaceAll('(', '%28').replaceAll(')', '%29');
+}
+
 /** The link that looks `place` up by name in the device's maps app. */
 export function getMapsSearchUrl(
   { name, areaName }: Pick<PlaceDraft, 'name' | 'areaName'>,
   platform: 'ios' | 'android',
 ): string {
-  const query = encodeURIComponent([name, areaName].filter(Boolean).join(', '));
-  if (platform === 'ios') {
-    return `https://maps.apple.com/?q=${query}`;
-  }
-  // A `geo:` URI reads parentheses as a label, and `encodeURIComponent` leaves them as they are.
-  return `geo:0,0?q=${query.replaceAll('(', '%28').replaceAll(')', '%29')}`;
+  const query = [name, areaName].filter(Boolean).join(', ');
+  return platform === 'ios'
+    ? `https://maps.apple.com/?q=${encodeURIComponent(query)}`
+    : `geo:0,0?q=${encodeGeoUriText(query)}`;
 }

@@ -1,9 +1,9 @@
 import { normalizeCuisines } from './cuisines';
 import type { PlaceDraft } from './place';
+import { containsLines } from './text';
 
 function appendNote(existingNote: string, newNote: string): string {
-  // Only whole lines count as a repeat: "good" adds to "not good".
-  if (newNote === '' || `\n${existingNote}\n`.includes(`\n${newNote}\n`)) {
+  if (newNote === '' || containsLines(existingNote, newNote)) {
     return existingNote;
   }
   return existingNote === '' ? newNote : `${existingNote}\n\n${newNote}`;

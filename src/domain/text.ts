@@ -86,3 +86,8 @@ export function removeDuplicateNames(names: readonly string[]): string[] {
   }
   return [...namesByKey.values()];
 }
+
+/** Whether `text` has `lines` as whole lines, so that "not good" does not contain "good". */
+export function containsLines(text: string, lines: string): boolean {
+  return `\n${text}\n`.includes(`\n${lines}\n`);
+}

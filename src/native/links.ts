@@ -1,5 +1,6 @@
 import { Linking, Platform } from 'react-native';
 import type { Coordinates } from '../domain/geo';
+import { encodeGeoUriText } from '../domain/mapsSearchUrl';
 import type { Links } from '../services/device';
 import NativePendingLink from './specs/NativePendingLink';
 
@@ -8,11 +9,8 @@ function getDirectionsUrl({ lat, lng }: Coordinates, name: string): string {
   if (Platform.OS === 'ios') {
     return `https://maps.apple.com/?daddr=${destination}`;
   }
-  // Parentheses delimit the label, and `encodeURIComponent` leaves them as they are.
-  const label = encodeURIComponent(name)
-    .replaceAll('(', '%28')
-    .replaceAll(')', '%29');
-  return `geo:${destination}?q=${destination}(${label})`;
+
+  return `geo:${destination}?q=${destination}(${encodeGeoUriText(name)})`;
 }
 
 /** Reads the launch URL once, and queues each link that arrives while nothing is subscribed. */

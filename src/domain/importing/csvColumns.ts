@@ -1,3 +1,4 @@
+import { appendToGroup } from '../collections';
 import { createTermLookup, toTermKey } from './vocabulary';
 
 const HEADER_SYNONYMS = {
@@ -64,9 +65,7 @@ export function parseHeader(cells: string[]): Header | null {
   keys.forEach((key, index) => {
     const column = findColumn(key);
     if (column) {
-      const indexes = columns.get(column) ?? [];
-      indexes.push(index);
-      columns.set(column, indexes);
+      appendToGroup(columns, column, index);
     }
   });
   const canIdentifyPlace =

@@ -1,6 +1,6 @@
 import { isPresent } from '../collections';
 import { isNameRef } from '../sourceRef';
-import { removeDuplicateNames } from '../text';
+import { containsLines, removeDuplicateNames } from '../text';
 import { joinNotes } from './placeRows';
 import type { ImportedPlace } from './types';
 
@@ -27,7 +27,7 @@ export function mergeImportedPlace(
   if (target.status !== 'been') {
     target.status = other.status ?? target.status;
   }
-  if (other.note && !`\n${target.note ?? ''}\n`.includes(`\n${other.note}\n`)) {
+  if (other.note && !containsLines(target.note ?? '', other.note)) {
     target.note = joinNotes([target.note, other.note]);
   }
   target.cuisines = removeDuplicateNames([

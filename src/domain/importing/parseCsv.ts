@@ -1,3 +1,4 @@
+import { appendToGroup } from '../collections';
 import type { PlaceStatus } from '../place';
 import { succeed, type Result } from '../result';
 import { isGoogleMapsLink } from '../sharing/googleLinks';
@@ -75,9 +76,7 @@ function getRankPositions(
         format === 'beli-csv'
           ? toTermKey(getCell(record, header, 'category') ?? '')
           : '';
-      const ranking = rankings.get(category) ?? [];
-      ranking.push({ rowNumber: record.rowNumber, rank });
-      rankings.set(category, ranking);
+      appendToGroup(rankings, category, { rowNumber: record.rowNumber, rank });
     }
   }
   const positions = new Map<number, number>();
