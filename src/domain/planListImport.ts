@@ -23,7 +23,7 @@ export interface ListImportPlan {
   savedList: PlaceList | null;
 }
 
-function matchPlaces(
+function createEntries(
   sharedList: SharedList,
   places: readonly Place[],
 ): ListImportEntry[] {
@@ -50,7 +50,7 @@ export function planListImport(
   places: readonly Place[],
   lists: readonly PlaceList[],
 ): ListImportPlan {
-  const entries = matchPlaces(sharedList, places);
+  const entries = createEntries(sharedList, places);
   const hasEveryEntry = (list: PlaceList) =>
     entries.every(
       ({ savedPlace }) => savedPlace && list.placeIds.includes(savedPlace.id),

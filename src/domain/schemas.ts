@@ -32,12 +32,12 @@ function createNameSchema(maxLength: number) {
 }
 
 export const placeNameSchema = createNameSchema(MAX_PLACE_NAME_LENGTH);
-export const areaNameSchema = createNameSchema(MAX_AREA_NAME_LENGTH);
+const areaNameSchema = createNameSchema(MAX_AREA_NAME_LENGTH);
 export const cuisineSchema = createNameSchema(MAX_CUISINE_LENGTH);
 export const personNameSchema = createNameSchema(MAX_PERSON_NAME_LENGTH);
 export const listNameSchema = createNameSchema(MAX_LIST_NAME_LENGTH);
-export const dishNameSchema = createNameSchema(MAX_DISH_NAME_LENGTH);
-export const noteSchema = createTextSchema(MAX_NOTE_LENGTH);
+const dishNameSchema = createNameSchema(MAX_DISH_NAME_LENGTH);
+const noteSchema = createTextSchema(MAX_NOTE_LENGTH);
 export const currencySchema = z.string().regex(/^[A-Z]{3}$/);
 
 export const coordinatesSchema = z

@@ -55,13 +55,13 @@ function readCommonColumns(
   header: Header,
   format: TextFormat,
 ): PlaceRow {
-  const read = (column: Column) => getCell(record, header, column);
+  const readCell = (column: Column) => getCell(record, header, column);
   // A Location column holds coordinates or an address, and a Visited column a yes or a date.
-  const locationCell = read('location');
+  const locationCell = readCell('location');
   const locationInCell = parseCoordinateText(
-    read('coordinates') ?? locationCell ?? '',
+    readCell('coordinates') ?? locationCell ?? '',
   );
-  const visitedCell = read('visited') ?? '';
+  const visitedCell = readCell('visited') ?? '';
   const visitedStatus = findStatus(visitedCell);
   const hasExtraCells = record.cells
     .slice(header.keys.length)
@@ -70,27 +70,30 @@ function readCommonColumns(
   return {
     rowNumber: record.rowNumber,
     skipReason: hasExtraCells ? 'tooManyCells' : undefined,
-    name: read('name') ?? read('title'),
-    address: read('address') ?? (locationInCell ? undefined : locationCell),
-    areaName: read('area'),
-    cityName: read('city'),
+    name: readCell('name') ?? readCell('title'),
+    address: readCell('address') ?? (locationInCell ? undefined : locationCell),
+    areaName: readCell('area'),
+    cityName: readCell('city'),
     location:
-      parseAngles(read('latitude') ?? '', read('longitude') ?? '') ??
+      parseAngles(readCell('latitude') ?? '', readCell('longitude') ?? '') ??
       locationInCell,
-    url: read('url') ?? read('website'),
+    url: readCell('url') ?? readCell('website'),
     notes: getCells(record, header, 'note'),
-    placeTypes: splitValues(read('category'), /[;,/|]/),
-    cuisines: splitValues(read('cuisines'), /[;,/|]/)
+    placeTypes: splitValues(readCell('category'), /[;,/|]/),
+    cuisines: splitValues(readCell('cuisines'), /[;,/|]/)
       .map(toCuisine)
       .filter(isPresent),
-    tags: splitValues(read('tags'), format === 'mapstr-csv' ? '#' : /[;,#|]/),
-    listNames: splitValues(read('lists'), /[;|]/),
-    price: parsePrice(read('price') ?? ''),
-    status: findStatus(read('status') ?? '') ?? visitedStatus,
-    visitDates: splitDates(
-      read('visitDates') ?? (visitedStatus ? '' : visitedCell),
+    tags: splitValues(
+      readCell('tags'),
+      format === 'mapstr-csv' ? '#' : /[;,#|]/,
     ),
-    savedDate: read('savedDate'),
+    listNames: splitValues(readCell('lists'), /[;|]/),
+    price: parsePrice(readCell('price') ?? ''),
+    status: findStatus(readCell('status') ?? '') ?? visitedStatus,
+    visitDates: splitDates(
+      readCell('visitDates') ?? (visitedStatus ? '' : visitedCell),
+    ),
+    savedDate: readCell('savedDate'),
   };
 }
 
@@ -100,14 +103,15 @@ function readPlatemarkRow(
   header: Header,
 ): PlaceRow {
   const record = { rowNumber, cells: cells.map(removeFormulaGuard) };
-  const read = (column: Column) => getCell(record, header, column);
-  const platemarkId = read('platemarkId');
+  const readCell = (column: Column) => getCell(record, header, column);
+  const platemarkId = readCell('platemarkId');
   return Object.assign(readCommonColumns(record, header, 'platemark-csv'), {
-    cuisines: splitValues(read('cuisines'), CSV_VALUE_SEPARATOR)
+    cuisines: splitValues(readCell('cuisines'), CSV_VALUE_SEPARATOR)
       .map(cuisine => toSingleLine(cuisine, MAX_CUISINE_LENGTH))
       .filter(isPresent),
-    listNames: splitValues(read('lists'), CSV_VALUE_SEPARATOR),
-    sourceRef: read('sourceRef') ?? (platemarkId && `platemark:${platemarkId}`),
+    listNames: splitValues(readCell('lists'), CSV_VALUE_SEPARATOR),
+    sourceRef:
+      readCell('sourceRef') ?? (platemarkId && `platemark:${platemarkId}`),
     platemarkId,
   });
 }

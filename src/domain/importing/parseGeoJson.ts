@@ -12,8 +12,8 @@ function allowAbsent<Schema extends z.ZodType>(schema: Schema) {
   return schema.optional().catch(undefined);
 }
 
-const text = allowAbsent(z.string());
-const angles = { Latitude: text, Longitude: text };
+const textSchema = allowAbsent(z.string());
+const angleFields = { Latitude: textSchema, Longitude: textSchema };
 
 const geometrySchema = z.object({
   type: z.string(),
@@ -31,42 +31,45 @@ const featureSchema = z
 /** Takeout's current keys are lowercase; the capitalized ones are from its older schema. */
 const takeoutSchema = z
   .object({
-    date: text,
-    google_maps_url: text,
-    location: allowAbsent(z.object({ name: text, address: text })),
+    date: textSchema,
+    google_maps_url: textSchema,
+    location: allowAbsent(z.object({ name: textSchema, address: textSchema })),
     five_star_rating_published: z.unknown().optional(),
-    review_text_published: text,
-    Title: text,
-    Published: text,
-    'Google Maps URL': text,
+    review_text_published: textSchema,
+    Title: textSchema,
+    Published: textSchema,
+    'Google Maps URL': textSchema,
     Location: allowAbsent(
       z.object({
-        'Business Name': text,
-        Address: text,
-        'Geo Coordinates': allowAbsent(z.object(angles)),
-        ...angles,
+        'Business Name': textSchema,
+        Address: textSchema,
+        'Geo Coordinates': allowAbsent(z.object(angleFields)),
+        ...angleFields,
       }),
     ),
     'Star Rating': z.unknown().optional(),
-    'Review Comment': text,
+    'Review Comment': textSchema,
   })
   .catch({});
 
 /** Mapstr's keys, and those that other GeoJSON files commonly use. */
 const namedSchema = z
   .object({
-    name: text,
-    Name: text,
-    title: text,
-    address: text,
-    icon: text,
-    amenity: text,
-    cuisine: text,
-    userComment: text,
-    description: text,
+    name: textSchema,
+    Name: textSchema,
+    title: textSchema,
+    address: textSchema,
+    icon: textSchema,
+    amenity: textSchema,
+    cuisine: textSchema,
+    userComment: textSchema,
+    description: textSchema,
     tags: allowAbsent(
       z.array(
-        z.union([z.object({ name: text }).transform(tag => tag.name), text]),
+        z.union([
+          z.object({ name: textSchema }).transform(tag => tag.name),
+          textSchema,
+        ]),
       ),
     ),
   })

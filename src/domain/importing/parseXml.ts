@@ -16,27 +16,27 @@ import {
   parseXmlDocument,
 } from './xml';
 
-const text = z.string().optional().catch(undefined);
+const textSchema = z.string().optional().catch(undefined);
 
 const placemarkSchema = z.object({
-  name: text,
-  address: text,
-  timestamp: text,
+  name: textSchema,
+  address: textSchema,
+  timestamp: textSchema,
   description: z.union([
     z.object({ value: z.string() }).transform(html => html.value),
-    text,
+    textSchema,
   ]),
 });
 
 const waypointSchema = z.object({
-  name: text,
-  desc: text,
-  cmt: text,
-  type: text,
-  time: text,
-  osmand_address: text,
-  osmand_icon: text,
-  osmand_amenity_subtype: text,
+  name: textSchema,
+  desc: textSchema,
+  cmt: textSchema,
+  type: textSchema,
+  time: textSchema,
+  osmand_address: textSchema,
+  osmand_icon: textSchema,
+  osmand_amenity_subtype: textSchema,
 });
 
 /** Organic Maps writes types such as `amenity-cafe` and `cuisine-pizza`, which togeojson leaves out. */

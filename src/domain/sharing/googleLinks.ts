@@ -3,7 +3,7 @@ import { getCellCenter, parseFeatureId } from './googleIds';
 import { decodeLinkText, type Link } from './link';
 import {
   parseAddressQuery,
-  parsePlaceQuery,
+  parseSearchQuery,
   toProviderId,
   type LinkedPlace,
 } from './linkedPlace';
@@ -31,7 +31,7 @@ function parsePathSegment(path: string): LinkedPlace {
   // A comma that belongs to the name is encoded; the one before the address is not.
   return segment.includes(',')
     ? parseAddressQuery(text)
-    : parsePlaceQuery(text);
+    : parseSearchQuery(text);
 }
 
 /** `data` can describe places that were viewed earlier; the last one is the shared place. */

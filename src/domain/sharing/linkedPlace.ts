@@ -16,7 +16,7 @@ export interface LinkedPlace {
 }
 
 /** Reads a search query: a coordinate pair, `LAT,LNG(Label)` or a name. */
-export function parsePlaceQuery(query = ''): LinkedPlace {
+export function parseSearchQuery(query = ''): LinkedPlace {
   const labelIndex = query.endsWith(')') ? query.indexOf('(') : -1;
   const pair = (labelIndex > 0 ? query.slice(0, labelIndex) : query).replace(
     /^loc:/,
@@ -34,7 +34,7 @@ export function parsePlaceQuery(query = ''): LinkedPlace {
 
 /** Reads a search query whose text is `Name, Address`. The split at the first comma is a heuristic. */
 export function parseAddressQuery(query = ''): LinkedPlace {
-  const place = parsePlaceQuery(query);
+  const place = parseSearchQuery(query);
   const commaIndex = query.indexOf(',');
   return place.name === query && commaIndex > 0
     ? { name: query.slice(0, commaIndex), address: query.slice(commaIndex + 1) }

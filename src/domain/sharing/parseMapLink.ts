@@ -7,7 +7,7 @@ import {
 import { decodeLinkText, parseLink, type Link } from './link';
 import {
   parseAddressQuery,
-  parsePlaceQuery,
+  parseSearchQuery,
   toProviderId,
   type LinkedPlace,
 } from './linkedPlace';
@@ -33,7 +33,7 @@ function parseSeparateParameters(
 }
 
 function parseAppleLink({ query }: Link): LinkedPlace {
-  const searched = parsePlaceQuery(query.get('q'));
+  const searched = parseSearchQuery(query.get('q'));
   return {
     name: query.get('name') ?? searched.name,
     address: query.get('address'),
@@ -94,7 +94,7 @@ function parseWazeLink({ query }: Link): LinkedPlace {
   const position = parseLatLng(
     query.get('ll') ?? /^ll\.(.+)/.exec(destination)?.[1],
   );
-  const name = parsePlaceQuery(query.get('q')).name;
+  const name = parseSearchQuery(query.get('q')).name;
   return {
     name,
     // With a search term, `ll` is the centre of the search.
@@ -105,7 +105,7 @@ function parseWazeLink({ query }: Link): LinkedPlace {
 }
 
 function parseGeoUri({ path, query }: Link): LinkedPlace {
-  const inPath = parsePlaceQuery(decodeLinkText(path));
+  const inPath = parseSearchQuery(decodeLinkText(path));
   const searched = parseAddressQuery(query.get('q'));
   return {
     name: searched.name ?? (inPath.location && inPath.name),
