@@ -2,7 +2,6 @@ import {
   DUMP_FORMAT,
   DUMP_VERSION,
   dumpSettingsSchema,
-  type DiaryCounts,
   type Dump,
 } from '../domain/backup/dump';
 import type { Place, PlaceRecord } from '../domain/place';
@@ -19,7 +18,6 @@ import {
 } from './repositories/ranking';
 import { writeSettings } from './repositories/settings';
 import { insertVisits, selectAllVisits } from './repositories/visits';
-import { selectRows } from './sql';
 
 /** Deleting their rows cascades to every table except those of the settings, the entitlement and the inbox. */
 const PARENT_TABLES = ['lists', 'people', 'places'];
@@ -71,22 +69,4 @@ export async function replaceRowsWithDump(
     ...dump.settings,
     lastBackupAt: dump.createdAt,
   });
-}
-
-export async function selectDiaryCounts(
-  connection: SqlConnection,
-): Promise<DiaryCounts> {
-  const [counts] = await selectRows<DiaryCounts>(
-    connection,
-    `SELECT
-       (SELECT count(*) FROM places) AS places,
-       (SELECT count(*) FROM visits) AS visits,
-       (SELECT count(*) FROM media) AS media,
-       (SELECT count(*) FROM lists) AS lists,
-       (SELECT count(*) FROM people) AS people`,
-  );
-  if (!counts) {
-    throw new Error('The count query returned no row.');
-  }
-  return counts;
 }

@@ -66,3 +66,20 @@ export async function updateRow(
     [...Object.values(values), id],
   );
 }
+
+/** Counts the rows of `sourceSql`, a FROM clause with an optional WHERE, for each value of `keySql`. */
+export async function selectCountsByKey(
+  connection: SqlConnection,
+  keySql: string,
+  sourceSql: string,
+  parameters: readonly SqlValue[] = [],
+): Promise<Map<string, number>> {
+  const rows = await selectRows<{ group_key: string; row_count: number }>(
+    connection,
+    `SELECT ${keySql} AS group_key, count(*) AS row_count FROM ${sourceSql} GROUP BY group_key`,
+    parameters,
+  );
+  const counts = new Map<string, number>();
+  rows.forEach(row => counts.set(row.group_key, row.row_count));
+  return counts;
+}

@@ -5,7 +5,7 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useLargeText } from '../../hooks/useLargeText';
 import type { RootScreenProps } from '../../navigation/types';
-import { getDiaryCounts } from '../../store/queries/diaryCounts';
+import { getDiaryCounts } from '../../store/queries/counts';
 import { useIsPro } from '../../store/useIsPro';
 import { useVisitQuery } from '../../store/useVisitQuery';
 import { BackupCard } from './BackupCard';

@@ -12,7 +12,7 @@ import {
   type StagedBackup,
 } from '../../store/actions/restore';
 import { useDiary } from '../../store/DiaryContext';
-import { getDiaryCounts } from '../../store/queries/diaryCounts';
+import { getDiaryCounts } from '../../store/queries/counts';
 import { useProgress } from './ProgressDialog';
 
 export interface PendingRestore {

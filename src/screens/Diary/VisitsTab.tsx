@@ -12,7 +12,7 @@ import type { Visit } from '../../domain/visit';
 import { getVisitMonth } from '../../domain/visitDate';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useDiaryState } from '../../store/DiaryContext';
-import { getVisitCountsByMonth } from '../../store/queries/visitPages';
+import { getVisitCountsByMonth } from '../../store/queries/counts';
 import { useVisitQuery } from '../../store/useVisitQuery';
 import { GUTTER, SPACING } from '../../theme/tokens';
 import { CardSegment } from './CardSegment';

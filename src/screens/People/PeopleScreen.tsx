@@ -13,7 +13,7 @@ import type { Person } from '../../domain/person';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import type { RootScreenProps } from '../../navigation/types';
 import { useDiaryState } from '../../store/DiaryContext';
-import { getPersonVisitCounts } from '../../store/queries/personVisitCounts';
+import { getPersonVisitCounts } from '../../store/queries/counts';
 import { useVisitQuery } from '../../store/useVisitQuery';
 import { GUTTER, SPACING } from '../../theme/tokens';
 import { PersonMenu } from './PersonMenu';

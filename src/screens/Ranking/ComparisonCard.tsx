@@ -14,7 +14,7 @@ import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useLargeText } from '../../hooks/useLargeText';
 import type { Diary } from '../../store/diary';
-import { getLatestPlaceVisit } from '../../store/queries/visitPages';
+import { getLatestPlaceVisit } from '../../store/queries/visits';
 import { useVisitQuery } from '../../store/useVisitQuery';
 import { useTheme } from '../../theme/ThemeProvider';
 import { DURATIONS_MS, RADII, SPACING } from '../../theme/tokens';

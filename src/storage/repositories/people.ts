@@ -44,14 +44,3 @@ export async function reassignPersonVisits(
     [toPersonId, fromPersonId],
   );
 }
-
-/** Has no entry for a person without visits. */
-export async function selectVisitCountsByPersonId(
-  connection: SqlConnection,
-): Promise<Map<string, number>> {
-  const rows = await selectRows<{ person_id: string; visit_count: number }>(
-    connection,
-    'SELECT person_id, count(*) AS visit_count FROM visit_people GROUP BY person_id',
-  );
-  return new Map(rows.map(row => [row.person_id, row.visit_count]));
-}

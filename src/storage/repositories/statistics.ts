@@ -1,22 +1,11 @@
 import type { MonthSpending, VisitCounts } from '../../domain/stats';
 import type { SqlConnection } from '../../services/database';
-import { selectRows } from '../sql';
-import type { VisitCondition } from './visits';
-
-/** Matches the visits whose local date starts with `datePrefix`, such as `2026` or `2026-05-09`. */
-export function createDateCondition(datePrefix: string): VisitCondition {
-  // A range uses the date index. `~` sorts after every character of a date.
-  return {
-    sql: 'date >= ? AND date < ?',
-    parameters: [datePrefix, `${datePrefix}~`],
-  };
-}
+import { selectCountsByKey, selectRows } from '../sql';
+import { ALL_VISITS, createDateCondition, type VisitCondition } from './visits';
 
 /** A null `year` matches every visit. */
 function createYearCondition(year: number | null): VisitCondition {
-  return year === null
-    ? { sql: '1', parameters: [] }
-    : createDateCondition(String(year));
+  return year === null ? ALL_VISITS : createDateCondition(String(year));
 }
 
 /** The years that have a visit, newest first. */
@@ -43,17 +32,8 @@ export async function selectVisitCounts(
 ): Promise<VisitCounts> {
   const { sql, parameters } = createYearCondition(year);
 
-  async function countVisitsBy(groupSql: string, sourceSql: string) {
-    const rows = await selectRows<{ group_key: string; visit_count: number }>(
-      connection,
-      `SELECT ${groupSql} AS group_key, count(*) AS visit_count
-       FROM ${sourceSql} GROUP BY group_key`,
-      parameters,
-    );
-    const counts = new Map<string, number>();
-    rows.forEach(row => counts.set(row.group_key, row.visit_count));
-    return counts;
-  }
+  const countVisitsBy = (keySql: string, sourceSql: string) =>
+    selectCountsByKey(connection, keySql, sourceSql, parameters);
 
   return {
     byDay: await countVisitsBy('substr(date, 1, 10)', `visits WHERE ${sql}`),

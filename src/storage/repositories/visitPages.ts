@@ -2,7 +2,7 @@ import type { TermMatch } from '../../domain/searchPlaces';
 import type { Visit } from '../../domain/visit';
 import type { SqlConnection } from '../../services/database';
 import { createPlaceholders, selectRows } from '../sql';
-import { selectVisits, type VisitCondition } from './visits';
+import { ALL_VISITS, selectVisits, type VisitCondition } from './visits';
 
 export const VISIT_PAGE_SIZE = 40;
 
@@ -21,7 +21,7 @@ export interface VisitPage {
 /** Each term must be in the dishes, the note or the place's name, and at least one in the dishes or the note. */
 function createSearchCondition(matches: readonly TermMatch[]): VisitCondition {
   if (matches.length === 0) {
-    return { sql: '1', parameters: [] };
+    return ALL_VISITS;
   }
   const conditions = [matches.map(() => CONTAINS_TERM).join(' OR ')];
   const parameters = matches.map(({ term }) => term);
@@ -65,26 +65,4 @@ export async function selectVisitPage(
     parameters: visitIds,
   });
   return { visits, hasMore: idRows.length > VISIT_PAGE_SIZE };
-}
-
-/** Maps each month that has a visit, `YYYY-MM`, to its number of visits. */
-export async function selectVisitCountsByMonth(
-  connection: SqlConnection,
-): Promise<Map<string, number>> {
-  const rows = await selectRows<{ month: string; visit_count: number }>(
-    connection,
-    'SELECT substr(date, 1, 7) AS month, count(*) AS visit_count FROM visits GROUP BY month',
-  );
-  return new Map(rows.map(row => [row.month, row.visit_count]));
-}
-
-export async function selectLatestPlaceVisit(
-  connection: SqlConnection,
-  placeId: string,
-): Promise<Visit | null> {
-  const [visit] = await selectVisits(connection, {
-    sql: 'id = (SELECT id FROM visits WHERE place_id = ? ORDER BY date DESC, id DESC LIMIT 1)',
-    parameters: [placeId],
-  });
-  return visit ?? null;
 }

@@ -22,6 +22,17 @@ export interface VisitCondition {
   parameters: readonly SqlValue[];
 }
 
+export const ALL_VISITS: VisitCondition = { sql: '1', parameters: [] };
+
+/** Matches the visits whose local date starts with `datePrefix`, such as `2026` or `2026-05-09`. */
+export function createDateCondition(datePrefix: string): VisitCondition {
+  // A range uses the date index. `~` sorts after every character of a date.
+  return {
+    sql: 'date >= ? AND date < ?',
+    parameters: [datePrefix, `${datePrefix}~`],
+  };
+}
+
 /** The visits that satisfy `condition`, with their people and media, newest first. */
 export async function selectVisits(
   connection: SqlConnection,
@@ -66,7 +77,7 @@ export async function selectVisits(
 }
 
 export function selectAllVisits(connection: SqlConnection): Promise<Visit[]> {
-  return selectVisits(connection, { sql: '1', parameters: [] });
+  return selectVisits(connection, ALL_VISITS);
 }
 
 export async function selectVisit(
@@ -88,6 +99,29 @@ export function selectPlaceVisits(
     sql: 'place_id = ?',
     parameters: [placeId],
   });
+}
+
+export async function selectLatestPlaceVisit(
+  connection: SqlConnection,
+  placeId: string,
+): Promise<Visit | null> {
+  const [visit] = await selectVisits(connection, {
+    sql: 'id = (SELECT id FROM visits WHERE place_id = ? ORDER BY date DESC, id DESC LIMIT 1)',
+    parameters: [placeId],
+  });
+  return visit ?? null;
+}
+
+/** The local dates of each place's visits, as `YYYY-MM-DD`. */
+export async function selectVisitDaysByPlaceId(
+  connection: SqlConnection,
+): Promise<Map<string, string[]>> {
+  const rows = await selectRows<{ place_id: string; days: string }>(
+    connection,
+    `SELECT place_id, group_concat(substr(date, 1, 10)) AS days
+     FROM visits GROUP BY place_id`,
+  );
+  return new Map(rows.map(row => [row.place_id, row.days.split(',')]));
 }
 
 export async function insertVisits(

@@ -16,7 +16,7 @@ import { listMediaFileNames } from '../../../test/seed';
 import { openTestDiary, type TestDiary } from '../../../test/testDiary';
 import { DUMP_FILE_NAME } from '../../domain/backup/dump';
 import { getMediaPath } from '../../storage/mediaFiles';
-import { getDiaryCounts } from '../queries/diaryCounts';
+import { getDiaryCounts } from '../queries/counts';
 import { getAllPlaces } from '../selectors';
 import { createBackup, deliverBackup } from './backup';
 import { deletePlace } from './places';

@@ -1,6 +1,6 @@
 import { getPlace, seedPlace, seedVisit } from '../../../test/seed';
 import { openTestDiary, type TestDiary } from '../../../test/testDiary';
-import { getPersonVisitCounts } from '../queries/personVisitCounts';
+import { getPersonVisitCounts } from '../queries/counts';
 import { deletePerson, mergePeople, renamePerson } from './people';
 
 let diary: TestDiary;

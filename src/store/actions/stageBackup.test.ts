@@ -18,7 +18,7 @@ import {
   type Dump,
 } from '../../domain/backup/dump';
 import { selectReferencedFileNames } from '../../storage/repositories/media';
-import { getDiaryCounts } from '../queries/diaryCounts';
+import { getDiaryCounts } from '../queries/counts';
 import { restoreBackup, stageBackup, type RestoreError } from './restore';
 
 const ARCHIVE = new Uint8Array(fs.readFileSync(VERSION_1_ARCHIVE_PATH));

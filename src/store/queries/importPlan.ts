@@ -2,7 +2,7 @@ import type { ImportedPlace } from '../../domain/importing/types';
 import { planImport, type ImportEntry } from '../../domain/planImport';
 import { getVisitDay, toVisitDate } from '../../domain/visitDate';
 import type { SqlConnection } from '../../services/database';
-import { selectVisitDaysByPlaceId } from '../../storage/repositories/visitDays';
+import { selectVisitDaysByPlaceId } from '../../storage/repositories/visits';
 import type { Diary } from '../diary';
 import { getAllPlaces } from '../selectors';
 

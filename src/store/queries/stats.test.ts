@@ -8,14 +8,8 @@ import {
 import { openStatsDiary } from '../../../test/statsDiary';
 import { openTestDiary, type TestDiary } from '../../../test/testDiary';
 import type { RecapCardKind } from '../../domain/recap';
-import {
-  getDayVisits,
-  getRecap,
-  getSpending,
-  getStats,
-  getVisitYears,
-} from './stats';
-import { getVisit } from './visits';
+import { getRecap, getSpending, getStats, getVisitYears } from './stats';
+import { getDayVisits, getVisit } from './visits';
 
 let diary: TestDiary;
 

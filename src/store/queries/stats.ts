@@ -11,17 +11,14 @@ import {
   type Stats,
   type VisitCounts,
 } from '../../domain/stats';
-import type { Visit } from '../../domain/visit';
 import type { SqlConnection } from '../../services/database';
 import {
-  createDateCondition,
   selectMonthSpending,
   selectNewPlaceIds,
   selectVisitCounts,
   selectVisitYears,
   selectYearPhotoFileNames,
 } from '../../storage/repositories/statistics';
-import { selectVisits } from '../../storage/repositories/visits';
 import type { Diary, DiaryData } from '../diary';
 import { getRankedPlaces } from '../selectors';
 
@@ -55,13 +52,6 @@ export async function getSpending(
     selectMonthSpending(connection, year),
   );
   return summarizeSpending(entries, currency);
-}
-
-/** The visits whose local date is `day`, `YYYY-MM-DD`, newest first. */
-export function getDayVisits(diary: Diary, day: string): Promise<Visit[]> {
-  return diary.database.runExclusive(connection =>
-    selectVisits(connection, createDateCondition(day)),
-  );
 }
 
 /** The highest-ranked place that was visited in `year`. */

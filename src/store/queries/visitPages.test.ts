@@ -1,11 +1,9 @@
 import { seedPlace, seedVisit } from '../../../test/seed';
 import { openTestDiary, type TestDiary } from '../../../test/testDiary';
 import { VISIT_PAGE_SIZE } from '../../storage/repositories/visitPages';
-import {
-  getLatestPlaceVisit,
-  getVisitCountsByMonth,
-  getVisitPage,
-} from './visitPages';
+import { getVisitCountsByMonth } from './counts';
+import { getVisitPage } from './visitPages';
+import { getLatestPlaceVisit } from './visits';
 
 const MARCH = '2026-03-10T19:00:00-05:00';
 const MAY = '2026-05-10T19:00:00-05:00';

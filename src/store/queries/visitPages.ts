@@ -1,9 +1,6 @@
 import { matchPlaceNames } from '../../domain/searchPlaces';
 import { toSearchTerms } from '../../domain/text';
-import type { Visit } from '../../domain/visit';
 import {
-  selectLatestPlaceVisit,
-  selectVisitCountsByMonth,
   selectVisitPage,
   type VisitCursor,
   type VisitPage,
@@ -28,21 +25,5 @@ export function getVisitPage(
   const matches = matchPlaceNames(places, terms);
   return diary.database.runExclusive(connection =>
     selectVisitPage(connection, matches, cursor),
-  );
-}
-
-/** Keyed by `YYYY-MM`. */
-export function getVisitCountsByMonth(
-  diary: Diary,
-): Promise<Map<string, number>> {
-  return diary.database.runExclusive(selectVisitCountsByMonth);
-}
-
-export function getLatestPlaceVisit(
-  diary: Diary,
-  placeId: string,
-): Promise<Visit | null> {
-  return diary.database.runExclusive(connection =>
-    selectLatestPlaceVisit(connection, placeId),
   );
 }

@@ -8,7 +8,7 @@ import { VisitRow } from '../../../components/VisitRow';
 import type { Visit } from '../../../domain/visit';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { Diary } from '../../../store/diary';
-import { getDayVisits } from '../../../store/queries/stats';
+import { getDayVisits } from '../../../store/queries/visits';
 import { useVisitQuery } from '../../../store/useVisitQuery';
 import { SPACING } from '../../../theme/tokens';
 
