@@ -1,6 +1,6 @@
 import type { Person } from '../../domain/person';
 import type { SqlConnection } from '../../services/database';
-import { insertRows, selectRows } from '../sql';
+import { insertRows, selectRows, updateRow } from '../sql';
 
 /** In the order in which they were added. */
 export function selectPeople(connection: SqlConnection): Promise<Person[]> {
@@ -23,6 +23,14 @@ export function insertPeople(
       created_at: person.createdAt,
     })),
   );
+}
+
+export function updatePersonName(
+  connection: SqlConnection,
+  personId: string,
+  name: string,
+): Promise<void> {
+  return updateRow(connection, 'people', { id: personId, name });
 }
 
 /** Also removes the person from every visit. The visits stay. */

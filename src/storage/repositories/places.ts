@@ -155,6 +155,15 @@ export function updatePlaceRow(
   return updateRow(connection, 'places', toPlaceRow(place));
 }
 
+/** Leaves `updated_at` unchanged. */
+export function updatePlaceAreaName(
+  connection: SqlConnection,
+  placeId: string,
+  areaName: string | null,
+): Promise<void> {
+  return updateRow(connection, 'places', { id: placeId, area_name: areaName });
+}
+
 /** Also deletes the place's visits, media rows and list entries. Remove its rank first. */
 export async function deletePlaceRow(
   connection: SqlConnection,

@@ -1,7 +1,7 @@
 import { splitIntoChunks } from '../../domain/collections';
 import { areCoordinatesEqual } from '../../domain/geo';
 import type { Place, PlaceDraft } from '../../domain/place';
-import { updateRow } from '../../storage/sql';
+import { updatePlaceAreaName } from '../../storage/repositories/places';
 import { commitChange } from '../commitChange';
 import type { Diary } from '../diary';
 import { getAllPlaces } from '../selectors';
@@ -44,7 +44,7 @@ async function resolveAreas(
       );
     });
     for (const { id, areaName } of unchanged) {
-      await updateRow(connection, 'places', { id, area_name: areaName });
+      await updatePlaceAreaName(connection, id, areaName);
     }
     return { placeIds: unchanged.map(place => place.id) };
   });

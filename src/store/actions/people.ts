@@ -4,8 +4,8 @@ import { toMatchKey } from '../../domain/text';
 import {
   deletePersonRow,
   reassignPersonVisits,
+  updatePersonName,
 } from '../../storage/repositories/people';
-import { updateRow } from '../../storage/sql';
 import { commitChange, type Change, type Transaction } from '../commitChange';
 import type { Diary, DiaryData } from '../diary';
 import { getAllPlaces } from '../selectors';
@@ -53,7 +53,7 @@ export async function renamePerson(
     if (findDuplicatePerson(state, validName, personId)) {
       throw new Error(`Another person has the name "${validName}".`);
     }
-    await updateRow(connection, 'people', { id: personId, name: validName });
+    await updatePersonName(connection, personId, validName);
     return { people: true };
   });
 }
