@@ -1,24 +1,16 @@
 import type { AppIconName, ThemeName } from '../../domain/appearance';
-import { isProActive } from '../../domain/entitlement';
+import { assertPro } from '../assertPro';
 import type { Diary } from '../diary';
 import { updateSettings } from './settings';
-
-function assertUnlocked(diary: Diary, name: ThemeName | AppIconName): void {
-  const { entitlement } = diary.store.getState();
-  if (
-    name !== 'classic' &&
-    !isProActive(entitlement, diary.services.clock.now())
-  ) {
-    throw new Error(`Selecting "${name}" requires Pro.`);
-  }
-}
 
 /** Without Pro, rejects any theme but the default. */
 export async function changeTheme(
   diary: Diary,
   theme: ThemeName,
 ): Promise<void> {
-  assertUnlocked(diary, theme);
+  if (theme !== 'classic') {
+    assertPro(diary, 'themes');
+  }
   await updateSettings(diary, { theme });
 }
 
@@ -27,7 +19,9 @@ export async function changeAppIcon(
   diary: Diary,
   icon: AppIconName,
 ): Promise<void> {
-  assertUnlocked(diary, icon);
+  if (icon !== 'classic') {
+    assertPro(diary, 'icons');
+  }
   const previousIcon = diary.store.getState().settings.icon;
   await diary.services.appIcon.setIcon(icon);
   try {

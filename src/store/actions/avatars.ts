@@ -1,7 +1,7 @@
 import { v4 as createId } from 'uuid';
-import { isProActive } from '../../domain/entitlement';
 import type { Avatar } from '../../domain/place';
 import { updatePlaceRow } from '../../storage/repositories/places';
+import { assertPro } from '../assertPro';
 import { commitChange, type Change, type Transaction } from '../commitChange';
 import type { Diary } from '../diary';
 import { requirePlace } from '../selectors';
@@ -15,9 +15,6 @@ async function writeAvatar(
   placeId: string,
   avatar: Avatar | null,
 ): Promise<Change> {
-  if (avatar && !isProActive(state.entitlement, new Date(timestamp))) {
-    throw new Error(`Setting the avatar of placeId "${placeId}" requires Pro.`);
-  }
   const place = requirePlace(state, placeId);
   await updatePlaceRow(connection, { ...place, avatar, updatedAt: timestamp });
   return { placeIds: [placeId], removedFileNames: getAvatarFileNames(place) };
@@ -29,6 +26,7 @@ export async function setEmojiAvatar(
   placeId: string,
   emoji: string,
 ): Promise<void> {
+  assertPro(diary, 'avatars');
   await commitChange(diary, transaction =>
     writeAvatar(transaction, placeId, { kind: 'emoji', emoji }),
   );
@@ -43,6 +41,7 @@ export async function setPhotoAvatar(
   const { fileSystem, mediaProcessor } = diary.services;
   const temporaryPaths = [pickedPath];
   try {
+    assertPro(diary, 'avatars');
     const image = await mediaProcessor.resizeImage(
       pickedPath,
       AVATAR_MAX_EDGE_PIXELS,
