@@ -1,5 +1,6 @@
 import { inboxItemSchema, type InboxItem } from '../domain/inboxItem';
 import type { FileSystem } from '../services/files';
+import { discardFiles } from './discardFiles';
 
 export interface InboxFile {
   path: string;
@@ -56,5 +57,5 @@ export async function removeInboxFile(
   fileSystem: FileSystem,
   file: InboxFile,
 ): Promise<void> {
-  await Promise.allSettled([fileSystem.remove(file.path)]);
+  await discardFiles(fileSystem, [file.path]);
 }

@@ -1,4 +1,5 @@
 import type { FileSystem } from '../services/files';
+import { discardFiles } from './discardFiles';
 
 export function getMediaDirectory(fileSystem: FileSystem): string {
   return `${fileSystem.diaryDirectory}/media`;
@@ -17,7 +18,8 @@ export async function removeMediaFiles(
   fileSystem: FileSystem,
   fileNames: readonly string[],
 ): Promise<void> {
-  await Promise.allSettled(
-    fileNames.map(name => fileSystem.remove(getMediaPath(fileSystem, name))),
+  await discardFiles(
+    fileSystem,
+    fileNames.map(name => getMediaPath(fileSystem, name)),
   );
 }

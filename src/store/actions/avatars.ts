@@ -1,5 +1,6 @@
 import { v4 as createId } from 'uuid';
 import type { Avatar } from '../../domain/place';
+import { discardFiles } from '../../storage/discardFiles';
 import { updatePlaceRow } from '../../storage/repositories/places';
 import { assertPro } from '../assertPro';
 import { commitChange, type Change, type Transaction } from '../commitChange';
@@ -53,9 +54,7 @@ export async function setPhotoAvatar(
       return writeAvatar(transaction, placeId, { kind: 'photo', fileName });
     });
   } finally {
-    await Promise.allSettled(
-      temporaryPaths.map(path => fileSystem.remove(path)),
-    );
+    await discardFiles(fileSystem, temporaryPaths);
   }
 }
 

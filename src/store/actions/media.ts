@@ -1,6 +1,7 @@
 import { v4 as createId } from 'uuid';
 import type { Media } from '../../domain/visit';
 import type { PickedMedia } from '../../services/media';
+import { discardFiles } from '../../storage/discardFiles';
 import { getMediaDirectory, removeMediaFiles } from '../../storage/mediaFiles';
 import {
   countReferencedFiles,
@@ -68,9 +69,7 @@ export async function stageMedia(
     );
     return media;
   } finally {
-    await Promise.allSettled(
-      temporaryPaths.map(path => fileSystem.remove(path)),
-    );
+    await discardFiles(fileSystem, temporaryPaths);
   }
 }
 
@@ -79,10 +78,9 @@ export async function discardStagedMedia(
   diary: Diary,
   media: readonly Media[],
 ): Promise<void> {
-  await Promise.allSettled(
-    media
-      .filter(isStagedMedia)
-      .map(item => diary.services.fileSystem.remove(item.stagingDirectory)),
+  await discardFiles(
+    diary.services.fileSystem,
+    media.filter(isStagedMedia).map(item => item.stagingDirectory),
   );
 }
 

@@ -1,4 +1,5 @@
 import dayjs from 'dayjs';
+import { discardFiles } from '../../storage/discardFiles';
 import { createTemporaryDirectory } from '../../storage/temporaryFiles';
 import type { Diary } from '../diary';
 
@@ -20,7 +21,7 @@ export async function discardOutputFile(
   diary: Diary,
   { directory }: Pick<OutputFile, 'directory'>,
 ): Promise<void> {
-  await Promise.allSettled([diary.services.fileSystem.remove(directory)]);
+  await discardFiles(diary.services.fileSystem, [directory]);
 }
 
 /** Has `write` create `platemark-<subject>-<today>.<extension>`. A failure leaves no file behind. */

@@ -10,6 +10,7 @@ import {
   type BackupFileError,
   type ExtractedBackup,
 } from '../../storage/backupArchive';
+import { discardFiles } from '../../storage/discardFiles';
 import { replaceRowsWithDump } from '../../storage/dumpRows';
 import { getMediaDirectory } from '../../storage/mediaFiles';
 import { selectReferencedFileNames } from '../../storage/repositories/media';
@@ -30,9 +31,7 @@ export async function discardStagedBackup(
   diary: Diary,
   { stagingDirectory }: Pick<StagedBackup, 'stagingDirectory'>,
 ): Promise<void> {
-  await Promise.allSettled([
-    diary.services.fileSystem.remove(stagingDirectory),
-  ]);
+  await discardFiles(diary.services.fileSystem, [stagingDirectory]);
 }
 
 /** Extracts and validates `document` without changing the diary. Consumes the picked file. Rejects without Pro. */
@@ -59,7 +58,7 @@ export async function stageBackup(
     }
     return succeed({ ...extracted.value, stagingDirectory });
   } finally {
-    await Promise.allSettled([services.fileSystem.remove(document.path)]);
+    await discardFiles(services.fileSystem, [document.path]);
   }
 }
 
