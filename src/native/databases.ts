@@ -7,6 +7,7 @@ import SQLite, {
   type DatabaseParams,
   type SQLiteDatabase,
 } from 'react-native-sqlite-storage';
+import { cacheConnection } from '../services/cacheConnection';
 import {
   DIARY_DATABASE_NAME,
   GAZETTEER_DATABASE_NAME,
@@ -96,20 +97,6 @@ async function openGazetteer(): Promise<SqlConnection> {
         ? `~${GAZETTEER_DATABASE_NAME}`
         : `${ANDROID_GAZETTEER_DIRECTORY}/${GAZETTEER_DATABASE_NAME}`,
   });
-}
-
-/** Shares one connection between all calls. After a failure, the next call runs `open` again. */
-function cacheConnection(
-  open: () => Promise<SqlConnection>,
-): () => Promise<SqlConnection> {
-  let connection: Promise<SqlConnection> | null = null;
-  return () => {
-    connection ??= open().catch((error: unknown) => {
-      connection = null;
-      throw error;
-    });
-    return connection;
-  };
 }
 
 export const databases: Databases = {

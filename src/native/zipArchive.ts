@@ -6,6 +6,7 @@ import {
   unzip,
   zip,
 } from 'react-native-zip-archive';
+import { assertCompleteEntries } from '../domain/backup/archiveEntries';
 import type { ProgressListener, ZipArchive, ZipEntry } from '../services/files';
 import { fileSystem } from './fileSystem';
 import { getFileName } from './paths';
@@ -28,22 +29,6 @@ async function readSource(path: string): Promise<Source> {
 async function listEntries(archivePath: string): Promise<ZipEntry[]> {
   const entries = await listContents(archivePath);
   return entries.map(entry => ({ name: entry.path, byteCount: entry.size }));
-}
-
-/** iOS ignores write errors, so a resolved `zip` does not prove that the archive is complete. */
-async function verifyArchive(
-  archivePath: string,
-  expectedEntries: readonly ZipEntry[],
-): Promise<void> {
-  const entries = await listEntries(archivePath);
-  const byteCounts = new Map(
-    entries.map(entry => [entry.name, entry.byteCount]),
-  );
-  for (const { name, byteCount } of expectedEntries) {
-    if (byteCounts.get(name) !== byteCount) {
-      throw new Error(`${archivePath} lacks the complete entry ${name}.`);
-    }
-  }
 }
 
 /** Forwards the library's progress, which can decrease on Android, as an increasing fraction. */
@@ -81,8 +66,10 @@ export const zipArchive: ZipArchive = {
         () => zip(orderedPaths, archivePath, NO_COMPRESSION),
         onProgress,
       );
-      await verifyArchive(
+      // iOS ignores write errors, so a resolved `zip` does not prove that the archive is complete.
+      assertCompleteEntries(
         archivePath,
+        await listEntries(archivePath),
         sources.flatMap(source => source.entries),
       );
     } catch (error) {

@@ -1,8 +1,8 @@
 import {
+  assertCompleteEntries,
   readArchiveLayout,
   sumByteCounts,
   type ArchiveError,
-  type ArchiveLayout,
 } from '../domain/backup/archiveEntries';
 import { DUMP_FILE_NAME, type Dump } from '../domain/backup/dump';
 import { parseDump, type DumpError } from '../domain/backup/parseDump';
@@ -25,23 +25,6 @@ export interface ExtractedBackup {
   dump: Dump;
   /** Holds every file that `dump` refers to. */
   mediaDirectory: string;
-}
-
-/** iOS can ignore a write error, so the extracted sizes are compared with the archive's. */
-async function verifyExtractedFiles(
-  { fileSystem }: Services,
-  directory: string,
-  { files }: ArchiveLayout,
-): Promise<void> {
-  const entries = await fileSystem.listDirectory(directory);
-  const byteCounts = new Map(
-    entries.map(entry => [entry.name, entry.byteCount]),
-  );
-  for (const { name, byteCount } of files) {
-    if (byteCounts.get(name) !== byteCount) {
-      throw new Error(`${directory} lacks the complete file ${name}.`);
-    }
-  }
 }
 
 /** Validates the archive `document` and extracts it into the empty `targetDirectory`. */
@@ -72,7 +55,12 @@ export async function extractBackup(
   let dumpText: string;
   try {
     await zipArchive.extract(document.path, targetDirectory, onProgress);
-    await verifyExtractedFiles(services, mediaDirectory, layout.value);
+    // iOS can ignore a write error.
+    assertCompleteEntries(
+      mediaDirectory,
+      await fileSystem.listDirectory(mediaDirectory),
+      files,
+    );
     dumpText = await fileSystem.readText(`${mediaDirectory}/${DUMP_FILE_NAME}`);
   } catch {
     return fail('extractionFailed');

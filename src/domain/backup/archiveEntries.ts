@@ -14,7 +14,7 @@ interface FileEntry {
 
 export type ArchiveError = 'unsafeEntry' | 'notBackup' | 'tooLarge';
 
-export interface ArchiveLayout {
+interface ArchiveLayout {
   /** What precedes each file name: nothing, or `directory/` in a backup that was unzipped and zipped again. */
   prefix: string;
   dumpByteCount: number;
@@ -24,6 +24,22 @@ export interface ArchiveLayout {
 
 export function sumByteCounts(entries: readonly FileEntry[]): number {
   return entries.reduce((sum, entry) => sum + entry.byteCount, 0);
+}
+
+/** Throws unless `actual`, the content of the archive or directory at `path`, has each of `expected` at its full size. */
+export function assertCompleteEntries(
+  path: string,
+  actual: readonly FileEntry[],
+  expected: readonly FileEntry[],
+): void {
+  const byteCounts = new Map(
+    actual.map(entry => [entry.name, entry.byteCount]),
+  );
+  for (const { name, byteCount } of expected) {
+    if (byteCounts.get(name) !== byteCount) {
+      throw new Error(`${path} lacks the complete entry ${name}.`);
+    }
+  }
 }
 
 /** Checks the entries of a zip archive before anything is extracted. */

@@ -1,5 +1,6 @@
 import { searchPlaces } from '../../domain/searchPlaces';
-import type { Databases, SqlConnection } from '../../services/database';
+import { cacheConnection } from '../../services/cacheConnection';
+import type { Databases } from '../../services/database';
 import type { PlaceSearch } from '../../services/placeSearch';
 import { findAreaName } from './findAreaName';
 import { searchAreas } from './searchAreas';
@@ -9,15 +10,7 @@ import { searchAreas } from './searchAreas';
  * While it is unavailable, `search` returns saved places only and `findAreaName` rejects.
  */
 export function createPlaceSearch(databases: Databases): PlaceSearch {
-  let connectionPromise: Promise<SqlConnection> | null = null;
-
-  function getConnection(): Promise<SqlConnection> {
-    connectionPromise ??= databases.openGazetteer().catch((error: unknown) => {
-      connectionPromise = null;
-      throw error;
-    });
-    return connectionPromise;
-  }
+  const getConnection = cacheConnection(() => databases.openGazetteer());
 
   return {
     async search(query, savedPlaces, origin) {
