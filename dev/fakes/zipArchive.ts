@@ -1,5 +1,6 @@
 import { unzipSync, zipSync } from 'fflate';
 import type { ZipArchive, ZipEntry } from '../../src/services/files';
+import { getFileName } from '../../src/services/paths';
 
 export interface ByteStorage {
   readBytes(path: string): Promise<Uint8Array>;
@@ -18,8 +19,7 @@ export function createFflateZipArchive(storage: ByteStorage): ZipArchive {
       const filePaths = pathsBySource.flat();
       const bytesByName: Record<string, Uint8Array> = {};
       for (const [index, path] of filePaths.entries()) {
-        const name = path.slice(path.lastIndexOf('/') + 1);
-        bytesByName[name] = await storage.readBytes(path);
+        bytesByName[getFileName(path)] = await storage.readBytes(path);
         onProgress((index + 1) / filePaths.length);
       }
       await storage.writeBytes(archivePath, zipSync(bytesByName, { level: 1 }));

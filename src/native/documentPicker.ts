@@ -6,9 +6,10 @@ import {
   saveDocuments,
 } from '@react-native-documents/picker';
 import type { DocumentPicker } from '../services/files';
+import { getFileName, getParentDirectory } from '../services/paths';
 import { fileSystem } from './fileSystem';
+import { toFileUri, toPath } from './fileUri';
 import { moveToCache } from './moveToCache';
-import { getFileName, getParentDirectory, toFileUri, toPath } from './paths';
 
 /** The provider's file name can be absent, or invalid as a path segment. */
 const LOCAL_FILE_NAME = 'document';

@@ -18,7 +18,8 @@ import {
 import { toUint8Array } from 'js-base64';
 import { Platform } from 'react-native';
 import type { FileSystem } from '../services/files';
-import { getParentDirectory, toFileUri } from './paths';
+import { getParentDirectory } from '../services/paths';
+import { toFileUri } from './fileUri';
 import { isStrayCacheEntry } from './strayFiles';
 
 const APP_GROUP_ID = 'group.app.platemark';

@@ -2,8 +2,8 @@ import { launchImageLibrary, type Asset } from 'react-native-image-picker';
 import { fail, succeed } from '../domain/result';
 import type { MediaPicker, PickedMedia } from '../services/media';
 import { fileSystem } from './fileSystem';
+import { toPath } from './fileUri';
 import { moveToCache } from './moveToCache';
-import { toPath } from './paths';
 import { IMAGE_PICKER_FILE_PREFIX } from './strayFiles';
 
 async function toPickedMedia({ uri, duration }: Asset): Promise<PickedMedia> {

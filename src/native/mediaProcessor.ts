@@ -4,7 +4,7 @@ import { PixelRatio, Platform } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 import type { MediaProcessor } from '../services/media';
 import { fileSystem } from './fileSystem';
-import { toFileUri, toPath } from './paths';
+import { toFileUri, toPath } from './fileUri';
 
 const JPEG_QUALITY_PERCENT = 85;
 

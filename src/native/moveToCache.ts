@@ -1,6 +1,6 @@
 import { v4 as createUuid } from 'uuid';
+import { getFileName } from '../services/paths';
 import { fileSystem } from './fileSystem';
-import { getFileName } from './paths';
 
 /** Moves a library's temporary file to a unique path in `cacheDirectory`, keeping its extension. */
 export async function moveToCache(sourcePath: string): Promise<string> {

@@ -1,6 +1,6 @@
 import Share, { type ShareOptions } from 'react-native-share';
 import type { ShareSheet } from '../services/files';
-import { toFileUri } from './paths';
+import { toFileUri } from './fileUri';
 
 async function openShareSheet(options: ShareOptions): Promise<boolean> {
   const result = await Share.open({ ...options, failOnCancel: false });

@@ -8,8 +8,8 @@ import {
 } from 'react-native-zip-archive';
 import { assertCompleteEntries } from '../domain/backup/archiveEntries';
 import type { ProgressListener, ZipArchive, ZipEntry } from '../services/files';
+import { getFileName } from '../services/paths';
 import { fileSystem } from './fileSystem';
-import { getFileName } from './paths';
 
 interface Source {
   path: string;

@@ -1,13 +1,9 @@
 import { v4 as createUuid } from 'uuid';
 import type { FileSystem } from '../../../src/services/files';
+import { getFileName, getParentDirectory } from '../../../src/services/paths';
 import { useDeviceSettings } from '../device/settings';
 import { toBlob } from './toBlob';
-import {
-  getFileName,
-  getParentPath,
-  isWithinPath,
-  type Volume,
-} from './volume';
+import { isWithinPath, type Volume } from './volume';
 
 export const DIARY_DIRECTORY = '/documents/diary';
 export const INBOX_DIRECTORY = '/shared/inbox';
@@ -34,7 +30,7 @@ export function createFileSystem(volume: Volume): FileSystem {
   const displayUris = new WeakMap<Uint8Array, string>();
 
   function assertWritable(path: string): void {
-    const parentPath = getParentPath(path);
+    const parentPath = getParentDirectory(path);
     if (parentPath !== CACHE_DIRECTORY && !volume.entries.has(parentPath)) {
       throw new Error(`ENOENT: no directory at ${parentPath}`);
     }
@@ -68,7 +64,7 @@ export function createFileSystem(volume: Volume): FileSystem {
     listDirectory: directoryPath =>
       readAsync(() =>
         [...volume.entries]
-          .filter(([path]) => getParentPath(path) === directoryPath)
+          .filter(([path]) => getParentDirectory(path) === directoryPath)
           .map(([path, entry]) => ({
             name: getFileName(path),
             path,
@@ -97,7 +93,7 @@ export function createFileSystem(volume: Volume): FileSystem {
     remove: path => volume.remove(path),
     async removeStrayFiles() {
       for (const [path, entry] of [...volume.entries]) {
-        if (entry && getParentPath(path) === CACHE_DIRECTORY) {
+        if (entry && getParentDirectory(path) === CACHE_DIRECTORY) {
           await volume.remove(path);
         }
       }

@@ -1,9 +1,10 @@
 import type { ShareSheet } from '../../../src/services/files';
+import { getFileName } from '../../../src/services/paths';
 import type { SharedFile } from '../device/controls';
 import { recordEvent } from '../device/records';
 import { useDeviceSettings } from '../device/settings';
 import { toBlob } from './toBlob';
-import { getFileName, type Volume } from './volume';
+import type { Volume } from './volume';
 
 export interface PreviewShareSheet extends ShareSheet {
   getSharedFiles(): SharedFile[];

@@ -1,4 +1,5 @@
 import { clear, createStore, delMany, entries, setMany } from 'idb-keyval';
+import { getParentDirectory } from '../../../src/services/paths';
 import { STORAGE_PREFIX } from '../device/scenario';
 
 /** A file's bytes, or null for a directory. */
@@ -19,14 +20,6 @@ export interface Volume {
   runBatch(task: () => Promise<void>): Promise<void>;
   /** Erases the disk. Later writes are not persisted, so the caller must reload. */
   erase(): Promise<void>;
-}
-
-export function getParentPath(path: string): string {
-  return path.slice(0, path.lastIndexOf('/'));
-}
-
-export function getFileName(path: string): string {
-  return path.slice(path.lastIndexOf('/') + 1);
 }
 
 export function isWithinPath(path: string, rootPath: string): boolean {
@@ -52,10 +45,10 @@ export async function openVolume(): Promise<Volume> {
 
     async write(path, entry) {
       const changes: [string, VolumeEntry][] = [[path, entry]];
-      let parentPath = getParentPath(path);
+      let parentPath = getParentDirectory(path);
       while (parentPath && !entriesByPath.has(parentPath)) {
         changes.push([parentPath, null]);
-        parentPath = getParentPath(parentPath);
+        parentPath = getParentDirectory(parentPath);
       }
       changes.forEach(change => entriesByPath.set(...change));
       if (isWriteThrough) {

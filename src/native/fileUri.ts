@@ -6,11 +6,3 @@ export function toFileUri(path: string): string {
 export function toPath(fileUri: string): string {
   return decodeURIComponent(fileUri.replace(/^file:\/\//, ''));
 }
-
-export function getFileName(path: string): string {
-  return path.slice(path.lastIndexOf('/') + 1);
-}
-
-export function getParentDirectory(path: string): string {
-  return path.slice(0, path.lastIndexOf('/'));
-}

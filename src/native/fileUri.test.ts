@@ -1,4 +1,4 @@
-import { toFileUri, toPath } from './paths';
+import { toFileUri, toPath } from './fileUri';
 
 test('encodes the characters that would end the path of a URI', () => {
   expect(toFileUri('/cache/top #1? 100%.png')).toBe(
