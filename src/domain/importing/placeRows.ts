@@ -1,6 +1,6 @@
 import { isPresent } from '../collections';
 import type { Coordinates } from '../geo';
-import { memoizeByText } from '../memoizeByText';
+import { memoizeByText } from '../memoize';
 import {
   MAX_AREA_NAME_LENGTH,
   MAX_PLACE_NAME_LENGTH,

@@ -1,5 +1,5 @@
 import { findBuiltInCuisine } from '../cuisines';
-import { memoizeByText } from '../memoizeByText';
+import { memoizeByText } from '../memoize';
 import {
   MAX_CUISINE_LENGTH,
   PRICES,
