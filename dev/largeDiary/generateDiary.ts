@@ -1,3 +1,4 @@
+import { MS_PER_DAY } from '../../src/domain/calendar';
 import type { Comparison } from '../../src/domain/comparison';
 import type { Person } from '../../src/domain/person';
 import type { PlaceRecord } from '../../src/domain/place';
@@ -7,8 +8,9 @@ import {
   createRandom,
   getCyclicItem,
   pickItem,
+  shuffleItems,
   type Random,
-} from '../sampleDiary/random';
+} from '../random';
 import {
   generateId,
   generateNote,
@@ -27,8 +29,7 @@ import {
 export const LARGE_PLACE_COUNT = 5000;
 export const VISITS_PER_PLACE = 4;
 
-const DAY_MS = 24 * 60 * 60 * 1000;
-const HISTORY_MS = 10 * 365 * DAY_MS;
+const HISTORY_MS = 10 * 365 * MS_PER_DAY;
 const PLACES_PER_PERSON = 50;
 const PLACES_PER_LIST = 100;
 const COMPARISONS_PER_RANK = 8;
@@ -48,13 +49,6 @@ function generateItems<Item>(
   generateItem: (index: number) => Item,
 ): Item[] {
   return Array.from({ length }, (_, index) => generateItem(index));
-}
-
-function shuffleItems<Item>(random: Random, items: readonly Item[]): Item[] {
-  return items
-    .map(item => ({ item, key: random() }))
-    .sort((first, second) => first.key - second.key)
-    .map(({ item }) => item);
 }
 
 function generatePhoto(random: Random): Media {
@@ -105,7 +99,7 @@ export function generateDiary(
   const random = createRandom(seed);
   const getTimestamp = (fraction: number) =>
     new Date(
-      now.getTime() - DAY_MS - (1 - fraction) * HISTORY_MS,
+      now.getTime() - MS_PER_DAY - (1 - fraction) * HISTORY_MS,
     ).toISOString();
   const createdAt = getTimestamp(0);
   const createName = (names: string[], index: number) =>

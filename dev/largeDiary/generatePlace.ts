@@ -1,7 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 import { BUILT_IN_CUISINES } from '../../src/domain/cuisines';
 import { CATEGORIES, PRICES, type PlaceRecord } from '../../src/domain/place';
-import { getCyclicItem, pickItem, type Random } from '../sampleDiary/random';
+import { getCyclicItem, pickItem, type Random } from '../random';
 import type { City, Language } from './vocabulary';
 
 const CITY_RADIUS_DEGREES = 0.09;

@@ -2,12 +2,12 @@ import type { Media } from '../../src/domain/visit';
 import type { Services } from '../../src/services/services';
 import { getMediaPath } from '../../src/storage/mediaFiles';
 import type { Volume } from '../preview/services/volume';
+import { getCyclicItem } from '../random';
 import {
   createDishRenderer,
   IMAGE_SIZE,
 } from '../sampleDiary/images/dishRenderer';
 import { FOODS, type FoodName } from '../sampleDiary/images/foods';
-import { getCyclicItem } from '../sampleDiary/random';
 import { generateDiary, LARGE_PLACE_COUNT } from './generateDiary';
 import { writeGeneratedDiary } from './writeGeneratedDiary';
 

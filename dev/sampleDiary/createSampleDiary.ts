@@ -2,6 +2,7 @@ import dayjs, { type Dayjs } from 'dayjs';
 import type { Category, Price } from '../../src/domain/place';
 import { toVisitDate } from '../../src/domain/visitDate';
 import { DEFAULT_COORDINATES } from '../fakes/geolocation';
+import { createRandom, pickItem, type Random } from '../random';
 import type { DiarySeed, PlaceSeed, VisitSeed } from './diarySeed';
 import type { FoodName } from './images/foods';
 import { MENUS } from './menus';
@@ -14,7 +15,6 @@ import {
   WANT_PLACE_ROWS,
   type PlaceRow,
 } from './places';
-import { createRandom, pickItem, type Random } from './random';
 
 const HISTORY_DAY_COUNT = 730;
 const MAX_PHOTO_COUNT = 3;

@@ -1,5 +1,5 @@
 import { Base64 } from 'js-base64';
-import { createRandom, getCyclicItem } from '../random';
+import { createRandom, getCyclicItem } from '../../random';
 import { ART_URLS, type ArtName } from './artUrls';
 import { HEIGHT, WIDTH } from './drawing';
 import { FOODS, type Food, type FoodName } from './foods';

@@ -1,4 +1,4 @@
-import type { Random } from '../random';
+import type { Random } from '../../random';
 import { fillCircle, HEIGHT, WIDTH, type Context } from './drawing';
 
 function drawWood(context: Context, random: Random): void {

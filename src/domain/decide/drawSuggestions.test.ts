@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { createRandom } from '../../../dev/sampleDiary/random';
+import { createRandom } from '../../../dev/random';
 import { createDecideContext } from '../../../test/createDecideContext';
 import { createPlace } from '../../../test/createPlace';
 import { WICKER_PARK } from '../../../test/seed';

@@ -3,7 +3,7 @@ export type Random = () => number;
 
 const MODULUS = 2 ** 31 - 1;
 
-/** The Park-Miller generator, so that the sample diary is the same on every load. */
+/** The Park-Miller generator, so that one `seed` always gives the same sequence. */
 export function createRandom(seed: number): Random {
   let state = ((seed + 1) * 987_654_321) % MODULUS;
   return () => {
@@ -23,4 +23,14 @@ export function getCyclicItem<Item>(items: readonly Item[], index: number) {
 
 export function pickItem<Item>(random: Random, items: readonly Item[]): Item {
   return getCyclicItem(items, Math.floor(random() * items.length));
+}
+
+export function shuffleItems<Item>(
+  random: Random,
+  items: readonly Item[],
+): Item[] {
+  return items
+    .map(item => ({ item, key: random() }))
+    .sort((first, second) => first.key - second.key)
+    .map(({ item }) => item);
 }
