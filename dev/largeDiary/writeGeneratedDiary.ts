@@ -1,15 +1,8 @@
 import type { Services } from '../../src/services/services';
 import { runTransaction } from '../../src/storage/database';
-import { insertLists } from '../../src/storage/repositories/lists';
-import { insertPeople } from '../../src/storage/repositories/people';
-import { insertPlaces } from '../../src/storage/repositories/places';
+import { insertDiaryRecords } from '../../src/storage/dumpRows';
 import { updateAllPlaceSummaries } from '../../src/storage/repositories/placeSummaries';
-import {
-  insertComparisons,
-  insertRanks,
-} from '../../src/storage/repositories/ranking';
 import { writeSettings } from '../../src/storage/repositories/settings';
-import { insertVisits } from '../../src/storage/repositories/visits';
 import { openDiary } from '../../src/store/openDiary';
 import type { GeneratedDiary } from './generateDiary';
 import { HOME_CITY } from './vocabulary';
@@ -25,12 +18,7 @@ export async function writeGeneratedDiary(
   }
   await result.value.database.runExclusive(connection =>
     runTransaction(connection, async () => {
-      await insertPlaces(connection, generated.places);
-      await insertRanks(connection, generated.ranking, 0);
-      await insertComparisons(connection, generated.comparisons);
-      await insertPeople(connection, generated.people);
-      await insertVisits(connection, generated.visits);
-      await insertLists(connection, generated.lists);
+      await insertDiaryRecords(connection, generated);
       await updateAllPlaceSummaries(connection);
       await writeSettings(connection, {
         hasCompletedOnboarding: true,

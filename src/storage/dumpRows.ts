@@ -51,6 +51,24 @@ export async function selectDump(
   };
 }
 
+type DiaryRecords = Pick<
+  Dump,
+  'places' | 'ranking' | 'comparisons' | 'people' | 'visits' | 'lists'
+>;
+
+/** The tables must be empty. */
+export async function insertDiaryRecords(
+  connection: SqlConnection,
+  records: DiaryRecords,
+): Promise<void> {
+  await insertPlaces(connection, records.places);
+  await insertRanks(connection, records.ranking, 0);
+  await insertComparisons(connection, records.comparisons);
+  await insertPeople(connection, records.people);
+  await insertVisits(connection, records.visits);
+  await insertLists(connection, records.lists);
+}
+
 /** Replaces the diary's rows with those of `dump`, which becomes the last backup. Needs a transaction. */
 export async function replaceRowsWithDump(
   connection: SqlConnection,
@@ -59,12 +77,7 @@ export async function replaceRowsWithDump(
   for (const table of PARENT_TABLES) {
     await connection.execute(`DELETE FROM ${table}`);
   }
-  await insertPlaces(connection, dump.places);
-  await insertRanks(connection, dump.ranking, 0);
-  await insertComparisons(connection, dump.comparisons);
-  await insertPeople(connection, dump.people);
-  await insertVisits(connection, dump.visits);
-  await insertLists(connection, dump.lists);
+  await insertDiaryRecords(connection, dump);
   await writeSettings(connection, {
     ...dump.settings,
     lastBackupAt: dump.createdAt,
