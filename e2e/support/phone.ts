@@ -1,7 +1,7 @@
 import type { FileChooser, JSHandle, Locator, Page } from '@playwright/test';
 import type {
   PreviewControls,
-  SharedPlace,
+  ShareFields,
 } from '../../dev/preview/device/controls';
 import type { DeviceRecords } from '../../dev/preview/device/records';
 import type { DeviceSettings } from '../../dev/preview/device/settings';
@@ -10,7 +10,7 @@ import type { DiarySeed } from '../../dev/sampleDiary/diarySeed';
 import type { ProPlan } from '../../src/domain/entitlement';
 
 /** The time at which the clock stands unless a test sets `fixedTime`. */
-export const DEFAULT_TIME = '2027-01-15T19:30:00-06:00';
+const DEFAULT_TIME = '2027-01-15T19:30:00-06:00';
 
 const LONG_PRESS_DURATION_MS = 800;
 
@@ -82,7 +82,7 @@ export class Phone {
   }
 
   /** Shares from a maps app. A closed app stays closed. */
-  async sharePlace(place: SharedPlace): Promise<void> {
+  async sharePlace(place: ShareFields): Promise<void> {
     const controls = await this.getControls();
     await controls.evaluate((phone, value) => phone.sharePlace(value), place);
   }

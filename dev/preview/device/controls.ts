@@ -1,4 +1,4 @@
-import type { PlaceStatus } from '../../../src/domain/place';
+import type { InboxItem } from '../../../src/domain/inboxItem';
 import type { DiarySeed } from '../../sampleDiary/diarySeed';
 import type { FakeBilling } from '../../fakes/billing';
 import type { DeviceRecords } from './records';
@@ -7,16 +7,9 @@ import type { DeviceSettings } from './settings';
 export const LOG_VISIT_URL = 'platemark://log-visit';
 
 /** The fields that the native share sheet collects. */
-export interface SharedPlace {
-  name?: string;
-  status?: PlaceStatus;
-  note?: string;
-  text?: string;
-  url?: string;
-  subject?: string;
-  lat?: number;
-  lng?: number;
-}
+export type ShareFields = Partial<
+  Omit<InboxItem, 'version' | 'id' | 'sharedAt'>
+>;
 
 export interface SharedFile {
   name: string;
@@ -39,7 +32,7 @@ export interface PreviewControls {
   /** Delivers `url` to the app, as a cold start if the app is closed. */
   openLink(url: string): Promise<void>;
   /** Writes an inbox file as the native share sheet does. A running app then enters the foreground. */
-  sharePlace(place: SharedPlace): Promise<void>;
+  sharePlace(place: ShareFields): Promise<void>;
   /** Writes `text` into the inbox unchanged, without notifying the app. */
   writeInboxFile(fileName: string, text: string): Promise<void>;
   /** Erases the app's files but keeps the store's purchases, then reloads. */

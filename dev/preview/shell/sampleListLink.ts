@@ -1,17 +1,23 @@
-import { Base64 } from 'js-base64';
-import { deflate } from 'pako';
-
-const PAYLOAD = {
-  v: 1,
-  name: 'Theo’s taco crawl',
-  places: [
-    { n: 'Tacos Centella', lat: 41.8579, lng: -87.6691, c: ['Mexican'], p: 1 },
-    { n: 'La Trompeta', lat: 41.9172, lng: -87.6975, c: ['Mexican'], p: 2 },
-    { n: 'Churro Eclipse', lat: 41.8562, lng: -87.6563, c: ['Dessert'], p: 1 },
-  ],
-};
-
-const bytes = deflate(JSON.stringify(PAYLOAD));
+import { encodeListLink } from '../../../src/domain/encodeListLink';
 
 /** A list link as a friend's copy of the app would send it. */
-export const SAMPLE_LIST_LINK = `platemark://list?d=${Base64.fromUint8Array(bytes, true)}`;
+export const SAMPLE_LIST_LINK = encodeListLink('Theo’s taco crawl', [
+  {
+    name: 'Tacos Centella',
+    location: { lat: 41.8579, lng: -87.6691 },
+    cuisines: ['Mexican'],
+    price: 1,
+  },
+  {
+    name: 'La Trompeta',
+    location: { lat: 41.9172, lng: -87.6975 },
+    cuisines: ['Mexican'],
+    price: 2,
+  },
+  {
+    name: 'Churro Eclipse',
+    location: { lat: 41.8562, lng: -87.6563 },
+    cuisines: ['Dessert'],
+    price: 1,
+  },
+]).url;
