@@ -23,7 +23,7 @@ import {
 export const TEST_NOW = new Date('2027-01-10T18:00:00Z');
 
 /** Relative to the repository root, where Jest and the benchmark run. */
-const GAZETTEER_PATH = path.resolve(
+export const GAZETTEER_PATH = path.resolve(
   'assets/gazetteer',
   GAZETTEER_DATABASE_NAME,
 );

@@ -1,20 +1,6 @@
-import { createPlaceDraft, type Place } from './place';
+import { createPlace } from '../../test/createPlace';
+import type { Place } from './place';
 import { searchPlaces } from './searchPlaces';
-
-function createPlace(name: string, fields: Partial<Place> = {}): Place {
-  return {
-    ...createPlaceDraft({ name }),
-    id: name,
-    avatar: null,
-    createdAt: '2026-01-01T12:00:00.000Z',
-    updatedAt: '2026-01-01T12:00:00.000Z',
-    visitCount: 0,
-    lastVisitDate: null,
-    personIds: [],
-    cover: null,
-    ...fields,
-  };
-}
 
 function searchNames(places: Place[], query: string): string[] {
   return searchPlaces(places, query).map(place => place.name);

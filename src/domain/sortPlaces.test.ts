@@ -1,22 +1,8 @@
-import { createPlaceDraft, type Place } from './place';
+import { createPlace } from '../../test/createPlace';
+import type { Place } from './place';
 import { sortByDateAdded, sortByDistance } from './sortPlaces';
 
 const ORIGIN = { lat: 41.9, lng: -87.66 };
-
-function createPlace(name: string, fields: Partial<Place> = {}): Place {
-  return {
-    ...createPlaceDraft({ name }),
-    id: name,
-    avatar: null,
-    createdAt: '2026-01-01T12:00:00.000Z',
-    updatedAt: '2026-01-01T12:00:00.000Z',
-    visitCount: 0,
-    lastVisitDate: null,
-    personIds: [],
-    cover: null,
-    ...fields,
-  };
-}
 
 const getNames = (places: Place[]) => places.map(place => place.name);
 

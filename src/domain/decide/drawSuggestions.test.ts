@@ -59,34 +59,17 @@ it('fills only the remaining cards with places visited in the last 14 days', () 
 });
 
 it('shows every place once before it repeats one', () => {
-  const candidates = createCandidates([
-    'A',
-    'B',
-    'C',
-    'D',
-    'E',
-    'F',
-    'G',
-    'H',
-    'I',
-  ]);
+  const names = ['A', 'B', 'C', 'D', 'E', 'F', 'G', 'H', 'I'];
+  const candidates = createCandidates(names);
   const random = createRandom(1);
 
   const first = drawSuggestions(candidates, EMPTY_DRAW, NOW, random);
   const second = drawSuggestions(candidates, first, NOW, random);
   const third = drawSuggestions(candidates, second, NOW, random);
 
-  expect([first, second, third].flatMap(draw => draw.placeIds).sort()).toEqual([
-    'A',
-    'B',
-    'C',
-    'D',
-    'E',
-    'F',
-    'G',
-    'H',
-    'I',
-  ]);
+  expect([first, second, third].flatMap(draw => draw.placeIds).sort()).toEqual(
+    names,
+  );
 });
 
 it('replaces the visible cards after every place has been shown', () => {

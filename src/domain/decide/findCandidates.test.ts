@@ -97,8 +97,8 @@ describe('findNarrowestFilter', () => {
   it('prefers a filter whose removal adds a match', () => {
     const context = createDecideContext([
       createPlace('Distant', { cuisines: ['Pizza'], price: 1 }),
-      createPlace('Dear', { price: 4, location: WICKER_PARK }),
-      createPlace('Dearer', { price: 4, location: WICKER_PARK }),
+      createPlace('Expensive 1', { price: 4, location: WICKER_PARK }),
+      createPlace('Expensive 2', { price: 4, location: WICKER_PARK }),
     ]);
     const filters = {
       ...NEW,

@@ -1,30 +1,15 @@
 import { readFileSync } from 'node:fs';
-import path from 'node:path';
+import { createPlace } from '../../../test/createPlace';
+import { GAZETTEER_PATH } from '../../../test/nodeServices';
 import { openSqliteConnection } from '../../../test/sqliteConnection';
 import type { Coordinates } from '../../domain/geo';
-import { createPlaceDraft, type Place } from '../../domain/place';
-import { GAZETTEER_DATABASE_NAME } from '../../services/database';
 import { NAME_TIERS, toAreaKey } from './format';
 import { createPlaceSearch } from './placeSearch';
 import { searchAreas } from './searchAreas';
 
-const GAZETTEER_PATH = path.join(
-  __dirname,
-  '../../../assets/gazetteer',
-  GAZETTEER_DATABASE_NAME,
-);
 const SOHO = { lat: 51.5136, lng: -0.134 };
-const SAVED_PLACE: Place = {
-  ...createPlaceDraft({ name: 'Soho Diner' }),
-  id: 'soho-diner',
-  avatar: null,
-  createdAt: '2026-01-01T12:00:00.000Z',
-  updatedAt: '2026-01-01T12:00:00.000Z',
-  visitCount: 0,
-  lastVisitDate: null,
-  personIds: [],
-  cover: null,
-};
+
+const SAVED_PLACE = createPlace('Soho Diner');
 
 const connection = openSqliteConnection(GAZETTEER_PATH, { readonly: true });
 afterAll(() => connection.close());
