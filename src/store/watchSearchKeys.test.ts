@@ -4,7 +4,6 @@ import { searchPlaces } from '../domain/searchPlaces';
 import { getAllPlaces } from './selectors';
 import { watchSearchKeys } from './watchSearchKeys';
 
-beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.restoreAllMocks());
 
 it('normalizes a new place before the first search', async () => {

@@ -27,7 +27,7 @@ beforeEach(async () => {
   diary = await openFullDiary();
 });
 
-async function makeBackup() {
+async function createValidBackup() {
   return requireValue(await createBackup(diary, ignoreProgress));
 }
 
@@ -78,7 +78,7 @@ describe('createBackup', () => {
     const readText = jest.spyOn(fileSystem, 'readText');
     const readBytes = jest.spyOn(fileSystem, 'readBytes');
 
-    await makeBackup();
+    await createValidBackup();
 
     expect([...readText.mock.calls, ...readBytes.mock.calls]).toEqual([]);
   });
@@ -107,11 +107,11 @@ describe('createBackup', () => {
       .spyOn(diary.services.zipArchive, 'create')
       .mockRejectedValue(new Error('ENOSPC'));
 
-    await expect(makeBackup()).rejects.toThrow('ENOSPC');
+    await expect(createValidBackup()).rejects.toThrow('ENOSPC');
     expect(listCachedFiles(diary)).toEqual([]);
   });
 
-  it('is whole when a place is deleted while it runs', async () => {
+  it('is complete when a place is deleted while it runs', async () => {
     const { files } = await readSnapshot(diary);
     let deletion: Promise<void> | undefined;
 
@@ -136,7 +136,7 @@ describe('a diary with missing media files', () => {
   it('reports what the backup leaves out', async () => {
     await removeMediaFilesMatching(/\.mov$|-avatar/);
 
-    expect((await makeBackup()).omittedMedia).toEqual([
+    expect((await createValidBackup()).omittedMedia).toEqual([
       { kind: 'video', placeId: getPlaceId('Fig & Tinder') },
       { kind: 'avatar', placeId: getPlaceId('Кафе Ёлка') },
     ]);
@@ -171,7 +171,7 @@ describe.each(['shareSheet', 'files'] as const)(
     }
 
     it('sets lastBackupAt', async () => {
-      await deliverBackup(diary, await makeBackup(), destination);
+      await deliverBackup(diary, await createValidBackup(), destination);
 
       expect(getLastBackupAt()).toBe(TEST_NOW.toISOString());
     });
@@ -181,7 +181,7 @@ describe.each(['shareSheet', 'files'] as const)(
       jest.spyOn(shareSheet, 'shareFiles').mockResolvedValue(false);
       jest.spyOn(documentPicker, 'saveDocument').mockResolvedValue(false);
 
-      await deliverBackup(diary, await makeBackup(), destination);
+      await deliverBackup(diary, await createValidBackup(), destination);
 
       expect(getLastBackupAt()).toBeNull();
     });
@@ -189,7 +189,7 @@ describe.each(['shareSheet', 'files'] as const)(
 );
 
 it('keeps a shared archive for the receiving app', async () => {
-  await deliverBackup(diary, await makeBackup(), 'shareSheet');
+  await deliverBackup(diary, await createValidBackup(), 'shareSheet');
 
   expect(listCachedFiles(diary)).toEqual([
     expect.stringMatching(/^platemark-backup-[\d-]+\.zip$/),
@@ -197,13 +197,13 @@ it('keeps a shared archive for the receiving app', async () => {
 });
 
 it('removes a saved archive', async () => {
-  await deliverBackup(diary, await makeBackup(), 'files');
+  await deliverBackup(diary, await createValidBackup(), 'files');
 
   expect(listCachedFiles(diary)).toEqual([]);
 });
 
 it.each(FAULT_MODES)(
-  'leaves the diary whole after the fault "%s" in each write of a backup',
+  'leaves the diary unchanged after the fault "%s" in each write of a backup',
   async mode => {
     const writes = await expectAtomicAction(
       mode,

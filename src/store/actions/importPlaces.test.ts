@@ -168,7 +168,7 @@ Fig,40,2,Second,google:1,8d0c1b0e-6f6a-4b5e-9a51-0c1f6f1f0e02`;
   });
 });
 
-describe('what carries over', () => {
+describe('imported details', () => {
   it('appends to the list of the same name', async () => {
     const savedId = await seedPlace(diary, 'Oak');
     await createList(diary, 'Date night', [savedId]);

@@ -120,7 +120,7 @@ it('keeps a share whose write fails', async () => {
   expect(await listInboxFileNames(diary)).toEqual(['a.json']);
 });
 
-it('leaves a half-written file alone', async () => {
+it('ignores a partially written file', async () => {
   await writeInboxFile(diary, 'a.tmp', '{"version":1,');
 
   const outcome = await mergeInbox(diary);
@@ -134,10 +134,15 @@ describe.each(['{"version":1,', '{"version":2}', ''])(
   content => {
     beforeEach(() => writeInboxFile(diary, 'a.json', content));
 
-    it('is kept and reported once', async () => {
+    it('is reported once', async () => {
       const outcomes = [await mergeInbox(diary), await mergeInbox(diary)];
 
       expect(outcomes.map(outcome => outcome.unreadableCount)).toEqual([1, 0]);
+    });
+
+    it('is kept under another name', async () => {
+      await mergeInbox(diary);
+
       expect(await listInboxFileNames(diary)).toEqual(['a.json.unreadable']);
     });
 

@@ -172,8 +172,6 @@ describe('importList', () => {
   });
 
   it('resolves the areas afterwards', async () => {
-    diary.store.setState({ isOnline: true });
-
     await importList(diary, { name: 'Crawl', places: [TACOS] });
     await jest.advanceTimersByTimeAsync(0);
 

@@ -85,14 +85,21 @@ describe('addPlace', () => {
 });
 
 describe('updatePlace', () => {
-  it('clears the rank but keeps the visits when Been becomes Want', async () => {
+  it('clears the rank when Been becomes Want', async () => {
     const placeId = await seedRankedPlace(diary, 'First');
     await seedRankedPlace(diary, 'Second');
-    await seedVisit(diary, placeId);
 
     await updatePlace(diary, placeId, { status: 'want' });
 
     expect(getRankedNames(diary)).toEqual(['Second']);
+  });
+
+  it('keeps the visits when Been becomes Want', async () => {
+    const placeId = await seedRankedPlace(diary, 'Osteria');
+    await seedVisit(diary, placeId);
+
+    await updatePlace(diary, placeId, { status: 'want' });
+
     expect(getPlace(diary, placeId).visitCount).toBe(1);
   });
 

@@ -106,7 +106,7 @@ it('ends with only the backup’s files when both diaries have the same file nam
   );
 });
 
-it('brings back files that the diary had lost', async () => {
+it('restores files that are missing from the diary', async () => {
   const expected = await readSnapshot(source);
   (await listMediaPaths(source)).forEach(path => fs.rmSync(path));
 
@@ -168,26 +168,29 @@ it('rejects without Pro', async () => {
   ).rejects.toThrow('requires Pro');
 });
 
-describe.each(FAULT_MODES)('the fault "%s" in each write', mode => {
-  const prepareRestore = (diary: TestDiary) => () =>
-    restoreArchive(diary, archive);
+describe.each(FAULT_MODES)(
+  'a restore with the fault "%s" in each write',
+  mode => {
+    const prepareRestore = (diary: TestDiary) => () =>
+      restoreArchive(diary, archive);
 
-  it('leaves a whole diary when the diaries share file names', async () => {
-    const target = await openDivergedDiary();
+    it('is atomic when the diaries share file names', async () => {
+      const target = await openDivergedDiary();
 
-    expect(await expectAtomicAction(mode, target, prepareRestore)).toContain(
-      'execute COMMIT',
-    );
-  });
+      expect(await expectAtomicAction(mode, target, prepareRestore)).toContain(
+        'execute COMMIT',
+      );
+    });
 
-  it('leaves a whole diary when the diaries are unrelated', async () => {
-    const target = await openFullDiary();
+    it('is atomic when the diaries are unrelated', async () => {
+      const target = await openFullDiary();
 
-    expect(await expectAtomicAction(mode, target, prepareRestore)).toContain(
-      'execute COMMIT',
-    );
-  });
-});
+      expect(await expectAtomicAction(mode, target, prepareRestore)).toContain(
+        'execute COMMIT',
+      );
+    });
+  },
+);
 
 describe('a version 1 archive', () => {
   let target: TestDiary;

@@ -88,12 +88,17 @@ describe.each<[string, RestoreError, Uint8Array]>([
     });
   });
 
-  it('changes nothing on the device', async () => {
+  it('leaves the diary unchanged', async () => {
     const expected = await readSnapshot(diary);
 
     await stageBytes(bytes);
 
     expect(await readSnapshot(diary)).toEqual(expected);
+  });
+
+  it('leaves no temporary file', async () => {
+    await stageBytes(bytes);
+
     expect(listCachedFiles(diary)).toEqual([]);
   });
 });
@@ -124,7 +129,7 @@ it('refuses a dump that is too large to parse', async () => {
   expect(await stageBytes(ARCHIVE)).toEqual({ ok: false, error: 'tooLarge' });
 });
 
-it('refuses an extraction that silently cut a file short', async () => {
+it('refuses an extraction that truncated a file without an error', async () => {
   const { zipArchive } = diary.services;
   const entries = await zipArchive.listEntries(VERSION_1_ARCHIVE_PATH);
   jest
@@ -154,7 +159,7 @@ it('rejects without Pro', async () => {
   await expect(stageBytes(ARCHIVE)).rejects.toThrow('requires Pro');
 });
 
-it('refuses a mutated dump or restores it whole', async () => {
+it('refuses a mutated dump or restores all of it', async () => {
   const values: unknown[] = [];
   JSON.parse(DUMP_TEXT, (_key, value: unknown) => {
     values.push(value);

@@ -51,7 +51,7 @@ describe('saveVisit', () => {
     expect(getPlace(diary, placeId).status).toBe('been');
   });
 
-  it('leaves a Want place alone when an old visit is edited', async () => {
+  it('keeps the status Want when an old visit is edited', async () => {
     const id = await seedVisit(diary, placeId);
     await updatePlace(diary, placeId, { status: 'want' });
 

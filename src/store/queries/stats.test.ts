@@ -211,7 +211,7 @@ describe('getRecap', () => {
     });
   });
 
-  it('charts every month around the best one', async () => {
+  it('includes the visit count of every month with the best month', async () => {
     expect(await getCard('bestMonth')).toEqual({
       kind: 'bestMonth',
       month: '2026-05',
@@ -245,7 +245,7 @@ describe('getRecap', () => {
     expect(cards.map(card => card.kind)).toEqual(expected);
   });
 
-  it('pictures the top place with photos from that year only', async () => {
+  it('gives the top place photos from that year only', async () => {
     const otherDiary = await openTestDiary();
     const placeId = await seedRankedPlace(otherDiary, 'Aurora');
     const seedPhotoVisit = async (date: string) =>
