@@ -85,7 +85,7 @@ describePlatform('ios', () => {
     );
   });
 
-  test('leaves the iCloud flag alone when it makes a directory', async () => {
+  test('does not set the iCloud flag when it creates a directory', async () => {
     await fileSystem.makeDirectory(fileSystem.diaryDirectory);
 
     expect(fileSystemModule.mkdir).toHaveBeenCalledWith(

@@ -55,23 +55,29 @@ describe('resizeImage', () => {
   });
 });
 
-test('extractVideoFrame converts between paths and URIs', async () => {
-  jest.mocked(getThumbnailAsync).mockResolvedValue({
-    uri: 'file:///my%20cache/frame.jpg',
-    width: 1080,
-    height: 1920,
+describe('extractVideoFrame', () => {
+  const size = { width: 1080, height: 1920 };
+
+  beforeEach(() => {
+    jest
+      .mocked(getThumbnailAsync)
+      .mockResolvedValue({ uri: 'file:///my%20cache/frame.jpg', ...size });
   });
 
-  const frame = await mediaProcessor.extractVideoFrame('/my cache/b.mov');
+  test('requests the first frame by file URI', async () => {
+    await mediaProcessor.extractVideoFrame('/my cache/b.mov');
 
-  expect(getThumbnailAsync).toHaveBeenCalledWith(
-    'file:///my%20cache/b.mov',
-    expect.objectContaining({ time: 0 }),
-  );
-  expect(frame).toEqual({
-    path: '/my cache/frame.jpg',
-    width: 1080,
-    height: 1920,
+    expect(getThumbnailAsync).toHaveBeenCalledWith(
+      'file:///my%20cache/b.mov',
+      expect.objectContaining({ time: 0 }),
+    );
+  });
+
+  test('returns the path and size of the frame', async () => {
+    expect(await mediaProcessor.extractVideoFrame('/b.mov')).toEqual({
+      path: '/my cache/frame.jpg',
+      ...size,
+    });
   });
 });
 
