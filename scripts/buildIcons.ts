@@ -3,9 +3,9 @@ import { mkdirSync, writeFileSync } from 'node:fs';
 import { dirname } from 'node:path';
 import { APP_ICON_NAMES, type AppIconName } from '../src/domain/appearance';
 import { BACKGROUND_BLEED } from './icons/backgrounds';
+import { ICON_LAYERS, LAUNCH_LOGO } from './icons/layers';
 import { drawMonochromeMark } from './icons/mark';
 import { removeAlphaChannel, renderPng } from './icons/render';
-import { ICON_LAYERS, LAUNCH_LOGO } from './icons/treatments';
 
 const IOS_ASSET_CATALOG = 'ios/Platemark/Images.xcassets';
 const IOS_ICON_PIXELS = 1024;

@@ -6,13 +6,13 @@ export const BACKGROUND_BLEED = ARTWORK_SIZE / 4;
 const FULL_SIZE = ARTWORK_SIZE + 2 * BACKGROUND_BLEED;
 const FULL_RECT = `x="${-BACKGROUND_BLEED}" y="${-BACKGROUND_BLEED}" width="${FULL_SIZE}" height="${FULL_SIZE}"`;
 
-function drawGround(topColor: string, bottomColor: string): string {
+function drawGradient(topColor: string, bottomColor: string): string {
   return `${drawVerticalGradient('ground', [topColor, bottomColor])}
     <rect ${FULL_RECT} fill="url(#ground)"/>`;
 }
 
 export function drawStreetMap(): string {
-  return `${drawGround('#2E97FF', '#004FC4')}
+  return `${drawGradient('#2E97FF', '#004FC4')}
     <g fill="none" stroke="white" opacity="0.11" transform="rotate(-16 512 512)">
       <path stroke-width="52" d="M-500 760H1524M130-500V1524"/>
       <path stroke-width="24" d="M-500 190H1524M860-500V1524M860 470H1524M130 1000H1524M-500 470H130M470-500V190"/>
@@ -33,14 +33,14 @@ export function drawNightSky(): string {
     ({ x, y, scale }) =>
       `<path d="M0-36Q5-5 36 0Q5 5 0 36Q-5 5-36 0Q-5-5 0-36z" transform="translate(${x} ${y}) scale(${scale})"/>`,
   );
-  return `${drawGround('#252B63', '#03040F')}<g fill="#FBE7B2">${stars.join('')}</g>`;
+  return `${drawGradient('#252B63', '#03040F')}<g fill="#FBE7B2">${stars.join('')}</g>`;
 }
 
 export function drawGingham(): string {
   return `<pattern id="check" x="-73" y="-73" width="260" height="260" patternUnits="userSpaceOnUse">
       <g fill="#E5352B" fill-opacity="0.3"><rect width="130" height="260"/><rect width="260" height="130"/></g>
     </pattern>
-    ${drawGround('#FFFAF2', '#FFEFE0')}
+    ${drawGradient('#FFFAF2', '#FFEFE0')}
     <rect ${FULL_RECT} fill="url(#check)"/>`;
 }
 
@@ -58,7 +58,7 @@ export function drawBasilLeaves(): string {
           stroke="#07502F" stroke-opacity="0.35" stroke-width="8" stroke-linecap="round"/>
       </g>`,
   );
-  return `${drawGround('#0F7444', '#04361F')}${leaves.join('')}`;
+  return `${drawGradient('#0F7444', '#04361F')}${leaves.join('')}`;
 }
 
 export function drawSunburst(): string {
@@ -68,5 +68,5 @@ export function drawSunburst(): string {
     (_, index) =>
       `<path d="M0 0l-148-1300h296z" transform="translate(512 444) rotate(${(index * 360) / rayCount})"/>`,
   );
-  return `${drawGround('#FFD23F', '#F78A00')}<g fill="white" opacity="0.2">${rays.join('')}</g>`;
+  return `${drawGradient('#FFD23F', '#F78A00')}<g fill="white" opacity="0.2">${rays.join('')}</g>`;
 }

@@ -55,7 +55,7 @@ describe('getClusterCamera', () => {
     expect(camera?.zoom).toBeGreaterThan(9);
   });
 
-  it('returns null for places on the same spot', () => {
+  it('returns null for places at the same location', () => {
     expect(getClusterCamera([CHICAGO, CHICAGO], SIZE, 12)).toBeNull();
   });
 

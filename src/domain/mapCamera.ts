@@ -25,7 +25,7 @@ export const PLACE_ZOOM = 16;
 
 const MAX_CLUSTER_ZOOM = 19;
 const MIN_CLUSTER_ZOOM_STEP = 0.5;
-const SAME_SPOT_METERS = 10;
+const SAME_LOCATION_METERS = 10;
 
 export function isWithinBounds(
   { lat, lng }: Coordinates,
@@ -99,10 +99,11 @@ export function getClusterCamera(
   if (!camera || minZoom > MAX_CLUSTER_ZOOM) {
     return null;
   }
-  const isSameSpot = locations.every(
-    location => getDistanceMeters(location, camera.center) < SAME_SPOT_METERS,
+  const isSameLocation = locations.every(
+    location =>
+      getDistanceMeters(location, camera.center) < SAME_LOCATION_METERS,
   );
-  return isSameSpot
+  return isSameLocation
     ? null
     : { center: camera.center, zoom: Math.max(camera.zoom, minZoom) };
 }

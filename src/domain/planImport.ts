@@ -98,7 +98,7 @@ function createMembershipTest(lists: readonly PlaceList[]) {
     placeIdsByKey.get(toMatchKey(listName))?.has(placeId) ?? false;
 }
 
-/** Works out what each distinct place of a file adds to the diary, in the file's order. */
+/** Computes what each distinct place of a file adds to the diary, in the file's order. */
 export function planImport(
   places: readonly ImportedPlace[],
   context: ImportContext,

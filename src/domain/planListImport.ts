@@ -44,7 +44,7 @@ function appendCopyNumber(name: string, copyNumber: number): string {
   return shortenText(name, MAX_LIST_NAME_LENGTH - suffix.length) + suffix;
 }
 
-/** Works out what importing `sharedList` adds. An import never changes a saved place or list. */
+/** Computes what importing `sharedList` adds. An import never changes a saved place or list. */
 export function planListImport(
   sharedList: SharedList,
   places: readonly Place[],

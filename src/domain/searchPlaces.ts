@@ -35,7 +35,7 @@ export function prepareSearchKeys(places: readonly Place[]): void {
   places.forEach(getSearchEntry);
 }
 
-/** Typing on can only narrow the result, so it scans the last matches instead of every place. */
+/** A query that extends the last one can only narrow the result, so it scans the last matches instead of every place. */
 function findMatches(places: readonly Place[], terms: readonly string[]) {
   const phrase = terms.join(' ');
   const lastSearch = lastSearchByPlaces.get(places);

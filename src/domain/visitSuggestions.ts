@@ -53,7 +53,7 @@ export function groupPlacesForVisit(
   return { nearby, recent, other };
 }
 
-/** Puts first the people who have come along to the most places. */
+/** Sorts `people` by the number of places visited with each, descending. */
 export function sortPeopleByPlaceCount(
   people: readonly Person[],
   places: readonly Place[],
@@ -70,7 +70,7 @@ export function sortPeopleByPlaceCount(
   );
 }
 
-/** The dishes of `visits`, newest first, that are not in `listedDishes`. Favourites lead. */
+/** The dishes of `visits`, newest first, that are not in `listedDishes`. Those marked "order again" come first. */
 export function suggestDishes(
   visits: readonly Pick<Visit, 'date' | 'dishes'>[],
   listedDishes: readonly Dish[],

@@ -61,7 +61,7 @@ export function createDateFormatters(
   /** "October". */
   const formatMonthName = (date: string) => parseLocalPart(date).format('MMMM');
 
-  /** "October", with the year once that month has come round again. */
+  /** "October", with the year if the month is a year or more ago. */
   const formatMonth = (date: string) =>
     getVisitMonth(date) >
     dayjs(getNow()).subtract(1, 'year').format(MONTH_FORMAT)

@@ -12,7 +12,7 @@ export type QueryResult<Data> = QueryState<Data> & { retry: () => void };
 /**
  * Runs `query`, and again whenever it or any visit changes, so `query` must be memoized.
  * The previous result stays in place until the next one arrives.
- * Nothing runs while `isEnabled` is false, which spares a covered screen an expensive query.
+ * Nothing runs while `isEnabled` is false, so that a covered screen skips an expensive query.
  */
 export function useVisitQuery<Data>(
   query: (diary: Diary) => Promise<Data>,
@@ -30,14 +30,14 @@ export function useVisitQuery<Data>(
       return;
     }
     let isCurrent = true;
-    const settle = (nextState: QueryState<Data>) => {
+    const applyState = (nextState: QueryState<Data>) => {
       if (isCurrent) {
         setQueryState(nextState);
       }
     };
     query(diary).then(
-      data => settle({ status: 'success', data }),
-      () => settle({ status: 'error' }),
+      data => applyState({ status: 'success', data }),
+      () => applyState({ status: 'error' }),
     );
     return () => {
       isCurrent = false;

@@ -38,7 +38,7 @@ function isTakeoutList({ header, records }: CsvTable): boolean {
     [...columns.keys()].every(
       column => column === 'name' || TAKEOUT_COLUMNS.includes(column),
     ) &&
-    // A list of nothing but web pages is told from a spreadsheet by its exact header.
+    // A list that has only web pages is distinguished from a spreadsheet by its exact header.
     (keys.join().startsWith('title,note,url') ||
       records.some(record => hasGoogleMapsLink(record, header)))
   );
@@ -111,7 +111,7 @@ function readTakeoutRows(
   });
 }
 
-/** Beli's notes and labels do not tell the status. */
+/** Beli's notes and labels do not determine the status. */
 function getBeliStatus({ keys }: Header): PlaceStatus | null {
   if (keys.includes('bookmarked date')) {
     return 'want';

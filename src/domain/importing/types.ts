@@ -69,7 +69,7 @@ export interface SkippedRow extends RowSource {
 
 /** A date that was left out of a place that is otherwise imported. */
 export interface SkippedDate extends RowSource {
-  /** `ambiguousDate`: nothing in the column tells the day from the month. */
+  /** `ambiguousDate`: no value in the column determines the order of day and month. */
   reason: 'ambiguousDate' | 'invalidDate';
   value: string;
 }

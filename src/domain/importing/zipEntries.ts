@@ -16,7 +16,7 @@ const WORKBOOK_ENTRY =
 
 export function isZip(bytes: Uint8Array): boolean {
   const [first, second, third = 0] = bytes;
-  // "PK" and then a control character, which tells it from text that starts with these letters.
+  // "PK" and then a control character, which distinguishes it from text that starts with these letters.
   return first === 0x50 && second === 0x4b && third < 0x09;
 }
 

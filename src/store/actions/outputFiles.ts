@@ -24,7 +24,7 @@ export async function discardOutputFile(
   await discardFiles(diary.services.fileSystem, [directory]);
 }
 
-/** Has `write` create `platemark-<subject>-<today>.<extension>`. A failure leaves no file behind. */
+/** Calls `write` to create `platemark-<subject>-<today>.<extension>`. A failure leaves no file behind. */
 export async function createOutputFile(
   diary: Diary,
   subject: string,

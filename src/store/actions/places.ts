@@ -40,7 +40,7 @@ function isInAnyList(state: DiaryData, placeId: string): boolean {
 }
 
 /** Validates `draft` and looks up its area if it has none. */
-export async function completeDraft(
+async function completeDraft(
   diary: Diary,
   draft: PlaceDraft,
 ): Promise<PlaceDraft> {

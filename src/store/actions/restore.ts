@@ -101,7 +101,7 @@ export async function restoreBackup(
       );
       return {
         everything: true,
-        // A name that the old diary had lost the file of can now belong to a restored file.
+        // If the file of a referenced name was missing, that name can now belong to a restored file.
         removedFileNames: [...referencedNames].filter(name =>
           takenNames.has(name),
         ),

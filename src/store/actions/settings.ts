@@ -16,7 +16,7 @@ export async function updateSettings(
   });
 }
 
-/** Also stores the device's currency, so that a later change of region leaves the default alone. */
+/** Also stores the device's currency, so that a later change of region does not change the default. */
 export function completeOnboarding(diary: Diary): Promise<void> {
   const { currency } = diary.store.getState().settings;
   return updateSettings(diary, { hasCompletedOnboarding: true, currency });
