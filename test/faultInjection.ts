@@ -10,8 +10,11 @@ import {
   type TestDiary,
 } from './testDiary';
 
-/** `error` fails one write. `crash` fails that write and every later one, ROLLBACK and clean-up included. */
-export const FAULT_MODES = ['error', 'crash'] as const;
+/**
+ * `error` fails one write. `diskFull` also ends the open transaction, as SQLite's early rollback does.
+ * `crash` fails that write and every later one, ROLLBACK and clean-up included.
+ */
+export const FAULT_MODES = ['error', 'diskFull', 'crash'] as const;
 
 export type FaultMode = (typeof FAULT_MODES)[number];
 
@@ -94,15 +97,36 @@ export async function relaunchDiary({
   return diary;
 }
 
+interface Fault {
+  mode: FaultMode;
+  writeIndex: number;
+}
+
+async function injectFault(services: NodeServices, fault: Fault | null) {
+  const connection = await services.databases.openDiary();
+  const executeDirectly = connection.execute.bind(connection);
+  return interceptWrites(services, writeIndex => {
+    if (!fault || writeIndex < fault.writeIndex) {
+      return false;
+    }
+    const isFaultyWrite = writeIndex === fault.writeIndex;
+    if (isFaultyWrite && fault.mode === 'diskFull') {
+      // The test connection runs it at once. It rejects if no transaction is open.
+      void Promise.allSettled([executeDirectly('ROLLBACK')]);
+    }
+    return isFaultyWrite || fault.mode === 'crash';
+  });
+}
+
 async function runTrial(
   template: TestDiary,
   prepareAction: PrepareAction,
-  shouldFail: (writeIndex: number) => boolean,
+  fault: Fault | null,
 ) {
   const diary = await cloneDiary(template);
   const action = await prepareAction(diary);
   const before = await readSnapshot(diary);
-  const { writes, stop } = await interceptWrites(diary.services, shouldFail);
+  const { writes, stop } = await injectFault(diary.services, fault);
   const [result] = await Promise.allSettled([action()]);
   stop();
   const relaunched = await relaunchDiary(diary);
@@ -123,7 +147,7 @@ export async function expectAtomicAction(
   template: TestDiary,
   prepareAction: PrepareAction,
 ): Promise<string[]> {
-  const reference = await runTrial(template, prepareAction, () => false);
+  const reference = await runTrial(template, prepareAction, null);
   if (reference.result.status === 'rejected') {
     throw new Error(
       `The action rejected without a fault: ${String(reference.result.reason)}`,
@@ -131,10 +155,8 @@ export async function expectAtomicAction(
   }
   expect(reference.writes).not.toEqual([]);
 
-  for (const [faultIndex, write] of reference.writes.entries()) {
-    const trial = await runTrial(template, prepareAction, writeIndex =>
-      mode === 'crash' ? writeIndex >= faultIndex : writeIndex === faultIndex,
-    );
+  for (const [writeIndex, write] of reference.writes.entries()) {
+    const trial = await runTrial(template, prepareAction, { mode, writeIndex });
     const expected =
       trial.result.status === 'rejected' ? trial.before : reference.after;
     // `write` names the fault in the message of a failed assertion.
