@@ -39,6 +39,8 @@ export interface Change {
   settings?: boolean;
   entitlement?: boolean;
   everything?: boolean;
+  /** State that the action already knows, which spares reading thousands of rows back. */
+  knownState?: Partial<Pick<DiaryState, 'ranking' | 'lists'>>;
   /** Media files that are deleted after the commit. */
   removedFileNames?: readonly string[];
 }
@@ -69,6 +71,7 @@ async function readChangedState(
     return { ...data, visitRevision };
   }
   return {
+    ...change.knownState,
     ...(change.placeIds?.length && {
       places: await reloadPlaces(transaction, change.placeIds),
     }),

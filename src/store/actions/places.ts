@@ -194,11 +194,17 @@ export async function deletePlace(
     const visits = await selectPlaceVisits(connection, placeId);
     await deleteRank(connection, placeId);
     await deletePlaceRow(connection, placeId);
+    const isKept = (id: string) => id !== placeId;
     return {
       placeIds: [placeId],
       visits: true,
-      ranking: place.status === 'been',
-      lists: isInAnyList(state, placeId),
+      knownState: {
+        ranking: state.ranking.filter(isKept),
+        lists: state.lists.map(list => ({
+          ...list,
+          placeIds: list.placeIds.filter(isKept),
+        })),
+      },
       removedFileNames: [
         ...getAvatarFileNames(place),
         ...getMediaFileNames(visits.flatMap(visit => visit.media)),
