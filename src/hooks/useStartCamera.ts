@@ -11,7 +11,7 @@ import { useKnownPosition } from './useKnownPosition';
  */
 export function useStartCamera(
   place: Pick<PlaceDraft, 'location' | 'locationHint'>,
-  prefersDevice = false,
+  { prefersDevice }: { prefersDevice: boolean },
 ): Camera {
   const lastCamera = useDiaryState(state => state.settings.mapCamera);
   const devicePosition = useKnownPosition();

@@ -33,6 +33,18 @@ it('opens on the hint and finishes after the last place', async () => {
   ]);
 });
 
+it('opens at the device without a hint, not where the map was left', async () => {
+  const florence = { lat: 43.77, lng: 11.25 };
+  diary = await openTestDiary();
+  await seedPlace(diary, 'Movida');
+  await updateSettings(diary, { mapCamera: { center: WICKER_PARK, zoom: 15 } });
+  diary.services.geolocation.setCoordinates(florence);
+
+  await pressButton(await openPinScreen(), 'Confirm pin');
+
+  expect(await loadStoredPlaces(diary)).toMatchObject([{ location: florence }]);
+});
+
 it('starts with the place that was added last', async () => {
   diary.services.clock.setTime(new Date('2027-06-01T12:00:00Z'));
   await seedPlace(diary, 'Fig & Tinder');

@@ -38,7 +38,10 @@ export function PinStep({ place, onSaved }: PinStepProps) {
   const { t } = useTranslation();
   const { haptics } = useServices();
   const locationHint = useLocationHint(place);
-  const startCamera = useStartCamera({ ...place, locationHint });
+  const startCamera = useStartCamera(
+    { ...place, locationHint },
+    { prefersDevice: true },
+  );
   const { savePlaceEdits } = usePlaceWriter();
   const [savedPlaceId, setSavedPlaceId] = useState<string | null>(null);
   const handleSaved = useEffectEvent(onSaved);

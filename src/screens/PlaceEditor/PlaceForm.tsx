@@ -45,7 +45,7 @@ export function PlaceForm({ target }: PlaceFormProps) {
     name: ['category', 'cuisines', 'status', 'areaName'],
   });
   const place = { ...initialDraft, location, category, cuisines, status };
-  const camera = useStartCamera(place, isForVisit);
+  const camera = useStartCamera(place, { prefersDevice: isForVisit });
   const foundAreaName = useAreaPreview(location);
   const [sheetPurpose, setSheetPurpose] = useState<PinSheetPurpose | null>(
     null,
