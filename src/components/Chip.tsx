@@ -94,6 +94,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADII.pill,
   },
-  floating: { boxShadow: SHADOWS.control },
+  floating: { paddingHorizontal: 10, boxShadow: SHADOWS.control },
   label: { flexShrink: 1 },
 });

@@ -1,15 +1,22 @@
 import { useImperativeHandle, useRef } from 'react';
 import { View } from 'react-native';
 import PagerView from 'react-native-pager-view';
+import { useReducedMotion } from 'react-native-reanimated';
 import type { PagerProps } from '../services/views';
 
 export function Pager({ ref, style, children, onPageChange }: PagerProps) {
   const pagerRef = useRef<PagerView>(null);
+  const isMotionReduced = useReducedMotion();
 
   useImperativeHandle(
     ref,
-    () => ({ setPage: pageIndex => pagerRef.current?.setPage(pageIndex) }),
-    [],
+    () => ({
+      setPage: pageIndex =>
+        isMotionReduced
+          ? pagerRef.current?.setPageWithoutAnimation(pageIndex)
+          : pagerRef.current?.setPage(pageIndex),
+    }),
+    [isMotionReduced],
   );
 
   // The library overwrites the `style` prop of each direct child, so each page gets a wrapper.

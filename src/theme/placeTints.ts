@@ -28,5 +28,5 @@ export function getPlaceTint(
 ): PlaceTint {
   const tints = CATEGORY_TINTS[place.category];
   const codePoint = getPlaceEmoji(place).codePointAt(0) ?? 0;
-  return tints[codePoint % tints.length];
+  return tints[codePoint % tints.length] ?? TINTS.amber;
 }

@@ -1,6 +1,6 @@
 import { PHOTOLESS_DIARY } from '../diaries';
 import type { Scenes } from '../scene';
-import { openTab, pressButtons } from '../steps';
+import { openTab, pickOption, pressButtons, waitForText } from '../steps';
 
 export const diaryScenes: Scenes = {
   async 'a full diary'({ phone, page, recordState }) {
@@ -30,8 +30,11 @@ export const diaryScenes: Scenes = {
     });
     await openTab(page, 'Diary');
     await recordState('ranking-without-photos');
+    await pickOption(page, 'Bars');
+    await recordState('ranking-no-matches');
+    await pressButtons(page, 'Clear filters');
     await openTab(page, 'Want to try');
-    await page.getByRole('radio', { name: 'Nearest' }).click();
+    await pickOption(page, 'Nearest');
     await recordState('want-location-denied');
     await openTab(page, 'Ranking');
     await pressButtons(page, /1 place to rank/);
@@ -48,12 +51,17 @@ export const diaryScenes: Scenes = {
     await phone.launch({ diary: {} });
     await pressButtons(page, 'Log a visit');
     await recordState('place-picker-empty');
-    await pressButtons(page, 'Close', 'Cancel');
+    await pressButtons(page, 'Close');
+    await recordState('visit-without-place');
+    await pressButtons(page, 'Cancel');
     await openTab(page, 'Diary');
     await recordState('ranking-empty');
     await openTab(page, 'Want to try');
     await recordState('want-empty');
     await openTab(page, 'Visits');
     await recordState('visits-empty');
+    await phone.sharePlace({ name: 'Quillfern', status: 'been' });
+    await waitForText(page, 'Your ranking has begun');
+    await recordState('first-rank');
   },
 };

@@ -1,3 +1,4 @@
+import { LOG_VISIT_URL } from '../../../dev/preview/device/controls';
 import { PHOTOLESS_DIARY } from '../diaries';
 import type { Scenes } from '../scene';
 import { LONG_NAME, pressButtons, waitForText } from '../steps';
@@ -13,6 +14,20 @@ export const launchScenes: Scenes = {
     await phone.sharePlace({ name: LONG_NAME.replace('Wine', 'Beer') });
     await waitForText(page, /^Saved The/);
     await recordState('share-saved');
+  },
+
+  async 'the widget, with a slow location signal'({
+    phone,
+    page,
+    recordState,
+  }) {
+    await phone.install({
+      diary: PHOTOLESS_DIARY,
+      device: { locationSignal: 'slow' },
+    });
+    await phone.openLink(LOG_VISIT_URL);
+    await waitForText(page, 'Finding where you are…');
+    await recordState('visit-locating');
   },
 
   async 'a diary that cannot be opened'({ phone, page, recordState }) {

@@ -36,7 +36,10 @@ export const mapScenes: Scenes = {
     await recordState('location-denied');
     await pressButtons(page, 'Not now', `${LONG_NAME}, Been`);
     await recordState('preview-long-name');
-    await pressButtons(page, 'Close preview');
+    await pressButtons(page, 'Close preview', '2 places');
+    await waitForText(page, '2 places here');
+    await recordState('same-spot');
+    await pressButtons(page, 'Close');
     await page.getByRole('searchbox').fill('zzz');
     await recordState('search-no-results');
   },

@@ -1,6 +1,6 @@
 import { PHOTOLESS_DIARY } from '../diaries';
 import type { Scenes } from '../scene';
-import { getButton, openTab, pressButtons } from '../steps';
+import { getButton, openTab, pressButtons, waitForText } from '../steps';
 
 export const placeDetailScenes: Scenes = {
   async 'a place with photos'({ phone, page, recordState }) {
@@ -34,9 +34,16 @@ export const placeDetailScenes: Scenes = {
     await recordState('about');
     await pressButtons(page, 'More', 'Set avatar');
     await recordState('avatar-sheet');
-    await pressButtons(page, 'Close', 'Back');
+    await pressButtons(page, 'Close', 'More', 'Edit place');
+    await recordState('edit-place');
+    await pressButtons(page, 'Cancel', 'Back');
     await openTab(page, 'Want to try');
     await pressButtons(page, /^Pierogi Comet/);
     await recordState('want-without-pin');
+    await openTab(page, /^Visits$/);
+    await recordState('visits-empty');
+    await pressButtons(page, 'Mark as Been', 'Skip');
+    await waitForText(page, 'Not ranked yet');
+    await recordState('unranked');
   },
 };

@@ -12,6 +12,10 @@ export const placeScenes: Scenes = {
     await phone.launch({ diary: PHOTOLESS_DIARY });
     await pressButtons(page, 'Add place');
     await recordState('add-place');
+    await phone.updateDevice({ isOnline: false, isLocationAllowed: false });
+    await pressButtons(page, /^I’m here now/);
+    await recordState('add-place-offline-location-denied');
+    await phone.updateDevice({ isOnline: true, isLocationAllowed: true });
     await getSearchBox(page).fill('Lar');
     await waitForText(page, 'Start in an area');
     await recordState('search-results');

@@ -35,7 +35,7 @@ export const visitScenes: Scenes = {
     await recordState('currency-sheet');
   },
 
-  async 'a visit with a video, without a location signal'({
+  async 'a visit with a video, without location access'({
     phone,
     page,
     recordState,
@@ -54,10 +54,17 @@ export const visitScenes: Scenes = {
     ]);
     await getButton(page, 'Remove photo 2').waitFor();
     await recordState('editor-video');
+    await phone.updateDevice({ isDiskFull: true });
+    await pressButtons(page, 'Save visit');
+    await page.getByRole('alert').waitFor();
+    await recordState('editor-save-failed');
+    await phone.updateDevice({ isDiskFull: false });
     await pressButtons(page, 'Save visit');
     await getButton(page, /^Video 1 of 2/).waitFor();
     await recordState('timeline-video');
     await pressButtons(page, /^Video 1 of 2/, 'Pause');
     await recordState('video-viewer');
+    await pressButtons(page, 'Close', /^Fri 15 January/, 'Delete visit');
+    await recordState('delete-prompt');
   },
 };

@@ -123,5 +123,5 @@ const styles = StyleSheet.create({
     gap: 0,
     paddingBottom: SPACING.sm,
   },
-  message: { flexShrink: 1, paddingVertical: SPACING.md },
+  message: { flexShrink: 1, marginVertical: SPACING.md },
 });

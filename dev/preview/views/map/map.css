@@ -81,10 +81,7 @@
 }
 
 .map-cluster {
-  top: -24px;
-  left: -24px;
-  width: 48px;
-  height: 48px;
+  translate: -50% -50%;
   padding: 5px;
   border-radius: 50%;
   background: color-mix(in srgb, currentcolor 20%, transparent);
@@ -93,7 +90,10 @@
 .map-cluster-disc {
   display: grid;
   place-content: center;
-  height: 34px;
+  min-width: 38px;
+  aspect-ratio: 1;
+  box-sizing: border-box;
+  padding: 0 4px;
   border: 2px solid #fff;
   border-radius: 50%;
   background: currentcolor;

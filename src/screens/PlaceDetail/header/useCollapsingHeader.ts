@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import {
   useWindowDimensions,
   type LayoutChangeEvent,
@@ -20,14 +20,27 @@ export function useCollapsingHeader() {
   const [isCoverHidden, setIsCoverHidden] = useState(false);
   const [isNameHidden, setIsNameHidden] = useState(false);
   const [areTabsPinned, setAreTabsPinned] = useState(false);
-  const pinnedOffset = headerHeight - insets.top - TOP_BAR_HEIGHT;
+  const scrollOffsetRef = useRef(0);
+  const topBarBottom = insets.top + TOP_BAR_HEIGHT;
+  const pinnedOffset = headerHeight - topBarBottom;
+
+  function updatePinnedTabs(height: number) {
+    // Scroll views round their offset to physical pixels.
+    const offset = scrollOffsetRef.current;
+    setAreTabsPinned(offset > 0 && offset >= height - topBarBottom - 1);
+  }
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    setHeaderHeight(layout.height);
+    updatePinnedTabs(layout.height);
+  }
 
   function handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>) {
     const offset = event.nativeEvent.contentOffset.y;
     setIsCoverHidden(offset >= COVER_HIDDEN_OFFSET);
     setIsNameHidden(offset >= NAME_HIDDEN_OFFSET);
-    // Scroll views round their offset to physical pixels.
-    setAreTabsPinned(offset >= pinnedOffset - 1);
+    scrollOffsetRef.current = offset;
+    updatePinnedTabs(headerHeight);
   }
 
   return {
@@ -40,7 +53,6 @@ export function useCollapsingHeader() {
     minContentHeight: pinnedOffset + windowHeight,
     handleScroll,
     /** Measures the view that holds everything above the tabs. */
-    handleLayout: (event: LayoutChangeEvent) =>
-      setHeaderHeight(event.nativeEvent.layout.height),
+    handleLayout,
   };
 }
