@@ -4,6 +4,7 @@ import { pressButton, renderApp } from '../../../test/renderApp';
 import { seedPlace, WICKER_PARK } from '../../../test/seed';
 import { openTestDiary, type TestDiary } from '../../../test/testDiary';
 import { createNameRef } from '../../domain/sourceRef';
+import { updateSettings } from '../../store/actions/settings';
 
 const SOURCE_URL = 'https://maps.app.goo.gl/abc123';
 const SEARCH_LABEL = 'Area name or maps link';
