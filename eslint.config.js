@@ -46,7 +46,10 @@ const importZones = [
     except: [...new Set([directory, ...allowed])].map(name => `./${name}`),
   })),
   { target: ['./src/navigation', './src/App.tsx'], from: './src/native' },
-  { target: './src', from: ['./dev', './test'] },
+  {
+    target: './src',
+    from: ['./bench', './dev', './e2e', './scripts', './test'],
+  },
 ];
 
 const NATIVE_ONLY_LIBRARIES = [
