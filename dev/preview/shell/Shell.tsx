@@ -1,4 +1,3 @@
-import iconUrl from '../../../assets/icons/classic.png';
 import { ActivitySection } from './ActivitySection';
 import {
   DeviceSection,
@@ -9,6 +8,8 @@ import { COLOR_SCHEMES, SCREEN_SIZES, useDisplay } from './display';
 import { InstallationSection } from './InstallationSection';
 import { phoneFrameRef } from './phoneFrame';
 import { ShareInSection, ShortcutsSection } from './triggerSections';
+
+const ICON_URL = new URL('../../../assets/icons/classic.png', import.meta.url);
 
 export function Shell() {
   const display = useDisplay();
@@ -24,7 +25,7 @@ export function Shell() {
       </div>
       <aside className="panel" aria-label="Device controls">
         <header>
-          <img src={iconUrl} alt="" />
+          <img src={ICON_URL.href} alt="" />
           <div>
             <h1>Platemark</h1>
             <p>Development preview on a simulated phone</p>
