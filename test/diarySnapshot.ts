@@ -2,7 +2,7 @@ import { getMediaDirectory } from '../src/storage/mediaFiles';
 import { selectRows } from '../src/storage/sql';
 import type { Diary } from '../src/store/diary';
 
-export interface DiarySnapshot {
+interface DiarySnapshot {
   /** The rows of each table as sorted JSON. A media file's name is followed by the file's content. */
   tables: Record<string, string[]>;
   /** The name and content of each file in the media directory, sorted. */

@@ -3,7 +3,7 @@ import { useEffect, useMemo } from 'react';
 
 // Stands in for expo-video, whose player class jest-expo does not mock.
 
-export class FakeVideoPlayer {
+class FakeVideoPlayer {
   status = 'loading';
   playing = false;
   muted = false;

@@ -16,7 +16,7 @@ import {
  */
 export const FAULT_MODES = ['error', 'diskFull', 'crash'] as const;
 
-export type FaultMode = (typeof FAULT_MODES)[number];
+type FaultMode = (typeof FAULT_MODES)[number];
 
 /** Does the set-up that must not fail, such as staging a photo, and returns the action. */
 export type PrepareAction = (diary: TestDiary) => Action | Promise<Action>;

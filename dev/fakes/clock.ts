@@ -1,6 +1,6 @@
 import type { Clock } from '../../src/services/device';
 
-export interface FakeClock extends Clock {
+interface FakeClock extends Clock {
   /** Stops the clock at `time`; null makes it follow the system clock. */
   setTime(time: Date | null): void;
 }

@@ -1,7 +1,7 @@
 import type { Connectivity } from '../../src/services/device';
 import { createEmitter } from './emitter';
 
-export interface FakeConnectivity extends Connectivity {
+interface FakeConnectivity extends Connectivity {
   setOnline(isOnline: boolean): void;
 }
 

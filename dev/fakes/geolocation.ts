@@ -13,7 +13,7 @@ export const LOCATION_SIGNALS = [
 /** `inaccurate` reports an accuracy of 1,500 m, and `slow` runs into the caller's timeout. */
 export type LocationSignal = (typeof LOCATION_SIGNALS)[number];
 
-export interface FakeGeolocation extends Geolocation {
+interface FakeGeolocation extends Geolocation {
   setCoordinates(coordinates: Coordinates): void;
   setPermissionGranted(isGranted: boolean): void;
   setSignal(signal: LocationSignal): void;

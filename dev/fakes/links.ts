@@ -7,7 +7,7 @@ export type OutgoingLink =
   | { kind: 'directions'; destination: Coordinates; name: string }
   | { kind: 'deviceSettings' };
 
-export interface FakeLinks extends Links {
+interface FakeLinks extends Links {
   /** Delivers `url` to the app. With no subscriber yet, it waits for the first one, as a launch link does. */
   deliverLink(url: string): void;
   /** Everything that the app has opened, oldest first. */

@@ -1,6 +1,6 @@
 import type { Widget, WidgetContent } from '../../src/services/device';
 
-export interface FakeWidget extends Widget {
+interface FakeWidget extends Widget {
   /** Returns null until the first update. */
   getContent(): WidgetContent | null;
 }

@@ -27,7 +27,7 @@ import {
 } from './vocabulary';
 
 export const LARGE_PLACE_COUNT = 5000;
-export const VISITS_PER_PLACE = 4;
+const VISITS_PER_PLACE = 4;
 
 const HISTORY_MS = 10 * 365 * MS_PER_DAY;
 const PLACES_PER_PERSON = 50;

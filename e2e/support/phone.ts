@@ -14,7 +14,7 @@ const DEFAULT_TIME = '2027-01-15T19:30:00-06:00';
 
 const LONG_PRESS_DURATION_MS = 800;
 
-export interface LaunchOptions {
+interface LaunchOptions {
   /** Without a diary, the app is a new installation and starts with onboarding. */
   diary?: DiarySeed | 'sample';
   device?: Partial<DeviceSettings>;

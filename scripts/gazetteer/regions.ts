@@ -10,7 +10,7 @@ const COUNTRY_ABBREVIATIONS: Record<string, string> = {
 
 const countryDisplayNames = new Intl.DisplayNames('en', { type: 'region' });
 
-export interface Region {
+interface Region {
   description: string;
   /** The distinct words that qualify a name in a query. */
   regionKey: string;

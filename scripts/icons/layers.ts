@@ -9,7 +9,7 @@ import {
 import { drawMark, drawMarkShadow } from './mark';
 
 /** The SVG fragments of one app icon. */
-export interface IconLayers {
+interface IconLayers {
   background: string;
   foreground: string;
 }

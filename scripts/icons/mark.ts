@@ -1,7 +1,7 @@
 /** All artwork uses one coordinate system: a square of this size, with the mark at its centre. */
 export const ARTWORK_SIZE = 1024;
 
-export interface MarkPalette {
+interface MarkPalette {
   /** The top and bottom colours of the pin, whose head is the rim of the plate. */
   pin: readonly [string, string];
   rimLine: string;

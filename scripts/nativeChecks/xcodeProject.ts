@@ -50,7 +50,7 @@ export interface XcodeTarget {
   getSettingValues(settingName: string): string[];
 }
 
-export interface XcodeProject {
+interface XcodeProject {
   objectIds: string[];
   /** The files that the project's groups list, without build products and CocoaPods' files. */
   filePaths: string[];

@@ -12,7 +12,7 @@ const LINK_START = /platemark:\/\/list\b/i;
 /** Captures the data in either base64 alphabet, which an app on the way may have percent-encoded. */
 const LINK = /platemark:\/\/list\/?\?d=([\w+/=%-]+)/gi;
 
-export type ListLinkError = 'missing' | 'tooLarge' | 'malformed';
+type ListLinkError = 'missing' | 'tooLarge' | 'malformed';
 
 /** Throws as soon as the output exceeds `MAX_PAYLOAD_BYTES`. */
 class BoundedInflate extends Inflate {

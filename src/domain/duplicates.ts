@@ -29,7 +29,7 @@ export function isDuplicate(
   );
 }
 
-export interface DuplicateIndex<Indexed> {
+interface DuplicateIndex<Indexed> {
   add(place: Indexed): void;
   findDuplicate(candidate: PlaceIdentity): Indexed | null;
 }

@@ -9,7 +9,7 @@ import { createNameRef } from './sourceRef';
 import { cleanText } from './text';
 
 /** What a share sheet or the clipboard delivers. */
-export interface SharedContent {
+interface SharedContent {
   text?: string | null;
   url?: string | null;
   subject?: string | null;

@@ -11,7 +11,7 @@ import type { PlaceList } from './placeList';
 import { toMatchKey } from './text';
 
 /** What the diary holds before the import. */
-export interface ImportContext {
+interface ImportContext {
   places: readonly PlaceRecord[];
   lists: readonly PlaceList[];
   visitDaysByPlaceId: ReadonlyMap<string, readonly string[]>;

@@ -14,7 +14,7 @@ export interface ListImportEntry {
   savedPlace: Place | null;
 }
 
-export interface ListImportPlan {
+interface ListImportPlan {
   /** The shared name, with a number if another list has that name. */
   name: string;
   /** In the link's order, without repeats. */

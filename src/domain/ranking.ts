@@ -10,7 +10,7 @@ export type RankablePlace = Pick<
 /** The answer to "Which did you prefer?". `place` is the one being ranked. */
 export type RankingChoice = 'place' | 'opponent' | 'tie';
 
-export type RankingStep<Opponent> =
+type RankingStep<Opponent> =
   | {
       kind: 'question';
       opponent: Opponent;

@@ -7,7 +7,7 @@ export interface InboxFile {
   item: InboxItem;
 }
 
-export interface InboxContent {
+interface InboxContent {
   files: InboxFile[];
   /** Files whose content is invalid. Each is renamed, so that it is kept and reported once. */
   unreadableCount: number;

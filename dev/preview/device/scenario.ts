@@ -1,7 +1,7 @@
 /** Each scenario is a separate device, with its own files, settings and purchases. */
 export const SCENARIOS = ['sample', 'first-launch', 'large'] as const;
 
-export type Scenario = (typeof SCENARIOS)[number];
+type Scenario = (typeof SCENARIOS)[number];
 
 const requestedScenario = new URLSearchParams(location.search).get('scenario');
 

@@ -6,7 +6,7 @@ import { useDeviceSettings } from '../device/settings';
 import { toBlob } from './toBlob';
 import type { Volume } from './volume';
 
-export interface PreviewShareSheet extends ShareSheet {
+interface PreviewShareSheet extends ShareSheet {
   getSharedFiles(): SharedFile[];
 }
 

@@ -10,7 +10,7 @@ import {
 } from './drawing';
 import type { Table } from './tables';
 
-export interface Scene {
+interface Scene {
   table: Table;
   random: Random;
   art: CanvasImageSource;

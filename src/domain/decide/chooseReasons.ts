@@ -26,7 +26,7 @@ export type Reason =
   | { kind: 'likeFavourite'; favouriteName: string }
   | { kind: 'nearby' };
 
-export interface ReasonContext extends DecideContext {
+interface ReasonContext extends DecideContext {
   now: Date;
   /** By place id, a dish that the user would order again. */
   dishNames: ReadonlyMap<string, string>;

@@ -8,9 +8,9 @@ export const SUGGESTION_COUNT = 3;
 const RECENT_VISIT_MS = 14 * MS_PER_DAY;
 
 /** Returns a number from 0 up to, but not including, 1. */
-export type Random = () => number;
+type Random = () => number;
 
-export interface Draw {
+interface Draw {
   /** The suggestions, in the order of their cards. */
   placeIds: readonly string[];
   /** The suggestions of the earlier draws with the same filters. */

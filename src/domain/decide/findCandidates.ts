@@ -15,7 +15,7 @@ export interface Candidate {
   weight: number;
 }
 
-export interface Exclusion {
+interface Exclusion {
   filterName: FilterName;
   /** How many places of the pool fail this filter. */
   excludedCount: number;

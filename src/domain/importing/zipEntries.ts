@@ -3,7 +3,7 @@ import { fail, succeed, type Result } from '../result';
 import { getBaseName } from './fileNames';
 import { MAX_IMPORT_BYTES, type ImportError } from './types';
 
-export interface ZipEntry {
+interface ZipEntry {
   fileName: string;
   bytes: Uint8Array;
 }

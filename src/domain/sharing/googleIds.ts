@@ -3,7 +3,7 @@ import { s1, s2 } from 's2js';
 import { toCoordinates, type Coordinates } from '../geo';
 
 /** Google's id of a place: an S2 cell somewhere in its city, and the 64-bit `cid`. Zero means absent. */
-export interface FeatureId {
+interface FeatureId {
   cellId: bigint;
   cid: bigint;
 }

@@ -3,7 +3,7 @@ import { parseCoordinateText } from './coordinateText';
 import { removeLinks } from './link';
 
 /** What the text around the links of a share says about the place. */
-export interface SharedText {
+interface SharedText {
   /** The first line, which can be a placeholder such as "Dropped pin". */
   title: string | null;
   address: string | null;

@@ -1,4 +1,4 @@
-export interface VCard {
+interface VCard {
   name: string | null;
   address: string | null;
   /** The card's URLs, and its GEO property as a `geo:` URI. */

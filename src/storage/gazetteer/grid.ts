@@ -8,7 +8,7 @@ const COLUMN_COUNT = 360 * CELLS_PER_DEGREE;
 export const IDS_PER_CELL = 256;
 
 /** Inclusive bounds. */
-export type Range = [first: number, last: number];
+type Range = [first: number, last: number];
 
 function getRow(lat: number): number {
   const row = Math.floor((lat + 90) * CELLS_PER_DEGREE);

@@ -7,7 +7,7 @@ import { parseImportFile } from '../../domain/parseImportFile';
 import { fail, type Result } from '../../domain/result';
 import type { Diary } from '../diary';
 
-export interface PickedImportFile {
+interface PickedImportFile {
   fileName: string;
   parsed: Result<ParsedImport, ImportError>;
 }
