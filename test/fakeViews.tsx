@@ -1,28 +1,14 @@
 import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { Pressable, View } from 'react-native';
-import type { Camera, Viewport } from '../src/domain/geo';
 import type {
   DateTimePickerProps,
   MapViewProps,
   PagerProps,
   Views,
 } from '../src/services/views';
+import { createViewport } from './createViewport';
 
-const MAP_SIZE = 400;
-
-function toViewport(camera: Camera): Viewport {
-  const { lat, lng } = camera.center;
-  const halfSpan = (180 * MAP_SIZE) / (256 * 2 ** camera.zoom);
-  return {
-    ...camera,
-    bounds: {
-      south: Math.max(-85, lat - halfSpan),
-      north: Math.min(85, lat + halfSpan),
-      west: Math.max(-180, lng - halfSpan),
-      east: Math.min(180, lng + halfSpan),
-    },
-  };
-}
+const MAP_SIZE = { width: 400, height: 400 };
 
 /** Markers are buttons. Fire `press`, `longPress`, `movingChange` or `viewportChange` on the test id `map`. */
 function FakeMapView(props: MapViewProps) {
@@ -31,7 +17,10 @@ function FakeMapView(props: MapViewProps) {
   latestProps.current = props;
   useImperativeHandle(props.ref, () => ({ moveCamera: setCamera }), []);
   useEffect(() => {
-    latestProps.current.onViewportChange?.(toViewport(camera), false);
+    latestProps.current.onViewportChange?.(
+      createViewport(camera, MAP_SIZE),
+      false,
+    );
   }, [camera]);
   return (
     <View testID="map">

@@ -99,7 +99,7 @@ function createLabels({
   };
 }
 
-function createPlace(
+function createImportedPlace(
   row: PlaceRow,
   visitDates: string[],
   savedDate: string | undefined,
@@ -208,7 +208,7 @@ export function createParsedFile(
       savedOrder ?? visitOrder,
       rowNumber,
     );
-    const place = createPlace(row, visitDates, savedDates[0]);
+    const place = createImportedPlace(row, visitDates, savedDates[0]);
     if (place.name === null && place.location === null) {
       file.skippedRows.push({
         fileName,

@@ -1,4 +1,8 @@
-import { METERS_PER_LATITUDE_DEGREE, type Coordinates } from '../../domain/geo';
+import {
+  METERS_PER_LATITUDE_DEGREE,
+  RADIANS_PER_DEGREE,
+  type Coordinates,
+} from '../../domain/geo';
 
 const CELLS_PER_DEGREE = 10;
 const ROW_COUNT = 180 * CELLS_PER_DEGREE;
@@ -27,7 +31,7 @@ export function getCell(location: Coordinates): number {
 
 function getColumnRanges(center: Coordinates, latRadius: number): Range[] {
   const maxLat = Math.abs(center.lat) + latRadius;
-  const lngRadius = latRadius / Math.cos((maxLat * Math.PI) / 180);
+  const lngRadius = latRadius / Math.cos(maxLat * RADIANS_PER_DEGREE);
   if (maxLat >= 90 || lngRadius >= 90) {
     return [[0, COLUMN_COUNT - 1]];
   }

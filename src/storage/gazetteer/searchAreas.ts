@@ -1,4 +1,8 @@
-import { METERS_PER_LATITUDE_DEGREE, type Coordinates } from '../../domain/geo';
+import {
+  METERS_PER_LATITUDE_DEGREE,
+  RADIANS_PER_DEGREE,
+  type Coordinates,
+} from '../../domain/geo';
 import type { SqlConnection, SqlValue } from '../../services/database';
 import type { Area } from '../../services/placeSearch';
 import { selectAreas, type AreaRecord } from './areaRows';
@@ -34,7 +38,7 @@ function buildProximityWeight(origin: Coordinates | null): SqlFragment {
     (PROXIMITY_SCALE_METERS / METERS_PER_LATITUDE_DEGREE) * UNITS_PER_DEGREE;
   const lat = origin.lat * UNITS_PER_DEGREE;
   const lng = origin.lng * UNITS_PER_DEGREE;
-  const lngFactor = Math.cos((origin.lat * Math.PI) / 180) ** 2;
+  const lngFactor = Math.cos(origin.lat * RADIANS_PER_DEGREE) ** 2;
   const halfTurn = 180 * UNITS_PER_DEGREE;
   // Android binds the parameters of a SELECT as strings.
   const latDelta = '(lat - CAST(? AS REAL))';
