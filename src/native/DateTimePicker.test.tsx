@@ -27,7 +27,7 @@ const createPicker = (value = INITIAL_VALUE) => (
 beforeEach(() => jest.clearAllMocks());
 
 describePlatform('ios', () => {
-  test('shows an inline date and time control', () => {
+  it('shows an inline date and time control', () => {
     render(createPicker());
 
     expect(screen.root.props).toMatchObject({
@@ -38,7 +38,7 @@ describePlatform('ios', () => {
     });
   });
 
-  test('reports the picked value', () => {
+  it('reports the picked value', () => {
     render(createPicker());
 
     fireEvent(screen.root, 'change', {
@@ -66,7 +66,7 @@ describePlatform('android', () => {
     });
   });
 
-  test('opens the time dialog on the picked date', async () => {
+  it('opens the time dialog on the picked date', async () => {
     await renderAndAnswerDialogs();
 
     expect(timePickerModule.open).toHaveBeenCalledWith(
@@ -74,14 +74,14 @@ describePlatform('android', () => {
     );
   });
 
-  test('reports the date and time, then closes', async () => {
+  it('reports the date and time, then closes', async () => {
     await renderAndAnswerDialogs();
 
     expect(onChange.mock.calls).toEqual([[PICKED_DATE_TIME]]);
     expect(onClose).toHaveBeenCalledTimes(1);
   });
 
-  test.each([
+  it.each([
     ['date', datePickerModule],
     ['time', timePickerModule],
   ])('only closes when the %s dialog is cancelled', async (_, dialog) => {
@@ -93,7 +93,7 @@ describePlatform('android', () => {
     expect(onClose).toHaveBeenCalledTimes(1);
   });
 
-  test('closes when a dialog cannot be shown', async () => {
+  it('closes when a dialog cannot be shown', async () => {
     datePickerModule.open.mockRejectedValue(new Error('No activity'));
 
     await renderAndAnswerDialogs();
@@ -101,7 +101,7 @@ describePlatform('android', () => {
     expect(onClose).toHaveBeenCalledTimes(1);
   });
 
-  test('does not reopen the dialogs when its value changes', async () => {
+  it('does not reopen the dialogs when its value changes', async () => {
     await renderAndAnswerDialogs();
 
     screen.rerender(createPicker(PICKED_DATE_TIME));

@@ -19,13 +19,13 @@ function renderMap(props: Partial<MapViewProps>): void {
   );
 }
 
-test('flattens the initial camera', () => {
+it('flattens the initial camera', () => {
   renderMap({});
 
   expect(screen.root).toHaveProp('initialCamera', { ...LOCATION, zoom: 13 });
 });
 
-test('converts a marker to the native shape', () => {
+it('converts a marker to the native shape', () => {
   const commonFields = {
     id: 'cluster-1',
     label: '12',
@@ -49,7 +49,7 @@ test('converts a marker to the native shape', () => {
   ]);
 });
 
-test('reports the viewport and whether a gesture caused it', () => {
+it('reports the viewport and whether a gesture caused it', () => {
   const onViewportChange = jest.fn();
   const bounds = { south: 41, west: -88, north: 42, east: -87 };
   renderMap({ onViewportChange });
@@ -64,7 +64,7 @@ test('reports the viewport and whether a gesture caused it', () => {
   );
 });
 
-test('reports whether the camera is moving', () => {
+it('reports whether the camera is moving', () => {
   const onMovingChange = jest.fn();
   renderMap({ onMovingChange });
 
@@ -73,7 +73,7 @@ test('reports whether the camera is moving', () => {
   expect(onMovingChange).toHaveBeenCalledWith(true);
 });
 
-test('reports the id of a pressed marker', () => {
+it('reports the id of a pressed marker', () => {
   const onMarkerPress = jest.fn();
   renderMap({ onMarkerPress });
 
@@ -82,7 +82,7 @@ test('reports the id of a pressed marker', () => {
   expect(onMarkerPress).toHaveBeenCalledWith('place-1');
 });
 
-test.each([
+it.each([
   ['mapPress', 'onPress'],
   ['mapLongPress', 'onLongPress'],
 ])('reports the coordinates of %s to %s', (eventName, propName) => {
@@ -96,7 +96,7 @@ test.each([
   expect(handler).toHaveBeenCalledWith(LOCATION);
 });
 
-test('sends moveCamera to the native view', () => {
+it('sends moveCamera to the native view', () => {
   const moveCamera = jest.spyOn(Commands, 'moveCamera').mockImplementation();
   const ref = createRef<MapViewHandle>();
   renderMap({ ref });

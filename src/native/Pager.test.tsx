@@ -22,13 +22,13 @@ function renderPager() {
   return { ref, onPageChange };
 }
 
-test("leaves a page's style unchanged", () => {
+it("leaves a page's style unchanged", () => {
   renderPager();
 
   expect(screen.getByText('First')).toHaveProp('style', PAGE_STYLE);
 });
 
-test('reports the selected page', () => {
+it('reports the selected page', () => {
   const { onPageChange } = renderPager();
 
   fireEvent(screen.root, 'pageSelected', { nativeEvent: { position: 1 } });
@@ -36,7 +36,7 @@ test('reports the selected page', () => {
   expect(onPageChange).toHaveBeenCalledWith(1);
 });
 
-test('passes setPage to the native pager', () => {
+it('passes setPage to the native pager', () => {
   const { ref } = renderPager();
   const pager = screen.UNSAFE_getByType(PagerView).instance as PagerView;
   const setPage = jest.spyOn(pager, 'setPage').mockImplementation();

@@ -20,7 +20,7 @@ beforeEach(() => {
 });
 
 describe('getProducts', () => {
-  test('asks for subscriptions and the one-time product separately', async () => {
+  it('asks for subscriptions and the one-time product separately', async () => {
     billingModule.getProducts.mockResolvedValue([]);
 
     await billing.getProducts();
@@ -31,7 +31,7 @@ describe('getProducts', () => {
     );
   });
 
-  test('returns the plans that the store offers, in plan order', async () => {
+  it('returns the plans that the store offers, in plan order', async () => {
     billingModule.getProducts.mockResolvedValue([
       { productId: LIFETIME_ID, displayPrice: '49 €', priceMicros: 49e6 },
       { productId: MONTHLY_ID, displayPrice: '3 €', priceMicros: 3e6 },
@@ -45,7 +45,7 @@ describe('getProducts', () => {
 });
 
 describe('purchase', () => {
-  test.each([
+  it.each([
     ['monthly', MONTHLY_ID, true],
     ['yearly', YEARLY_ID, true],
     ['lifetime', LIFETIME_ID, false],
@@ -60,7 +60,7 @@ describe('purchase', () => {
     );
   });
 
-  test('returns the entitlement of a completed purchase', async () => {
+  it('returns the entitlement of a completed purchase', async () => {
     billingModule.purchase.mockResolvedValue('purchased');
     addLifetimePurchase();
 
@@ -70,13 +70,13 @@ describe('purchase', () => {
     });
   });
 
-  test('is pending while the store does not list the purchase', async () => {
+  it('is pending while the store does not list the purchase', async () => {
     billingModule.purchase.mockResolvedValue('purchased');
 
     expect(await billing.purchase('lifetime')).toEqual({ status: 'pending' });
   });
 
-  test.each(['pending', 'cancelled', 'refused'])(
+  it.each(['pending', 'cancelled', 'refused'])(
     'grants nothing when it is %s',
     async status => {
       billingModule.purchase.mockResolvedValue(status);
@@ -85,14 +85,14 @@ describe('purchase', () => {
     },
   );
 
-  test('rejects an unknown status', async () => {
+  it('rejects an unknown status', async () => {
     billingModule.purchase.mockResolvedValue('deferred');
 
     await expect(billing.purchase('yearly')).rejects.toThrow('"deferred"');
   });
 });
 
-test('restore reads the purchases after the sync', async () => {
+it('reads the purchases after the sync of a restore', async () => {
   billingModule.syncPurchases.mockImplementation(() =>
     Promise.resolve().then(addLifetimePurchase),
   );
@@ -100,19 +100,19 @@ test('restore reads the purchases after the sync', async () => {
   expect((await billing.restore()).isPro).toBe(true);
 });
 
-test('currentEntitlement never starts the sync that can prompt', async () => {
+it('reads the current entitlement without the sync that can prompt', async () => {
   await billing.currentEntitlement();
 
   expect(billingModule.syncPurchases).not.toHaveBeenCalled();
 });
 
-test('a store error rejects and does not report the free tier', async () => {
+it('rejects on a store error instead of reporting the free tier', async () => {
   billingModule.getActivePurchases.mockRejectedValue(new Error('Unavailable'));
 
   await expect(billing.currentEntitlement()).rejects.toThrow('Unavailable');
 });
 
-test('reports changes of purchases until unsubscribe', () => {
+it('reports changes of purchases until unsubscribe', () => {
   const listener = jest.fn();
   const unsubscribe = billing.subscribe(listener);
 

@@ -30,21 +30,21 @@ beforeEach(async () => {
 
 afterEach(() => unsubscribe());
 
-test('reports the current state, then each change', () => {
+it('reports the current state, then each change', () => {
   emitState('none', false);
   emitState('wifi', true);
 
   expect(listener.mock.calls).toEqual([[true], [false], [true]]);
 });
 
-test('ignores an unknown state and a change of network', () => {
+it('ignores an unknown state and a change of network', () => {
   emitState('unknown', null);
   emitState('cellular', true);
 
   expect(listener.mock.calls).toEqual([[true]]);
 });
 
-test('stops reporting after unsubscribe', () => {
+it('stops reporting after unsubscribe', () => {
   unsubscribe();
 
   emitState('none', false);
@@ -52,7 +52,7 @@ test('stops reporting after unsubscribe', () => {
   expect(listener.mock.calls).toEqual([[true]]);
 });
 
-test('makes no reachability request', async () => {
+it('makes no reachability request', async () => {
   await jest.advanceTimersByTimeAsync(120_000);
 
   expect(fetchMock).not.toHaveBeenCalled();

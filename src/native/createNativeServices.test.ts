@@ -9,11 +9,11 @@ import { createNativeServices } from './createNativeServices';
 
 jest.mock('expo-video-thumbnails', () => ({}));
 
-test('names the running platform', () => {
+it('names the running platform', () => {
   expect(createNativeServices().platform).toBe(Platform.OS);
 });
 
-test('reads the system time', () => {
+it('reads the system time', () => {
   jest.setSystemTime(new Date('2026-12-31T23:30Z'));
 
   expect(createNativeServices().clock.now()).toEqual(
@@ -21,7 +21,7 @@ test('reads the system time', () => {
   );
 });
 
-test('reads the launch link of each new activity', async () => {
+it('reads the launch link of each new activity', async () => {
   const listener = jest.fn();
   createNativeServices();
   jest

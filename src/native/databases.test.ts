@@ -38,13 +38,13 @@ beforeEach(async () => {
 });
 
 describe('openDiary', () => {
-  test('creates diary.db in diaryDirectory', async () => {
+  it('creates diary.db in diaryDirectory', async () => {
     await launchApp().openDiary();
 
     expect(fs.existsSync(diaryPath)).toBe(true);
   });
 
-  test('binds parameters and returns rows', async () => {
+  it('binds parameters and returns rows', async () => {
     const diary = await launchApp().openDiary();
     await diary.execute('CREATE TABLE place (name, lat, note)');
     await diary.execute('INSERT INTO place VALUES (?, ?, ?)', [
@@ -58,7 +58,7 @@ describe('openDiary', () => {
     ]);
   });
 
-  test('keeps a transaction open across statements', async () => {
+  it('keeps a transaction open across statements', async () => {
     const diary = await launchApp().openDiary();
     await diary.execute('CREATE TABLE place (name)');
 
@@ -69,7 +69,7 @@ describe('openDiary', () => {
     expect(await diary.execute('SELECT * FROM place')).toEqual([]);
   });
 
-  test("rejects a failed statement with SQLite's message", async () => {
+  it("rejects a failed statement with SQLite's message", async () => {
     const diary = await launchApp().openDiary();
 
     await expect(diary.execute('SELECT * FROM place')).rejects.toStrictEqual(
@@ -77,14 +77,14 @@ describe('openDiary', () => {
     );
   });
 
-  test('runs the statement that follows a failed one', async () => {
+  it('runs the statement that follows a failed one', async () => {
     const diary = await launchApp().openDiary();
     await diary.execute('SELECT * FROM place').catch(() => null);
 
     expect(await diary.execute('SELECT 1 AS one')).toEqual([{ one: 1 }]);
   });
 
-  test('opens the file once for concurrent calls', async () => {
+  it('opens the file once for concurrent calls', async () => {
     const databases = launchApp();
 
     const [first, second] = await Promise.all([
@@ -96,13 +96,13 @@ describe('openDiary', () => {
     expect(sqliteModule.open).toHaveBeenCalledTimes(1);
   });
 
-  test('rejects when the file is not a database', async () => {
+  it('rejects when the file is not a database', async () => {
     writeTestFile(diaryPath, 'not a database');
 
     await expect(launchApp().openDiary()).rejects.toThrow('Could not open');
   });
 
-  test('succeeds on a retry after a failed open', async () => {
+  it('succeeds on a retry after a failed open', async () => {
     const databases = launchApp();
     writeTestFile(diaryPath, 'not a database');
     await databases.openDiary().catch(() => null);
@@ -113,7 +113,7 @@ describe('openDiary', () => {
     expect(await diary.execute('SELECT 1 AS one')).toEqual([{ one: 1 }]);
   });
 
-  test('succeeds on a retry after an open that never called back', async () => {
+  it('succeeds on a retry after an open that never called back', async () => {
     const databases = launchApp();
     sqliteModule.open.mockImplementationOnce(() => {});
     const opening = databases.openDiary();
@@ -129,7 +129,7 @@ describe('openDiary', () => {
 describe('openGazetteer', () => {
   beforeEach(bundleGazetteer);
 
-  test('reads the bundled file', async () => {
+  it('reads the bundled file', async () => {
     const gazetteer = await launchApp().openGazetteer();
 
     expect(await gazetteer.execute('SELECT * FROM area')).toEqual([
@@ -137,7 +137,7 @@ describe('openGazetteer', () => {
     ]);
   });
 
-  test('refuses a write', async () => {
+  it('refuses a write', async () => {
     const gazetteer = await launchApp().openGazetteer();
 
     await expect(gazetteer.execute('DELETE FROM area')).rejects.toThrow(
@@ -148,14 +148,14 @@ describe('openGazetteer', () => {
   describePlatform('android', () => {
     const copyDirectory = `${directories.documents}/gazetteer`;
 
-    test('copies the asset on the first launch only', async () => {
+    it('copies the asset on the first launch only', async () => {
       await launchApp().openGazetteer();
       await launchApp().openGazetteer();
 
       expect(fileSystemModule.copyFileAssets).toHaveBeenCalledTimes(1);
     });
 
-    test('recovers from an interrupted copy', async () => {
+    it('recovers from an interrupted copy', async () => {
       fileSystemModule.copyFileAssets.mockImplementationOnce((_name, path) => {
         writeTestFile(path, 'SQLite format 3');
         return Promise.reject(new Error('ENOSPC'));
@@ -167,7 +167,7 @@ describe('openGazetteer', () => {
       expect(await gazetteer.execute('SELECT * FROM area')).toHaveLength(1);
     });
 
-    test('removes the copy of an earlier release', async () => {
+    it('removes the copy of an earlier release', async () => {
       writeTestFile(`${copyDirectory}/gazetteer-2025-01.db`, 'earlier');
 
       await launchApp().openGazetteer();

@@ -19,14 +19,14 @@ describe('pickDocument', () => {
     ]);
   });
 
-  test('returns the original name and a readable copy', async () => {
+  it('returns the original name and a readable copy', async () => {
     const document = await documentPicker.pickDocument();
 
     expect(document?.name).toBe('Кафе.csv');
     expect(fs.readFileSync(document?.path ?? '', 'utf8')).toBe('a,b');
   });
 
-  test('leaves nothing but the copy in the cache', async () => {
+  it('leaves nothing but the copy in the cache', async () => {
     const document = await documentPicker.pickDocument();
 
     expect(fs.readdirSync(directories.caches)).toEqual([
@@ -34,19 +34,19 @@ describe('pickDocument', () => {
     ]);
   });
 
-  test('resolves to null when the user cancels', async () => {
+  it('resolves to null when the user cancels', async () => {
     documentPickerModule.pick.mockRejectedValue(cancellation);
 
     expect(await documentPicker.pickDocument()).toBeNull();
   });
 
-  test('rejects when the dialog fails', async () => {
+  it('rejects when the dialog fails', async () => {
     documentPickerModule.pick.mockRejectedValue(new Error('No activity'));
 
     await expect(documentPicker.pickDocument()).rejects.toThrow('No activity');
   });
 
-  test('rejects when the library resolves with a copy error', async () => {
+  it('rejects when the library resolves with a copy error', async () => {
     documentPickerModule.keepLocalCopy.mockResolvedValue([
       { status: 'error', copyError: 'ENOSPC' },
     ]);
@@ -68,7 +68,7 @@ describe('saveDocument', () => {
     documentPickerModule.writeDocuments.mockResolvedValue([{ error: null }]);
   });
 
-  test('offers a copy of the file under its own name', async () => {
+  it('offers a copy of the file under its own name', async () => {
     expect(await saveBackup()).toBe(true);
     expect(openDialog).toHaveBeenCalledWith({
       sourceUris: ['file:///cache/My%20diary.zip'],
@@ -78,13 +78,13 @@ describe('saveDocument', () => {
     });
   });
 
-  test('resolves to false when the user cancels', async () => {
+  it('resolves to false when the user cancels', async () => {
     openDialog.mockRejectedValue(cancellation);
 
     expect(await saveBackup()).toBe(false);
   });
 
-  test('rejects when the library resolves with a write error', async () => {
+  it('rejects when the library resolves with a write error', async () => {
     documentPickerModule.writeDocuments.mockResolvedValue([
       { error: 'No data was copied' },
     ]);

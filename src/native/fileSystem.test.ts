@@ -12,32 +12,32 @@ const filePath = `${directories.caches}/note.txt`;
 
 beforeEach(() => jest.clearAllMocks());
 
-test('finds the inbox where the native share sheet writes', async () => {
+it('finds the inbox where the native share sheet writes', async () => {
   const parentDirectory =
     Platform.OS === 'ios' ? directories.appGroup : directories.documents;
 
   expect(await fileSystem.getInboxDirectory()).toBe(`${parentDirectory}/inbox`);
 });
 
-test('reads back text in any script', async () => {
+it('reads back text in any script', async () => {
   await fileSystem.writeText(filePath, 'Café Пушкинъ 🍜');
 
   expect(await fileSystem.readText(filePath)).toBe('Café Пушкинъ 🍜');
 });
 
-test('reads bytes that are not valid UTF-8', async () => {
+it('reads bytes that are not valid UTF-8', async () => {
   writeTestFile(filePath, Uint8Array.of(0, 255, 128));
 
   expect([...(await fileSystem.readBytes(filePath))]).toEqual([0, 255, 128]);
 });
 
-test('reports the size of a file in bytes', async () => {
+it('reports the size of a file in bytes', async () => {
   writeTestFile(filePath, 'é');
 
   expect(await fileSystem.getByteCount(filePath)).toBe(2);
 });
 
-test('copies a file and keeps the source', async () => {
+it('copies a file and keeps the source', async () => {
   writeTestFile(filePath, 'text');
 
   await fileSystem.copyFile(filePath, `${directories.caches}/copy.txt`);
@@ -45,7 +45,7 @@ test('copies a file and keeps the source', async () => {
   expect(fs.readdirSync(directories.caches)).toEqual(['copy.txt', 'note.txt']);
 });
 
-test('lists entries with paths under the given directory', async () => {
+it('lists entries with paths under the given directory', async () => {
   writeTestFile(filePath, 'text');
   await fileSystem.makeDirectory(`${directories.caches}/shared`);
 
@@ -55,13 +55,13 @@ test('lists entries with paths under the given directory', async () => {
   ]);
 });
 
-test('lists no entries for a missing directory', async () => {
+it('lists no entries for a missing directory', async () => {
   const entries = await fileSystem.listDirectory(`${directories.caches}/none`);
 
   expect(entries).toEqual([]);
 });
 
-test('removes a directory with its content', async () => {
+it('removes a directory with its content', async () => {
   writeTestFile(`${directories.caches}/shared/note.txt`, 'text');
 
   await fileSystem.remove(`${directories.caches}/shared`);
@@ -69,12 +69,12 @@ test('removes a directory with its content', async () => {
   expect(fs.readdirSync(directories.caches)).toEqual([]);
 });
 
-test('accepts the removal of a missing path', async () => {
+it('accepts the removal of a missing path', async () => {
   await expect(fileSystem.remove(filePath)).resolves.toBeUndefined();
 });
 
 describePlatform('ios', () => {
-  test.each([true, false])('sets the iCloud exclusion to %s', async flag => {
+  it.each([true, false])('sets the iCloud exclusion to %s', async flag => {
     const { diaryDirectory } = fileSystem;
 
     await fileSystem.setExcludedFromCloudBackup(diaryDirectory, flag);
@@ -85,7 +85,7 @@ describePlatform('ios', () => {
     );
   });
 
-  test('does not set the iCloud flag when it creates a directory', async () => {
+  it('does not set the iCloud flag when it creates a directory', async () => {
     await fileSystem.makeDirectory(fileSystem.diaryDirectory);
 
     expect(fileSystemModule.mkdir).toHaveBeenCalledWith(

@@ -1,12 +1,12 @@
 import { toFileUri, toPath } from './fileUri';
 
-test('encodes the characters that would end the path of a URI', () => {
+it('encodes the characters that would end the path of a URI', () => {
   expect(toFileUri('/cache/top #1? 100%.png')).toBe(
     'file:///cache/top%20%231%3F%20100%25.png',
   );
 });
 
-test('decodes a file URI to the original path', () => {
+it('decodes a file URI to the original path', () => {
   const path = '/cache/Кафе #1 100%.png';
 
   expect(toPath(toFileUri(path))).toBe(path);

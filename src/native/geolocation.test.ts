@@ -16,7 +16,7 @@ function failWithCode(code: number): void {
 }
 
 describe('getPosition', () => {
-  test('returns the coordinates and their accuracy', async () => {
+  it('returns the coordinates and their accuracy', async () => {
     locationModule.getCurrentPosition.mockImplementation((_options, reply) => {
       reply({ coords: { latitude: 41.88, longitude: -87.63, accuracy: 12 } });
     });
@@ -27,7 +27,7 @@ describe('getPosition', () => {
     });
   });
 
-  test.each([
+  it.each([
     [1, 'permissionDenied'],
     [2, 'unavailable'],
     [3, 'timeout'],
@@ -39,7 +39,7 @@ describe('getPosition', () => {
     expect(await geolocation.getPosition(3000)).toEqual({ ok: false, error });
   });
 
-  test('times out when the native module never calls back', async () => {
+  it('times out when the native module never calls back', async () => {
     const position = geolocation.getPosition(3000);
 
     jest.advanceTimersByTime(3000);
@@ -47,7 +47,7 @@ describe('getPosition', () => {
     expect(await position).toEqual({ ok: false, error: 'timeout' });
   });
 
-  test('overrides the infinite defaults and the settings dialog', async () => {
+  it('overrides the infinite defaults and the settings dialog', async () => {
     failWithCode(5);
 
     await geolocation.getPosition(3000);
@@ -59,7 +59,7 @@ describe('getPosition', () => {
     });
   });
 
-  test('never requests permission', async () => {
+  it('never requests permission', async () => {
     failWithCode(1);
 
     await geolocation.getPosition(3000);
@@ -71,7 +71,7 @@ describe('getPosition', () => {
 
 describe('requestPermission', () => {
   describePlatform('ios', () => {
-    test.each([
+    it.each([
       ['granted', true],
       ['denied', false],
       ['disabled', false],
@@ -84,7 +84,7 @@ describe('requestPermission', () => {
   });
 
   describePlatform('android', () => {
-    test.each([
+    it.each([
       ['granted', 'granted', true],
       ['denied', 'granted', true],
       ['never_ask_again', 'denied', false],

@@ -1,7 +1,7 @@
 import { hapticsModule } from '../../test/native/deviceModules';
 import { haptics } from './haptics';
 
-test.each([
+it.each([
   ['selection', 'selection'],
   ['answer', 'impactLight'],
   ['success', 'notificationSuccess'],

@@ -12,7 +12,7 @@ function emitState(state: AppStateStatus): void {
   stateListeners.forEach(listener => listener(state));
 }
 
-test('reports the return to the foreground and no other state', () => {
+it('reports the return to the foreground and no other state', () => {
   const listener = jest.fn();
   lifecycle.subscribeToForeground(listener);
 
@@ -23,7 +23,7 @@ test('reports the return to the foreground and no other state', () => {
   expect(listener).toHaveBeenCalledTimes(1);
 });
 
-test('stops reporting after unsubscribe', () => {
+it('stops reporting after unsubscribe', () => {
   const listener = jest.fn();
   const unsubscribe = lifecycle.subscribeToForeground(listener);
 

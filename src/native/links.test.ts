@@ -34,13 +34,13 @@ beforeEach(() => {
 
 afterEach(() => unsubscribes.splice(0).forEach(unsubscribe => unsubscribe()));
 
-test('reports nothing after a launch without a link', async () => {
+it('reports nothing after a launch without a link', async () => {
   await subscribeListener();
 
   expect(listener).not.toHaveBeenCalled();
 });
 
-test('reports the launch link once across subscriptions', async () => {
+it('reports the launch link once across subscriptions', async () => {
   getInitialUrl.mockResolvedValue(LOG_VISIT_URL);
   const links = createLinks();
   const unsubscribe = await subscribeListener(links);
@@ -51,7 +51,7 @@ test('reports the launch link once across subscriptions', async () => {
   expect(listener.mock.calls).toEqual([[LOG_VISIT_URL]]);
 });
 
-test('reports a later link each time it is opened', async () => {
+it('reports a later link each time it is opened', async () => {
   await subscribeListener();
 
   emitUrl(LOG_VISIT_URL);
@@ -60,7 +60,7 @@ test('reports a later link each time it is opened', async () => {
   expect(listener.mock.calls).toEqual([[LOG_VISIT_URL], [LOG_VISIT_URL]]);
 });
 
-test('keeps the links that arrive before the subscription, in order', async () => {
+it('keeps the links that arrive before the subscription, in order', async () => {
   getInitialUrl.mockResolvedValue(LOG_VISIT_URL);
   const links = createLinks();
   await flushPromises();
@@ -74,14 +74,14 @@ test('keeps the links that arrive before the subscription, in order', async () =
   ]);
 });
 
-test('rejects when no app can open a URL', async () => {
+it('rejects when no app can open a URL', async () => {
   openUrl.mockRejectedValueOnce(new Error('Unable to open URL'));
 
   await expect(createLinks().openUrl('maps:')).rejects.toThrow('Unable');
 });
 
 describePlatform('ios', () => {
-  test('reports the link of an App Intent that launched the app', async () => {
+  it('reports the link of an App Intent that launched the app', async () => {
     storePendingLink(LOG_VISIT_URL);
 
     await subscribeListener();
@@ -89,7 +89,7 @@ describePlatform('ios', () => {
     expect(listener.mock.calls).toEqual([[LOG_VISIT_URL]]);
   });
 
-  test('reports the link of a later App Intent once', async () => {
+  it('reports the link of a later App Intent once', async () => {
     await subscribeListener();
 
     storePendingLink(LOG_VISIT_URL);
@@ -98,7 +98,7 @@ describePlatform('ios', () => {
     expect(listener.mock.calls).toEqual([[LOG_VISIT_URL]]);
   });
 
-  test('opens directions in Apple Maps', async () => {
+  it('opens directions in Apple Maps', async () => {
     await createLinks().openDirections(DESTINATION, 'Avec');
 
     expect(openUrl).toHaveBeenLastCalledWith(
@@ -108,7 +108,7 @@ describePlatform('ios', () => {
 });
 
 describePlatform('android', () => {
-  test("opens directions with the place's name as a literal label", async () => {
+  it("opens directions with the place's name as a literal label", async () => {
     await createLinks().openDirections(DESTINATION, 'Q&A (West)');
 
     expect(openUrl).toHaveBeenLastCalledWith(

@@ -1,7 +1,7 @@
 import { localizeModule } from '../../test/native/deviceModules';
 import { locale } from './locale';
 
-test('returns the preferred language', () => {
+it('returns the preferred language', () => {
   localizeModule.getLocales.mockReturnValue([
     { languageTag: 'de-CH' },
     { languageTag: 'en-US' },
@@ -10,13 +10,13 @@ test('returns the preferred language', () => {
   expect(locale.getLanguageTag()).toBe('de-CH');
 });
 
-test('returns the preferred currency', () => {
+it('returns the preferred currency', () => {
   localizeModule.getCurrencies.mockReturnValue(['CHF', 'USD']);
 
   expect(locale.getCurrency()).toBe('CHF');
 });
 
-test.each([
+it.each([
   [',', ','],
   ['.', '.'],
   ['٫', '.'],

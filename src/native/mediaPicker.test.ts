@@ -26,7 +26,7 @@ async function pickAssets(...assets: Asset[]) {
   return result.ok ? result.value : [];
 }
 
-test.each([
+it.each([
   [false, 'photo'],
   [true, 'mixed'],
 ])('with includesVideos %s, asks for %s', async (includesVideos, mediaType) => {
@@ -43,7 +43,7 @@ test.each([
   );
 });
 
-test('returns each kind with its duration', async () => {
+it('returns each kind with its duration', async () => {
   const items = await pickAssets(
     createAsset('a.jpg'),
     createAsset('b.mov', 60.4),
@@ -57,13 +57,13 @@ test('returns each kind with its duration', async () => {
   ]);
 });
 
-test("keeps a video's file extension", async () => {
+it("keeps a video's file extension", async () => {
   const items = await pickAssets(createAsset('b.mov', 5));
 
   expect(items.map(item => path.extname(item.path))).toEqual(['.mov']);
 });
 
-test("removes the library's unreported copies from the cache", async () => {
+it("removes the library's unreported copies from the cache", async () => {
   writeTestFile(`${directories.caches}/rn_image_picker_lib_temp_9.jpg`, 'copy');
 
   const items = await pickAssets(createAsset('a.jpg'));
@@ -73,7 +73,7 @@ test("removes the library's unreported copies from the cache", async () => {
   );
 });
 
-test('keeps the files of an earlier selection', async () => {
+it('keeps the files of an earlier selection', async () => {
   const items = await pickAssets(createAsset('a.jpg'));
 
   await pickAssets(createAsset('b.jpg'));
@@ -83,19 +83,19 @@ test('keeps the files of an earlier selection', async () => {
   ]);
 });
 
-test('returns no items when the user cancels', async () => {
+it('returns no items when the user cancels', async () => {
   const result = await pickWithResponse({ didCancel: true });
 
   expect(result).toEqual({ ok: true, value: [] });
 });
 
-test('reports denied access', async () => {
+it('reports denied access', async () => {
   const result = await pickWithResponse({ errorCode: 'permission' });
 
   expect(result).toEqual({ ok: false, error: 'permissionDenied' });
 });
 
-test('rejects on any other error', async () => {
+it('rejects on any other error', async () => {
   await expect(
     pickWithResponse({ errorCode: 'others', errorMessage: 'Unsupported' }),
   ).rejects.toThrow('Unsupported');

@@ -28,7 +28,7 @@ describe('resizeImage', () => {
     }),
   );
 
-  test('requests a JPEG that is only scaled down and has no metadata', async () => {
+  it('requests a JPEG that is only scaled down and has no metadata', async () => {
     await mediaProcessor.resizeImage('/cache/a b.jpg', 2048);
 
     const onlyScaleDown = true;
@@ -41,11 +41,11 @@ describe('resizeImage', () => {
     ]);
   });
 
-  test('returns the path and size of the new file', async () => {
+  it('returns the path and size of the new file', async () => {
     expect(await mediaProcessor.resizeImage('/a.jpg', 2048)).toEqual(image);
   });
 
-  test('rejects without calling the library when the disk is full', async () => {
+  it('rejects without calling the library when the disk is full', async () => {
     fileSystemModule.getFSInfo.mockResolvedValueOnce({ freeSpace: 1000 });
 
     await expect(mediaProcessor.resizeImage('/a.jpg', 2048)).rejects.toThrow(
@@ -64,7 +64,7 @@ describe('extractVideoFrame', () => {
       .mockResolvedValue({ uri: 'file:///my%20cache/frame.jpg', ...size });
   });
 
-  test('requests the first frame by file URI', async () => {
+  it('requests the first frame by file URI', async () => {
     await mediaProcessor.extractVideoFrame('/my cache/b.mov');
 
     expect(getThumbnailAsync).toHaveBeenCalledWith(
@@ -73,7 +73,7 @@ describe('extractVideoFrame', () => {
     );
   });
 
-  test('returns the path and size of the frame', async () => {
+  it('returns the path and size of the frame', async () => {
     expect(await mediaProcessor.extractVideoFrame('/b.mov')).toEqual({
       path: '/my cache/frame.jpg',
       ...size,
@@ -94,7 +94,7 @@ describe('captureView', () => {
     );
   });
 
-  test('requests points on iOS and pixels on Android', async () => {
+  it('requests points on iOS and pixels on Android', async () => {
     jest.spyOn(PixelRatio, 'get').mockReturnValue(3);
 
     await mediaProcessor.captureView(view, size, targetPath);
@@ -107,7 +107,7 @@ describe('captureView', () => {
     );
   });
 
-  test('replaces an earlier capture at targetPath', async () => {
+  it('replaces an earlier capture at targetPath', async () => {
     writeTestFile(targetPath, 'earlier');
 
     await mediaProcessor.captureView(view, size, targetPath);

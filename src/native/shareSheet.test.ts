@@ -3,7 +3,7 @@ import { shareSheet } from './shareSheet';
 
 beforeEach(() => shareModule.open.mockResolvedValue({ success: true }));
 
-test('shares text as a message', async () => {
+it('shares text as a message', async () => {
   expect(await shareSheet.shareText('platemark://list?d=eJw')).toBe(true);
   expect(shareModule.open).toHaveBeenLastCalledWith({
     message: 'platemark://list?d=eJw',
@@ -11,7 +11,7 @@ test('shares text as a message', async () => {
   });
 });
 
-test('shares files as file URIs, without file names', async () => {
+it('shares files as file URIs, without file names', async () => {
   await shareSheet.shareFiles(['/cache/a b.csv', '/cache/c.csv'], 'text/csv');
 
   expect(shareModule.open).toHaveBeenLastCalledWith({
@@ -21,7 +21,7 @@ test('shares files as file URIs, without file names', async () => {
   });
 });
 
-test('resolves to false when the user cancels', async () => {
+it('resolves to false when the user cancels', async () => {
   shareModule.open.mockResolvedValue({ success: false, message: 'CANCELED' });
 
   expect(await shareSheet.shareText('text')).toBe(false);

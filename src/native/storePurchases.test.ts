@@ -12,7 +12,7 @@ function createPurchase(plan: string, expiresAt?: string): StorePurchase {
 }
 
 describe('getNextRenewalTimeMs', () => {
-  test.each([
+  it.each([
     ['in the first period', '2026-01-31', '2026-02-01', '2026-02-28'],
     ['after a short month', '2026-01-31', '2026-03-01', '2026-03-31'],
     ['at the moment of a renewal', '2026-01-15', '2026-02-15', '2026-03-15'],
@@ -24,7 +24,7 @@ describe('getNextRenewalTimeMs', () => {
     ).toBe(Date.parse(expected));
   });
 
-  test('finds the yearly renewal of a leap-day purchase', () => {
+  it('finds the yearly renewal of a leap-day purchase', () => {
     const purchaseTimeMs = Date.parse('2024-02-29');
 
     expect(getNextRenewalTimeMs('yearly', purchaseTimeMs, NOW.getTime())).toBe(
@@ -34,7 +34,7 @@ describe('getNextRenewalTimeMs', () => {
 });
 
 describe('toEntitlement', () => {
-  test('is free without a purchase', () => {
+  it('is free without a purchase', () => {
     expect(toEntitlement([], NOW)).toEqual({
       isPro: false,
       product: null,
@@ -43,11 +43,11 @@ describe('toEntitlement', () => {
     });
   });
 
-  test('ignores an unknown product', () => {
+  it('ignores an unknown product', () => {
     expect(toEntitlement([createPurchase('weekly')], NOW).isPro).toBe(false);
   });
 
-  test("uses the store's expiration time", () => {
+  it("uses the store's expiration time", () => {
     const purchase = createPurchase('yearly', '2027-04-01T00:00:00.000Z');
 
     expect(toEntitlement([purchase], NOW)).toMatchObject({
@@ -57,19 +57,19 @@ describe('toEntitlement', () => {
     });
   });
 
-  test('uses the next renewal when the store has no expiration time', () => {
+  it('uses the next renewal when the store has no expiration time', () => {
     expect(toEntitlement([createPurchase('monthly')], NOW).expiresAt).toBe(
       '2027-01-20T08:00:00.000Z',
     );
   });
 
-  test("does not expire during the store's billing grace period", () => {
+  it("does not expire during the store's billing grace period", () => {
     const purchase = createPurchase('monthly', '2027-01-01T00:00:00.000Z');
 
     expect(toEntitlement([purchase], NOW).expiresAt).toBe(NOW.toISOString());
   });
 
-  test('prefers lifetime to a subscription', () => {
+  it('prefers lifetime to a subscription', () => {
     const purchases = [createPurchase('yearly'), createPurchase('lifetime')];
 
     expect(toEntitlement(purchases, NOW)).toMatchObject({
@@ -79,7 +79,7 @@ describe('toEntitlement', () => {
     });
   });
 
-  test('prefers the subscription that expires later', () => {
+  it('prefers the subscription that expires later', () => {
     const purchases = [createPurchase('monthly'), createPurchase('yearly')];
 
     expect(toEntitlement(purchases, NOW).product).toBe('yearly');

@@ -5,7 +5,7 @@ import { moveToCache } from './moveToCache';
 
 const UUID = '3F2504E0-4F89-41D3-9A0C-0305E82C3301';
 
-test('removes a picked file', async () => {
+it('removes a picked file', async () => {
   const pickedPath = await moveToCache(
     writeTestFile(`${directories.temporary}/a.heic`, 'photo'),
   );
@@ -15,7 +15,7 @@ test('removes a picked file', async () => {
   expect(fs.existsSync(pickedPath)).toBe(false);
 });
 
-test.each([
+it.each([
   ['the resizer', `${directories.caches}/${UUID}.JPEG`],
   ['the document picker', `${directories.caches}/${UUID}/document`],
   ['the frame extractor', `${directories.caches}/VideoThumbnails/1.jpg`],
@@ -31,7 +31,7 @@ test.each([
   expect(fs.existsSync(filePath)).toBe(false);
 });
 
-test('keeps the rest of the cache', async () => {
+it('keeps the rest of the cache', async () => {
   const tilePath = writeTestFile(`${directories.caches}/tiles/1`, 'tile');
 
   await fileSystem.removeStrayFiles();

@@ -1,7 +1,7 @@
 import { widgetModule } from '../../test/native/appModules';
 import { widget } from './widget';
 
-test('writes the last visit in format version 1', async () => {
+it('writes the last visit in format version 1', async () => {
   await widget.update({
     lastVisit: { placeName: 'Avec', emoji: '🥘', day: '2026-12-31' },
   });
@@ -11,7 +11,7 @@ test('writes the last visit in format version 1', async () => {
   );
 });
 
-test('writes null for a diary without visits', async () => {
+it('writes null for a diary without visits', async () => {
   await widget.update({ lastVisit: null });
 
   expect(widgetModule.writeContent).toHaveBeenLastCalledWith(

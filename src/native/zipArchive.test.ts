@@ -21,7 +21,7 @@ beforeEach(() => {
   writeTestFile(`${mediaDirectory}/b.mp4`, 'a video');
 });
 
-test('stores files and the content of a directory at the root', async () => {
+it('stores files and the content of a directory at the root', async () => {
   await createArchive();
 
   expect(await zipArchive.listEntries(archivePath)).toEqual([
@@ -31,7 +31,7 @@ test('stores files and the content of a directory at the root', async () => {
   ]);
 });
 
-test('replaces an existing archive', async () => {
+it('replaces an existing archive', async () => {
   await createArchive();
   fs.rmSync(`${mediaDirectory}/b.mp4`);
 
@@ -40,7 +40,7 @@ test('replaces an existing archive', async () => {
   expect(await zipArchive.listEntries(archivePath)).toHaveLength(2);
 });
 
-test('rejects and removes an archive that was written incompletely', async () => {
+it('rejects and removes an archive that was written incompletely', async () => {
   zipArchiveModule.zipFiles.mockImplementationOnce(() =>
     fs.promises.writeFile(archivePath, zipSync({ 'a.jpg': new Uint8Array(1) })),
   );
@@ -49,7 +49,7 @@ test('rejects and removes an archive that was written incompletely', async () =>
   expect(fs.existsSync(archivePath)).toBe(false);
 });
 
-test('reports partial progress while it stores the media', async () => {
+it('reports partial progress while it stores the media', async () => {
   const onProgress = jest.fn<undefined, [number]>();
 
   await createArchive(onProgress);
@@ -58,7 +58,7 @@ test('reports partial progress while it stores the media', async () => {
   expect(onProgress).toHaveBeenLastCalledWith(1);
 });
 
-test('never reports decreasing progress', async () => {
+it('never reports decreasing progress', async () => {
   const onProgress = jest.fn();
   zipArchiveModule.unzip.mockImplementationOnce(() => {
     [0.5, 0.25, 1.5].forEach(emitZipProgress);
@@ -70,7 +70,7 @@ test('never reports decreasing progress', async () => {
   expect(onProgress.mock.calls).toEqual([[0.5], [1]]);
 });
 
-test('stops reporting progress after a failure', async () => {
+it('stops reporting progress after a failure', async () => {
   const onProgress = jest.fn();
   await expect(
     zipArchive.extract(dumpPath, targetDirectory, onProgress),
@@ -81,7 +81,7 @@ test('stops reporting progress after a failure', async () => {
   expect(onProgress).not.toHaveBeenCalled();
 });
 
-test('extracts the stored files', async () => {
+it('extracts the stored files', async () => {
   await createArchive();
 
   await zipArchive.extract(archivePath, targetDirectory, jest.fn());
