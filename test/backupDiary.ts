@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 import { v4 as createId } from 'uuid';
-import type { Result } from '../src/domain/result';
+import { requireValue } from '../dev/requireValue';
 import type { PickedDocument } from '../src/services/files';
 import { setEmojiAvatar, setPhotoAvatar } from '../src/store/actions/avatars';
 import { createBackup } from '../src/store/actions/backup';
@@ -25,13 +25,6 @@ import { openTestDiary, type TestDiary } from './testDiary';
 export const VERSION_1_ARCHIVE_PATH = 'test/fixtures/backup-v1.zip';
 
 export function ignoreProgress(): void {}
-
-export function requireValue<Value>(result: Result<Value>): Value {
-  if (!result.ok) {
-    throw new Error(`result has the error "${result.error}".`);
-  }
-  return result.value;
-}
 
 export async function openProDiary(): Promise<TestDiary> {
   const diary = await openTestDiary();

@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
+import { requireValue } from '../dev/requireValue';
 import { COMPUTE_PLACE_SUMMARIES } from '../src/storage/repositories/placeSummaries';
 import type { Diary, DiaryData } from '../src/store/diary';
 import { loadDiaryData } from '../src/store/loadDiaryData';
@@ -30,11 +31,7 @@ export function createTestServices(): NodeServices {
 export async function openTestDiary(
   services: NodeServices = createTestServices(),
 ): Promise<TestDiary> {
-  const result = await openDiary(services);
-  if (!result.ok) {
-    throw new Error(`openDiary failed with "${result.error}".`);
-  }
-  return { ...result.value, services };
+  return { ...requireValue(await openDiary(services)), services };
 }
 
 /** What the next launch would load from the database. Rejects if a stored place summary is stale. */

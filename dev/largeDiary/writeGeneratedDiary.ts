@@ -4,6 +4,7 @@ import { insertDiaryRecords } from '../../src/storage/dumpRows';
 import { updateAllPlaceSummaries } from '../../src/storage/repositories/placeSummaries';
 import { writeSettings } from '../../src/storage/repositories/settings';
 import { openDiary } from '../../src/store/openDiary';
+import { requireValue } from '../requireValue';
 import type { GeneratedDiary } from './generateDiary';
 import { HOME_CITY } from './vocabulary';
 
@@ -12,11 +13,8 @@ export async function writeGeneratedDiary(
   services: Services,
   generated: GeneratedDiary,
 ): Promise<void> {
-  const result = await openDiary(services);
-  if (!result.ok) {
-    throw new Error(`openDiary failed with "${result.error}".`);
-  }
-  await result.value.database.runExclusive(connection =>
+  const { database } = requireValue(await openDiary(services));
+  await database.runExclusive(connection =>
     runTransaction(connection, async () => {
       await insertDiaryRecords(connection, generated);
       await updateAllPlaceSummaries(connection);

@@ -16,6 +16,7 @@ import { saveVisit } from '../../src/store/actions/visits';
 import type { Diary } from '../../src/store/diary';
 import { openDiary } from '../../src/store/openDiary';
 import { createFakeClock } from '../fakes/clock';
+import { requireValue } from '../requireValue';
 import type { DiarySeed, PlaceSeed, VisitSeed } from './diarySeed';
 import {
   createDishRenderer,
@@ -119,11 +120,7 @@ export async function writeDiarySeed(
   seed: DiarySeed,
   writeBytes: WriteBytes,
 ): Promise<void> {
-  const result = await openDiary(services);
-  if (!result.ok) {
-    throw new Error(`openDiary failed with "${result.error}".`);
-  }
-  const diary = result.value;
+  const diary = requireValue(await openDiary(services));
   const context = { diary, renderDish: createDishRenderer(), writeBytes };
 
   await completeOnboarding(diary);

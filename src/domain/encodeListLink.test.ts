@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { Base64 } from 'js-base64';
 import { inflate } from 'pako';
+import { requireValue } from '../../dev/requireValue';
 import { createPlace } from '../../test/createPlace';
 import { normalizeCuisines } from './cuisines';
 import { decodeListLink } from './decodeListLink';
@@ -19,11 +20,7 @@ function createPinnedPlaces(count: number) {
 }
 
 function decodeValidLink(url: string): SharedList {
-  const result = decodeListLink(url);
-  if (!result.ok) {
-    throw new Error(`decodeListLink failed with "${result.error}".`);
-  }
-  return result.value;
+  return requireValue(decodeListLink(url));
 }
 
 const createNameArbitrary = (maxLength: number) =>

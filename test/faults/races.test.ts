@@ -1,3 +1,4 @@
+import { requireValue } from '../../dev/requireValue';
 import { getMediaFileNames } from '../../src/domain/visit';
 import { readInbox } from '../../src/storage/inboxFiles';
 import { selectReferencedFileNames } from '../../src/storage/repositories/media';
@@ -13,7 +14,6 @@ import {
   createArchiveBytes,
   createPickedDocument,
   ignoreProgress,
-  requireValue,
   restoreArchive,
 } from '../backupDiary';
 import { sharePlace } from '../inbox';

@@ -1,12 +1,12 @@
 import fs from 'node:fs';
 import { strFromU8, unzipSync } from 'fflate';
+import { requireValue } from '../../../dev/requireValue';
 import {
   createArchiveBytes,
   ignoreProgress,
   listCachedFiles,
   openFullDiary,
   openProDiary,
-  requireValue,
   restoreArchive,
 } from '../../../test/backupDiary';
 import { readSnapshot } from '../../../test/diarySnapshot';

@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import Papa from 'papaparse';
-import { openFullDiary, requireValue } from '../../../test/backupDiary';
+import { requireValue } from '../../../dev/requireValue';
+import { openFullDiary } from '../../../test/backupDiary';
 import { seedPlace, seedVisit } from '../../../test/seed';
 import { openTestDiary, type TestDiary } from '../../../test/testDiary';
 import { PLACES_CSV_HEADER } from '../../domain/csvCells';

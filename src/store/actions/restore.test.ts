@@ -1,4 +1,5 @@
 import fs from 'node:fs';
+import { requireValue } from '../../../dev/requireValue';
 import {
   createArchiveBytes,
   createPickedDocument,
@@ -6,7 +7,6 @@ import {
   listCachedFiles,
   openFullDiary,
   openProDiary,
-  requireValue,
   restoreArchive,
   VERSION_1_ARCHIVE_PATH,
 } from '../../../test/backupDiary';
