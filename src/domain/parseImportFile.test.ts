@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 import { strToU8 } from 'fflate';
+import expectedFiles from '../../test/fixtures/import/expected.json';
 import {
   parseImportFixture,
   parseValidFile,
   readImportFixture,
-} from '../../test/fixtures/import';
-import expectedFiles from '../../test/fixtures/import/expected.json';
+} from '../../test/importFixtures';
 import type { Coordinates } from './geo';
 import {
   MAX_IMPORT_BYTES,

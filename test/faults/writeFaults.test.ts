@@ -20,7 +20,7 @@ import {
   FAULT_MODES,
   type PrepareAction,
 } from '../faultInjection';
-import { parseValidFile } from '../fixtures/import';
+import { parseValidFile } from '../importFixtures';
 import { sharePlace } from '../inbox';
 import {
   getPlace,

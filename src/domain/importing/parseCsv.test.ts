@@ -1,4 +1,4 @@
-import { parseValidFile } from '../../../test/fixtures/import';
+import { parseValidFile } from '../../../test/importFixtures';
 
 const CLEAN_CSV =
   'Name,Latitude,Longitude,Note\nFig,48.5,-2.25,"Good, cheap"\nOak,,,\n';

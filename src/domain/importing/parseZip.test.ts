@@ -2,7 +2,7 @@ import { strToU8, zipSync } from 'fflate';
 import {
   parseValidFile,
   readImportFixture,
-} from '../../../test/fixtures/import';
+} from '../../../test/importFixtures';
 import { parseImportFile } from '../parseImportFile';
 import { MAX_IMPORT_BYTES, MAX_IMPORT_ROWS } from './types';
 

@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
-import { readImportFixture } from '../../../test/fixtures/import';
-import { stubPickedDocument } from '../../../test/importFiles';
+import { readImportFixture } from '../../../test/importFixtures';
 import { pressButton } from '../../../test/renderApp';
 import { renderNavigator } from '../../../test/renderNavigator';
 import { seedPlace, seedRankedPlace } from '../../../test/seed';
+import { stubPickedDocument } from '../../../test/stubPickedDocument';
 import {
   openTestDiary,
   setWritesFailing,

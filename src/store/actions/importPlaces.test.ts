@@ -1,7 +1,7 @@
 import {
   parseImportFixture,
   parseValidFile,
-} from '../../../test/fixtures/import';
+} from '../../../test/importFixtures';
 import {
   getPlace,
   getRankedNames,

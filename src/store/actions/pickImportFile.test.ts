@@ -1,4 +1,4 @@
-import { stubPickedDocument } from '../../../test/importFiles';
+import { stubPickedDocument } from '../../../test/stubPickedDocument';
 import { openTestDiary } from '../../../test/testDiary';
 import { MAX_IMPORT_BYTES } from '../../domain/importing/types';
 import { pickImportFile } from './pickImportFile';

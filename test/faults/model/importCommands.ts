@@ -7,7 +7,7 @@ import { importPlaces } from '../../../src/store/actions/importPlaces';
 import { mergeInbox, saveSharedPlace } from '../../../src/store/actions/inbox';
 import { importList } from '../../../src/store/actions/lists';
 import { getPlaceVisits } from '../../../src/store/queries/visits';
-import { parseValidFile } from '../../fixtures/import';
+import { parseValidFile } from '../../importFixtures';
 import { sharePlace } from '../../inbox';
 import { getPlace, WICKER_PARK } from '../../seed';
 import type { TestDiary } from '../../testDiary';

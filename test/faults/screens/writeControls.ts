@@ -3,8 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { encodeListLink } from '../../../src/domain/encodeListLink';
 import { createPlaceDraft } from '../../../src/domain/place';
 import { VERSION_1_ARCHIVE_PATH } from '../../backupDiary';
-import { stubPickedDocument } from '../../importFiles';
 import { seedPlace, WICKER_PARK } from '../../seed';
+import { stubPickedDocument } from '../../stubPickedDocument';
 import type { AppDriver } from './appDriver';
 
 export interface WriteControl {
