@@ -4,8 +4,6 @@ import type { FakeBilling } from '../../fakes/billing';
 import type { DeviceRecords } from './records';
 import type { DeviceSettings } from './settings';
 
-export const LOG_VISIT_URL = 'platemark://log-visit';
-
 /** The fields that the native share sheet collects. */
 export type ShareFields = Partial<
   Omit<InboxItem, 'version' | 'id' | 'sharedAt'>

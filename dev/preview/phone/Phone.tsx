@@ -1,5 +1,6 @@
+import { LOG_VISIT_LINK } from '../../../src/domain/logVisitLink';
 import type { Services } from '../../../src/services/services';
-import { LOG_VISIT_URL, type PreviewControls } from '../device/controls';
+import type { PreviewControls } from '../device/controls';
 import { useDeviceRecords } from '../device/records';
 import { WidgetCard } from '../WidgetCard';
 import { useAppProcess } from './appProcess';
@@ -13,7 +14,7 @@ function HomeScreen({ controls }: { controls: PreviewControls }) {
   );
   return (
     <main className="home-screen">
-      <WidgetCard onPress={() => void controls.openLink(LOG_VISIT_URL)} />
+      <WidgetCard onPress={() => void controls.openLink(LOG_VISIT_LINK)} />
       <button
         type="button"
         className="home-screen-app"

@@ -1,6 +1,6 @@
 import { useState } from 'react';
+import { LOG_VISIT_LINK } from '../../../src/domain/logVisitLink';
 import { PLACE_STATUSES, type PlaceStatus } from '../../../src/domain/place';
-import { LOG_VISIT_URL } from '../device/controls';
 import { WidgetCard } from '../WidgetCard';
 import { CommandButton, Field, Section, SelectField } from './fields';
 import { runOnPhone } from './phoneFrame';
@@ -15,12 +15,12 @@ export function ShortcutsSection() {
     <Section title="Widget, voice and links">
       <div className="widget-row">
         <WidgetCard
-          onPress={() => runOnPhone(phone => phone.openLink(LOG_VISIT_URL))}
+          onPress={() => runOnPhone(phone => phone.openLink(LOG_VISIT_LINK))}
         />
         <div>
           <CommandButton
             label="Say “Log a visit”"
-            command={phone => phone.openLink(LOG_VISIT_URL)}
+            command={phone => phone.openLink(LOG_VISIT_LINK)}
           />
           <p>Quit the app first to try a cold start.</p>
         </div>

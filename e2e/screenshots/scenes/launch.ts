@@ -1,4 +1,4 @@
-import { LOG_VISIT_URL } from '../../../dev/preview/device/controls';
+import { LOG_VISIT_LINK } from '../../../src/domain/logVisitLink';
 import { PHOTOLESS_DIARY } from '../diaries';
 import type { Scenes } from '../scene';
 import { LONG_NAME, pressButtons, waitForText } from '../steps';
@@ -25,7 +25,7 @@ export const launchScenes: Scenes = {
       diary: PHOTOLESS_DIARY,
       device: { locationSignal: 'slow' },
     });
-    await phone.openLink(LOG_VISIT_URL);
+    await phone.openLink(LOG_VISIT_LINK);
     await waitForText(page, 'Finding where you are…');
     await recordState('visit-locating');
   },
