@@ -28,6 +28,6 @@ onFlowComplete:
     element: '.*—.*'
 - setAirplaneMode: disabled
 - extendedWaitUntil:
-    visible: '.*, Chicago'
+    visible: '.*Chicago'
     timeout: 60000
 - assertNotVisible: '.*—.*'
