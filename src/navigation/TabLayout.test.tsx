@@ -4,12 +4,11 @@ import {
   NavigationContainer,
 } from '@react-navigation/native';
 import { act, render, screen } from '@testing-library/react-native';
-import type { ReactNode } from 'react';
 import { Text } from 'react-native';
 import { seedPlace } from '../../test/seed';
 import { openTestDiary } from '../../test/testDiary';
 import { DiaryContext, useDiaryState } from '../store/DiaryContext';
-import { TabLayout } from './TabLayout';
+import { TabLayout, type TabLayoutProps } from './TabLayout';
 
 type ParamList = Record<'Count' | 'Empty', undefined>;
 
@@ -22,8 +21,8 @@ function PlaceCount() {
 
 const renderNothing = () => null;
 
-function renderLayout(props: { route: { key: string }; children: ReactNode }) {
-  return <TabLayout routeKey={props.route.key}>{props.children}</TabLayout>;
+function renderLayout(props: TabLayoutProps) {
+  return <TabLayout {...props} />;
 }
 
 function getCount() {

@@ -1,24 +1,56 @@
-import { useNavigationState } from '@react-navigation/native';
+import type { NavigationProp, ParamListBase } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
-import { createStore } from 'zustand';
-import { StoreSnapshotContext, useDiary } from '../store/DiaryContext';
+import {
+  StoreViewContext,
+  useDiary,
+  type StoreView,
+} from '../store/DiaryContext';
 
-interface TabLayoutProps {
-  routeKey: string;
+type TabNavigation = Pick<
+  NavigationProp<ParamListBase>,
+  'addListener' | 'getState'
+>;
+
+export interface TabLayoutProps {
+  route: { key: string };
+  navigation: TabNavigation;
   children: ReactNode;
 }
 
-/** While another tab is selected, keeps `children` on the state that they last showed, so that a save does not render them. */
-export function TabLayout({ routeKey, children }: TabLayoutProps) {
+/** Follows `store` while the tab `routeKey` is selected, and otherwise repeats the last state that it returned. */
+function createTabStore(
+  store: StoreView,
+  navigation: TabNavigation,
+  routeKey: string,
+): StoreView {
+  let shownState = store.getState();
+  return {
+    getInitialState: store.getInitialState,
+    getState() {
+      const { routes, index } = navigation.getState();
+      if (routes[index]?.key === routeKey) {
+        shownState = store.getState();
+      }
+      return shownState;
+    },
+    subscribe(listener) {
+      const subscriptions = [
+        store.subscribe(listener),
+        navigation.addListener('focus', () =>
+          listener(store.getState(), shownState),
+        ),
+      ];
+      return () => subscriptions.forEach(unsubscribe => unsubscribe());
+    },
+  };
+}
+
+/** Keeps a save from rendering `children` while another tab is selected. */
+export function TabLayout({ route, navigation, children }: TabLayoutProps) {
   const { store } = useDiary();
-  const isSelected = useNavigationState(
-    state => state.routes[state.index]?.key === routeKey,
+  const tabStore = useMemo(
+    () => createTabStore(store, navigation, route.key),
+    [navigation, route.key, store],
   );
-  const snapshot = useMemo(
-    () => (isSelected ? null : createStore(() => store.getState())),
-    [isSelected, store],
-  );
-  return (
-    <StoreSnapshotContext value={snapshot}>{children}</StoreSnapshotContext>
-  );
+  return <StoreViewContext value={tabStore}>{children}</StoreViewContext>;
 }

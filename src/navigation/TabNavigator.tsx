@@ -9,7 +9,6 @@ import {
   type BottomTabBarProps,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '../components/Icon';
 import { TabBar } from '../components/TabBar';
@@ -18,7 +17,7 @@ import { DiaryScreen } from '../screens/Diary/DiaryScreen';
 import { ListsScreen } from '../screens/Lists/ListsScreen';
 import { MapScreen } from '../screens/Map/MapScreen';
 import { StatsScreen } from '../screens/Stats/StatsScreen';
-import { TabLayout } from './TabLayout';
+import { TabLayout, type TabLayoutProps } from './TabLayout';
 import type { TabParamList } from './types';
 import { useCloudBackupPrompt } from './useCloudBackupPrompt';
 
@@ -28,11 +27,8 @@ function renderTabBar(props: BottomTabBarProps) {
   return <TabBar {...props} />;
 }
 
-function renderTabLayout(props: {
-  route: { key: string };
-  children: ReactNode;
-}) {
-  return <TabLayout routeKey={props.route.key}>{props.children}</TabLayout>;
+function renderTabLayout(props: TabLayoutProps) {
+  return <TabLayout {...props} />;
 }
 
 function createTabOptions(

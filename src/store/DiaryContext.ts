@@ -4,10 +4,13 @@ import type { Diary, DiaryState } from './diary';
 
 export const DiaryContext = createContext<Diary | null>(null);
 
-/** Replaces the diary's store for `useDiaryState` in a hidden part of the app. Actions always use the live store. */
-export const StoreSnapshotContext = createContext<StoreApi<DiaryState> | null>(
-  null,
-);
+export type StoreView = Pick<
+  StoreApi<DiaryState>,
+  'getInitialState' | 'getState' | 'subscribe'
+>;
+
+/** Replaces the diary's store for `useDiaryState`, so that a hidden part of the app can lag. Actions always use the store itself. */
+export const StoreViewContext = createContext<StoreView | null>(null);
 
 export function useDiary(): Diary {
   const diary = useContext(DiaryContext);
@@ -22,5 +25,5 @@ export function useDiaryState<Selected>(
   selector: (state: DiaryState) => Selected,
 ): Selected {
   const { store } = useDiary();
-  return useStore(useContext(StoreSnapshotContext) ?? store, selector);
+  return useStore(useContext(StoreViewContext) ?? store, selector);
 }
