@@ -20,7 +20,12 @@ export function TopicCard({ icon, title, message, children }: TopicCardProps) {
     <GlassCard style={styles.card}>
       <View style={styles.header}>
         <IconCircle icon={icon} size={36} />
-        <Text role="heading" variant="headline" style={styles.title}>
+        <Text
+          role="heading"
+          variant="headline"
+          maxFontSizeMultiplier={1.7}
+          style={styles.title}
+        >
           {title}
         </Text>
       </View>
