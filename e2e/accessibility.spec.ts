@@ -5,6 +5,11 @@ import { declareSceneTests } from './screenshots/catalogue';
 import { waitUntilSettled } from './screenshots/waitUntilSettled';
 import { expect, test } from './support/fixtures';
 
+const AUDIT_TIMEOUT_MS = 30_000;
+
+/** Reports every failing state of a scene instead of only the first. */
+const softExpect = expect.configure({ soft: true });
+
 const CONTROL_SELECTOR = [
   'button',
   'input',
@@ -19,6 +24,8 @@ async function findSeriousViolations(page: Page): Promise<string[]> {
     // The default mode opens a second page for each analysis, in order to support iframes.
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })
+    // This rule is slow, and its impact is only moderate.
+    .disableRules('region')
     .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
@@ -35,6 +42,13 @@ function findSmallTargets(page: Page): Promise<string[]> {
       (controls: HTMLElement[], minSize) =>
         controls
           .filter(control => !control.closest('[aria-hidden="true"]'))
+          // The platform sets a switch's size, and the label before it is its touch target.
+          .map(control => {
+            const label =
+              control.role === 'switch' &&
+              control.parentElement?.previousElementSibling;
+            return label instanceof HTMLElement ? label : control;
+          })
           .filter(
             control =>
               Math.min(control.offsetWidth, control.offsetHeight) < minSize,
@@ -53,7 +67,13 @@ test.describe('no serious axe violation and no target under 44 dp', () => {
   declareSceneTests(async ({ page, stateName }) => {
     await waitUntilSettled(page);
 
-    expect.soft(await findSeriousViolations(page), stateName).toEqual([]);
-    expect.soft(await findSmallTargets(page), stateName).toEqual([]);
+    // Text that fades in after a delay has a low contrast until it has arrived.
+    await softExpect
+      .poll(() => findSeriousViolations(page), {
+        message: stateName,
+        timeout: AUDIT_TIMEOUT_MS,
+      })
+      .toEqual([]);
+    softExpect(await findSmallTargets(page), stateName).toEqual([]);
   });
 });

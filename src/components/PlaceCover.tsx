@@ -1,8 +1,12 @@
 import type { StyleProp, ViewStyle } from 'react-native';
+import { getPlaceEmoji } from '../domain/cuisines';
 import { getPlaceTint } from '../theme/placeTints';
 import { PlaceImage, type PicturedPlace } from './PlaceImage';
 import { Tablecloth } from './tableSetting/Tablecloth';
 import { TableSetting } from './tableSetting/TableSetting';
+
+/** The emoji of a restaurant without a cuisine, which would put a plate on the plate. */
+const TABLEWARE_EMOJI = getPlaceEmoji({ category: 'restaurant', cuisines: [] });
 
 interface PlaceCoverProps {
   place: PicturedPlace;
@@ -32,7 +36,7 @@ export function PlaceCover({
         <>
           <Tablecloth stripeColor={getPlaceTint(place).stripeColor} />
           <TableSetting
-            emoji={emoji}
+            emoji={emoji === TABLEWARE_EMOJI ? '📍' : emoji}
             hasCutlery={place.category === 'restaurant'}
             initialHeight={height}
           />
