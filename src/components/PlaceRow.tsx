@@ -33,6 +33,8 @@ interface PlaceRowProps extends Pick<
   detail?: string;
   /** Non-interactive content at the end of the row. */
   trailing?: ReactNode;
+  /** What screen readers say for `trailing`. */
+  trailingLabel?: string;
   onPress?: (placeId: string) => void;
   onLongPress?: (placeId: string) => void;
   style?: StyleProp<ViewStyle>;
@@ -46,6 +48,7 @@ export const PlaceRow = memo(function PlaceRowContent({
   subtitle,
   detail,
   trailing,
+  trailingLabel,
   onPress,
   onLongPress,
   style,
@@ -122,6 +125,7 @@ export const PlaceRow = memo(function PlaceRowContent({
     summary,
     detail,
     score !== null && t('common.score', { score: formatScore(score) }),
+    trailingLabel,
   ]
     .filter(Boolean)
     .join(', ');

@@ -61,6 +61,8 @@ export function Screen({
       {layout === 'scroll' ? (
         <ScrollView
           ref={activeScrollRef}
+          // A keyboard can then scroll content that has no control.
+          tabIndex={0}
           onScroll={handleScroll}
           scrollEventThrottle={16}
           keyboardShouldPersistTaps="handled"

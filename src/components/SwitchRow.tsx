@@ -1,4 +1,4 @@
-import { Switch, View } from 'react-native';
+import { Pressable, StyleSheet, Switch, View } from 'react-native';
 import { useTheme } from '../theme/ThemeProvider';
 import { ROW_STYLE, RowContent, type RowContentProps } from './RowContent';
 
@@ -16,8 +16,17 @@ export function SwitchRow({
 }: SwitchRowProps) {
   const { colors } = useTheme();
   return (
-    <View style={ROW_STYLE}>
-      <RowContent {...contentProps} />
+    <View style={[ROW_STYLE, styles.row]}>
+      {/* The switch is shorter than a touch target, so its label toggles it too. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        disabled={isDisabled}
+        onPress={() => onChange(!value)}
+        style={[ROW_STYLE, styles.label]}
+      >
+        <RowContent {...contentProps} />
+      </Pressable>
       <Switch
         // The native Switch does not read aria-label.
         accessibilityLabel={contentProps.label}
@@ -30,3 +39,8 @@ export function SwitchRow({
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: 0 },
+  label: { flex: 1 },
+});

@@ -1,12 +1,6 @@
 import { LONG_NAME_DIARY, LONG_PERSON_NAME } from '../longNameDiary';
 import type { Scenes } from '../scene';
-import {
-  openTab,
-  pickOption,
-  pressButtons,
-  scrollToText,
-  waitForText,
-} from '../steps';
+import { openTab, pickOption, pressButtons, waitForText } from '../steps';
 
 export const decideScenes: Scenes = {
   async 'no places'({ phone, page, recordState }) {
@@ -50,8 +44,6 @@ export const decideScenes: Scenes = {
     await pressButtons(page, /^Going with:/);
     await pickOption(page, LONG_PERSON_NAME);
     await recordState('long-names');
-    await scrollToText(page, 'What fits');
-    await recordState('long-names-results');
   },
 
   async 'location denied'({ phone, page, recordState }) {
@@ -72,5 +64,8 @@ export const decideScenes: Scenes = {
     await pickOption(page, /^Within 1 km/);
     await waitForText(page, 'Couldn’t find you');
     await recordState('location-unavailable');
+    await phone.updateDevice({ locationSignal: 'slow' });
+    await pressButtons(page, 'Try again');
+    await recordState('locating');
   },
 };

@@ -34,6 +34,8 @@ export const listScenes: Scenes = {
     await recordState('add-places');
     await pressButtons(page, 'Close', /^Fig & Tinder,/, 'Add to list');
     await recordState('add-to-list');
+    await pressButtons(page, 'Done', 'Back', 'Show on the map');
+    await recordState('on-map');
   },
 
   async 'long names'({ phone, page, recordState }) {
@@ -47,5 +49,9 @@ export const listScenes: Scenes = {
     await pressButtons(page, 'Close', 'Share as link');
     await waitForText(page, 'Some places will be left out');
     await recordState('share-warning');
+    await phone.updateDevice({ isDiskFull: true });
+    await pressButtons(page, 'Cancel', 'Options for Pierogi Comet', 'Move up');
+    await waitForText(page, /^Couldn’t save/);
+    await recordState('save-error');
   },
 };

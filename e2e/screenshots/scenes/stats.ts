@@ -12,7 +12,7 @@ export const statsScenes: Scenes = {
   async 'no visits'({ phone, page, recordState }) {
     await phone.launch({ diary: {} });
     await openTab(page, 'Stats');
-    await waitForText(page, 'Your story starts with a visit');
+    await waitForText(page, 'It starts with a visit');
     await recordState('empty');
   },
 

@@ -16,11 +16,11 @@ export const stats = {
     noValueLabel: 'none yet',
   },
   empty: {
-    title: 'Your story starts with a visit',
+    title: 'It starts with a visit',
     message:
       'Log where you eat, and your top cuisines, calendar and year recap appear here.',
     noPlacesMessage:
-      'Add a place and log a visit to see your top cuisines, calendar and recap.',
+      'Add a place and log a visit to see your cuisines, calendar and recap.',
   },
   cuisines: {
     title: 'Top cuisines',
@@ -44,6 +44,7 @@ export const stats = {
     dayCount_other: '{{count, number}} days',
     monthLabel: '{{month}}: {{visits}} on {{days}}',
     hint: 'Tap a day, or swipe for more',
+    visitDays: 'Days with visits',
     weekdayInitials: 'M T W T F S S',
   },
   spending: {

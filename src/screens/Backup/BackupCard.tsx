@@ -93,7 +93,9 @@ export function BackupCard({ counts }: BackupCardProps) {
         <View style={styles.counts}>
           <Tag label={t('common.placeCount', { count: counts.places })} />
           <Tag label={t('common.visitCount', { count: counts.visits })} />
-          <Tag label={t('backup.mediaCount', { count: counts.media })} />
+          {counts.media > 0 && (
+            <Tag label={t('backup.mediaCount', { count: counts.media })} />
+          )}
         </View>
       )}
       <Button

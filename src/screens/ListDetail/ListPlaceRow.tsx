@@ -84,6 +84,9 @@ export function ListPlaceRow({
         place={place}
         score={score}
         trailing={score === null && <StatusTag status={place.status} />}
+        trailingLabel={
+          score === null ? t(`common.status.${place.status}`) : undefined
+        }
         onPress={onOpen}
         onLongPress={() => {
           haptics.trigger('selection');

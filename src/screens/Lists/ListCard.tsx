@@ -61,5 +61,5 @@ export function ListCard({ list, onOpen }: ListCardProps) {
 const styles = StyleSheet.create({
   card: { margin: LIST_CARD_MARGIN, paddingBottom: SPACING.sm },
   text: { paddingTop: SPACING.sm, paddingHorizontal: 2 },
-  menuButton: { position: 'absolute', top: 0, right: 0 },
+  menuButton: { position: 'absolute', top: 0, left: 0 },
 });

@@ -65,6 +65,8 @@ export function ListCard<Entry>({
         layout="fixed"
       >
         <FlatList
+          // The rows have no control, so a keyboard scrolls the list itself.
+          tabIndex={0}
           data={entries}
           keyExtractor={getKey}
           renderItem={({ item }) => renderEntry(item)}

@@ -15,10 +15,9 @@ import {
 } from '../../../domain/decide/filters';
 import { listAreas } from '../../../domain/decide/listAreas';
 import { PRICES } from '../../../domain/place';
-import { useLargeText } from '../../../hooks/useLargeText';
 import { useDiaryState } from '../../../store/DiaryContext';
 import { getAllPlaces } from '../../../store/selectors';
-import { GUTTER, SPACING } from '../../../theme/tokens';
+import { SPACING } from '../../../theme/tokens';
 import { useFilterLabels } from '../hooks/useFilterLabels';
 import { ChoiceChip } from './ChoiceChip';
 
@@ -42,7 +41,6 @@ interface FilterChipsProps {
 export function FilterChips({ filters, onChange }: FilterChipsProps) {
   const { t } = useTranslation();
   const { getPriceLabel, getAreaLabel, getPersonLabel } = useFilterLabels();
-  const isLargeText = useLargeText();
   const places = useDiaryState(getAllPlaces);
   const people = useDiaryState(state => state.people);
   const areaNames = useMemo(() => listAreas(places), [places]);
@@ -76,10 +74,7 @@ export function FilterChips({ filters, onChange }: FilterChipsProps) {
 
   return (
     <>
-      <ChipRow
-        layout={isLargeText ? 'wrap' : 'scroll'}
-        style={!isLargeText && styles.scrollingChips}
-      >
+      <ChipRow layout="wrap">
         <ChoiceChip
           title={t('decide.price.title')}
           message={t('decide.price.message')}
@@ -123,6 +118,5 @@ export function FilterChips({ filters, onChange }: FilterChipsProps) {
 }
 
 const styles = StyleSheet.create({
-  scrollingChips: { marginHorizontal: -GUTTER },
   explanation: { marginTop: -SPACING.xs, marginBottom: SPACING.sm },
 });

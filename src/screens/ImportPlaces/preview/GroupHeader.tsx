@@ -6,6 +6,7 @@ import { TextButton } from '../../../components/TextButton';
 import { hasChanges, type ImportEntry } from '../../../domain/planImport';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useLargeText } from '../../../hooks/useLargeText';
+import { useNarrowWindow } from '../../../hooks/useNarrowWindow';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../theme/tokens';
 import type { PreviewGroup } from './previewGroups';
 
@@ -26,6 +27,7 @@ export function GroupHeader({
 }: GroupHeaderProps) {
   const { t } = useTranslation();
   const { formatCount, joinDetails } = useFormatters();
+  const isNarrow = useNarrowWindow();
   const isLargeText = useLargeText();
   const entries = group.id === 'skipped' ? [] : group.items.filter(hasChanges);
   const hasExcluded = entries.some(({ index }) => excludedIndexes.has(index));
@@ -48,7 +50,10 @@ export function GroupHeader({
               aria-label={joinDetails([name, count])}
               isSelected={option === group}
               onPress={() => onSelect(option)}
-              style={styles.tile}
+              style={[
+                styles.tile,
+                (isLargeText || isNarrow) && styles.halfTile,
+              ]}
             >
               <Text
                 variant="section"
@@ -93,6 +98,14 @@ const styles = StyleSheet.create({
     marginBottom: SPACING.xs,
   },
   tile: { flexGrow: 1 },
+  halfTile: {
+    minWidth: '48%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    alignContent: 'center',
+    columnGap: SPACING.sm,
+  },
   hintRow: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',

@@ -26,7 +26,7 @@ export function CardText({
       style={[
         {
           fontSize: size,
-          lineHeight: Math.round(size * (isHeadline ? 1.15 : 1.35)),
+          lineHeight: Math.round(size * (isHeadline ? 1.21 : 1.35)),
           letterSpacing: size * tracking,
         },
         style,

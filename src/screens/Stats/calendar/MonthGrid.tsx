@@ -114,6 +114,7 @@ export function MonthGrid({
       </View>
       <View
         role="radiogroup"
+        aria-label={t('stats.calendar.visitDays')}
         style={{ height: countWeeks(month) * MIN_TOUCH_SIZE }}
       >
         {listMonthDays(month).map(calendarDay => (
