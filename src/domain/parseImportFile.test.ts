@@ -5,7 +5,6 @@ import {
   readImportFixture,
 } from '../../test/importFixtures';
 import type { Coordinates } from './geo';
-import { parseImportFile } from './parseImportFile';
 import { parseSharedPlace } from './parseSharedPlace';
 
 interface ExpectedPlace {
