@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
+import { openSettings } from './support/steps';
 
 async function openBackupScreen(page: Page) {
-  await page.getByRole('tab', { name: 'Diary' }).click();
-  await page.getByRole('button', { name: 'Settings' }).click();
+  await openSettings(page);
   await page.getByRole('button', { name: /^Backup and export/ }).click();
 }
 

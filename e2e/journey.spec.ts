@@ -1,10 +1,7 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
 import { createPhotos } from './support/photos';
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
+import { getButton } from './support/steps';
 
 async function addBeenPlace(page: Page, name: string) {
   await getButton(page, 'Add place').click();

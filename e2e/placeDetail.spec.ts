@@ -7,7 +7,7 @@ const OLDER_VISITS: VisitSeed[] = Array.from({ length: 60 }, (_, index) => ({
   note: `Older visit ${index}`,
 }));
 
-async function drag(page: Page, deltaX: number, deltaY: number) {
+async function dragPointer(page: Page, deltaX: number, deltaY: number) {
   await page.mouse.move(300, 350);
   await page.mouse.down();
   await page.mouse.move(300 + deltaX, 350 + deltaY, { steps: 80 });
@@ -50,7 +50,7 @@ test.describe('media viewer', () => {
   });
 
   test('a swipe to the left shows the next photo', async ({ page }) => {
-    await drag(page, -280, 0);
+    await dragPointer(page, -280, 0);
 
     await expect(page.getByRole('heading', { name: '2 of 2' })).toBeVisible();
   });
@@ -70,7 +70,7 @@ test.describe('media viewer', () => {
 
     // The gallery takes a drag's direction from its initial velocity, which is 0 if the browser delays the pointer events.
     await expect(async () => {
-      await drag(page, 0, 300);
+      await dragPointer(page, 0, 300);
       await expect(heading).toBeVisible({ timeout: 2000 });
     }).toPass();
   });

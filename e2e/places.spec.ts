@@ -1,16 +1,13 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
+import { pressButtons } from './support/steps';
 
 async function startAddingPlace(page: Page, name: string) {
-  await pressButton(page, 'Add place');
+  await pressButtons(page, 'Add place');
   await page
     .getByRole('searchbox', { name: 'Name, area or maps link' })
     .fill(name);
-  await pressButton(page, new RegExp(`^Add “${name}”`));
+  await pressButtons(page, new RegExp(`^Add “${name}”`));
 }
 
 test('check 1: a café saved as Want gets a pin, and Stats shows 0 visits', async ({
@@ -18,14 +15,14 @@ test('check 1: a café saved as Want gets a pin, and Stats shows 0 visits', asyn
   page,
 }) => {
   await phone.launch();
-  await pressButton(page, 'Skip');
-  await pressButton(page, 'Continue');
+  await pressButtons(page, 'Skip');
+  await pressButtons(page, 'Continue');
 
   await startAddingPlace(page, 'Quiet Kettle');
   await page.getByRole('radio', { name: 'Café' }).click();
   await page.getByRole('radio', { name: 'Want' }).click();
-  await pressButton(page, 'Confirm pin');
-  await pressButton(page, 'Save place');
+  await pressButtons(page, 'Confirm pin');
+  await pressButtons(page, 'Save place');
 
   await expect(
     page.getByTestId('map').getByRole('button', { name: 'Quiet Kettle, Want' }),
@@ -49,11 +46,11 @@ test('check 10: offline, a place and a visit save, and the area waits for a conn
 
   await phone.longPressMap({ x: 195, y: 380 });
   await page.getByRole('textbox', { name: 'Name' }).fill('Corner Tamales');
-  await pressButton(page, 'Save place');
-  await pressButton(page, 'Details');
-  await pressButton(page, 'Log visit');
-  await pressButton(page, 'Save visit');
-  await pressButton(page, 'Done');
+  await pressButtons(page, 'Save place');
+  await pressButtons(page, 'Details');
+  await pressButtons(page, 'Log visit');
+  await pressButtons(page, 'Save visit');
+  await pressButtons(page, 'Done');
 
   await expect(page.getByRole('tab', { name: 'Visits (1)' })).toBeVisible();
   await page.getByRole('tab', { name: 'About' }).click();
@@ -73,9 +70,9 @@ test('ranking a new Been place ends on its preview', async ({
 
   await startAddingPlace(page, 'Quiet Kettle');
   await page.getByRole('radio', { name: 'Been' }).click();
-  await pressButton(page, 'Save place');
-  await pressButton(page, 'Confirm pin and save');
-  await pressButton(page, 'Done');
+  await pressButtons(page, 'Save place');
+  await pressButtons(page, 'Confirm pin and save');
+  await pressButtons(page, 'Done');
 
   await expect(
     page.getByRole('region', { name: 'Place preview' }),
@@ -87,15 +84,15 @@ test('a place added from the visit editor returns to that visit', async ({
   page,
 }) => {
   await phone.launch({ diary: { places: [{ name: 'Far Away Diner' }] } });
-  await pressButton(page, 'Log a visit');
-  await pressButton(page, /^Add a new place/);
+  await pressButtons(page, 'Log a visit');
+  await pressButtons(page, /^Add a new place/);
 
   await page
     .getByRole('searchbox', { name: 'Name, area or maps link' })
     .fill('Quiet Kettle 41.9005, -87.6615');
-  await pressButton(page, 'Save place');
-  await pressButton(page, 'Save visit');
-  await pressButton(page, 'Done');
+  await pressButtons(page, 'Save place');
+  await pressButtons(page, 'Save visit');
+  await pressButtons(page, 'Done');
 
   await expect(
     page.getByRole('heading', { name: 'Quiet Kettle' }),

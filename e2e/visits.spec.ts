@@ -2,16 +2,13 @@ import type { Page } from '@playwright/test';
 import { DEFAULT_COORDINATES } from '../dev/fakes/geolocation';
 import { expect, test } from './support/fixtures';
 import { createPhotos } from './support/photos';
+import { getButton } from './support/steps';
 
 /** 220 m north of the device. */
 const NEARBY = { ...DEFAULT_COORDINATES, lat: DEFAULT_COORDINATES.lat + 0.002 };
 const NEARBY_DIARY = {
   rankedPlaces: [{ name: 'Noodle Almanac', location: NEARBY }],
 };
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function addPerson(page: Page, name: string) {
   await getButton(page, 'Add a person').click();

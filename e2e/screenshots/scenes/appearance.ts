@@ -1,12 +1,12 @@
 import { THEME_NAMES } from '../../../src/domain/appearance';
-import type { Scenes } from '../scene';
 import {
   openSettings,
   openTab,
   pickOption,
   pressButtons,
-  waitForText,
-} from '../steps';
+} from '../../support/steps';
+import type { Scenes } from '../scene';
+import { waitForText } from '../steps';
 
 export const appearanceScenes: Scenes = {
   async 'the free tier'({ phone, page, recordState }) {

@@ -1,6 +1,7 @@
+import { getButton, openSettings, pressButtons } from '../../support/steps';
 import { LONG_NAME_DIARY } from '../longNameDiary';
 import type { Scenes } from '../scene';
-import { getButton, openSettings, pressButtons, waitForText } from '../steps';
+import { waitForText } from '../steps';
 
 export const backupScenes: Scenes = {
   async 'the free tier'({ phone, page, recordState }) {

@@ -1,6 +1,7 @@
+import { openTab, pickOption, pressButtons } from '../../support/steps';
 import { LONG_NAME_DIARY, LONG_PERSON_NAME } from '../longNameDiary';
 import type { Scenes } from '../scene';
-import { openTab, pickOption, pressButtons, waitForText } from '../steps';
+import { waitForText } from '../steps';
 
 export const decideScenes: Scenes = {
   async 'no places'({ phone, page, recordState }) {

@@ -1,6 +1,7 @@
+import { openTab, pickOption, pressButtons } from '../../support/steps';
 import { PHOTOLESS_DIARY } from '../diaries';
 import type { Scenes } from '../scene';
-import { openTab, pickOption, pressButtons, waitForText } from '../steps';
+import { waitForText } from '../steps';
 
 export const diaryScenes: Scenes = {
   async 'a full diary'({ phone, page, recordState }) {

@@ -1,7 +1,8 @@
 import { encodeListLink } from '../../../src/domain/encodeListLink';
+import { pressButtons } from '../../support/steps';
 import { LONG_LIST_NAME, LONG_NAME_DIARY } from '../longNameDiary';
 import type { Scenes } from '../scene';
-import { LONG_NAME, pressButtons, waitForText } from '../steps';
+import { LONG_NAME, waitForText } from '../steps';
 
 const SAVED_PLACE = {
   name: 'Forno Civetta',

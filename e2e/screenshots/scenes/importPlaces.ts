@@ -1,12 +1,11 @@
-import type { Scenes } from '../scene';
 import {
   getButton,
-  LONG_NAME,
   openSettings,
   pickOption,
   pressButtons,
-  waitForText,
-} from '../steps';
+} from '../../support/steps';
+import type { Scenes } from '../scene';
+import { LONG_NAME, waitForText } from '../steps';
 
 const SPREADSHEET = [
   'Name,Latitude,Longitude,Cuisine,Status,List,Visit date',

@@ -1,7 +1,8 @@
 import { LOG_VISIT_LINK } from '../../../src/domain/logVisitLink';
+import { pressButtons } from '../../support/steps';
 import { PHOTOLESS_DIARY } from '../diaries';
 import type { Scenes } from '../scene';
-import { LONG_NAME, pressButtons, waitForText } from '../steps';
+import { LONG_NAME, waitForText } from '../steps';
 
 export const launchScenes: Scenes = {
   async 'places shared from a maps app'({ phone, page, recordState }) {

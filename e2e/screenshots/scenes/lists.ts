@@ -1,6 +1,7 @@
+import { openTab, pressButtons } from '../../support/steps';
 import { LONG_LIST_NAME, LONG_NAME_DIARY } from '../longNameDiary';
 import type { Scenes } from '../scene';
-import { openTab, pressButtons, waitForText } from '../steps';
+import { waitForText } from '../steps';
 
 export const listScenes: Scenes = {
   async 'no lists'({ phone, page, recordState }) {

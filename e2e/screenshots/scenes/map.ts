@@ -1,6 +1,7 @@
+import { getButton, pressButtons } from '../../support/steps';
 import { PHOTOLESS_DIARY } from '../diaries';
 import type { Scenes } from '../scene';
-import { getButton, LONG_NAME, pressButtons, waitForText } from '../steps';
+import { LONG_NAME, waitForText } from '../steps';
 
 export const mapScenes: Scenes = {
   async 'a full map'({ phone, page, recordState }) {

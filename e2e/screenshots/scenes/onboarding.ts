@@ -1,5 +1,6 @@
+import { pressButtons } from '../../support/steps';
 import type { Scenes } from '../scene';
-import { pressButtons, waitForText } from '../steps';
+import { waitForText } from '../steps';
 
 export const onboardingScenes: Scenes = {
   async 'a first launch'({ phone, page, recordState }) {

@@ -1,12 +1,7 @@
 import type { Page } from '@playwright/test';
+import { openSettings, pickOption, pressButtons } from '../../support/steps';
 import type { Scenes } from '../scene';
-import {
-  openSettings,
-  pickOption,
-  pressButtons,
-  scrollToText,
-  waitForText,
-} from '../steps';
+import { scrollToText, waitForText } from '../steps';
 
 async function openPaywall(page: Page): Promise<void> {
   await openSettings(page);

@@ -1,6 +1,7 @@
+import { getButton, openTab, pressButtons } from '../../support/steps';
 import { PHOTOLESS_DIARY } from '../diaries';
 import type { Scenes } from '../scene';
-import { getButton, openTab, pressButtons, waitForText } from '../steps';
+import { waitForText } from '../steps';
 
 export const placeDetailScenes: Scenes = {
   async 'a place with photos'({ phone, page, recordState }) {

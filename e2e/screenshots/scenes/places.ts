@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
+import { pressButtons } from '../../support/steps';
 import { PHOTOLESS_DIARY } from '../diaries';
 import type { Scenes } from '../scene';
-import { pressButtons, waitForText } from '../steps';
+import { waitForText } from '../steps';
 
 function getSearchBox(page: Page) {
   return page.getByRole('searchbox', { name: 'Name, area or maps link' });

@@ -1,6 +1,6 @@
+import { openTab, pressButtons } from '../../support/steps';
 import { LONG_NAME_DIARY } from '../longNameDiary';
 import type { SceneContext, Scenes } from '../scene';
-import { openTab, pressButtons } from '../steps';
 
 const CARD_NAMES = [
   'visits',

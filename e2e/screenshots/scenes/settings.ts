@@ -1,11 +1,7 @@
+import { openSettings, pressButtons } from '../../support/steps';
 import { LONG_NAME_DIARY, LONG_PERSON_NAME } from '../longNameDiary';
 import type { Scenes } from '../scene';
-import {
-  openSettings,
-  pressButtons,
-  scrollToText,
-  waitForText,
-} from '../steps';
+import { scrollToText, waitForText } from '../steps';
 
 export const settingsScenes: Scenes = {
   async 'the free tier'({ phone, page, recordState }) {

@@ -1,12 +1,7 @@
+import { openTab, pickOption, pressButtons } from '../../support/steps';
 import { LONG_NAME_DIARY } from '../longNameDiary';
 import type { Scenes } from '../scene';
-import {
-  openTab,
-  pickOption,
-  pressButtons,
-  scrollToText,
-  waitForText,
-} from '../steps';
+import { scrollToText, waitForText } from '../steps';
 
 export const statsScenes: Scenes = {
   async 'no visits'({ phone, page, recordState }) {

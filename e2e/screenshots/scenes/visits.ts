@@ -1,8 +1,9 @@
 import { createPhotos } from '../../support/photos';
+import { getButton, pressButtons } from '../../support/steps';
 import { createVideo } from '../../support/videos';
 import { PHOTOLESS_DIARY } from '../diaries';
 import type { Scenes } from '../scene';
-import { getButton, pressButtons, waitForText } from '../steps';
+import { waitForText } from '../steps';
 
 export const visitScenes: Scenes = {
   async 'logging a visit'({ phone, page, recordState }) {
