@@ -43,7 +43,7 @@ it.each(SEEDS)(
           .asyncModelRun(() => ({ model, real }), commands)
           .finally(real.diary.services.closeConnections);
       }),
-      { seed, numRuns: 10, unbiased: true },
+      { seed, numRuns: 10, plugins: [fc.unbiased()] },
     );
   },
 );
