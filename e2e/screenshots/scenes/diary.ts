@@ -21,6 +21,7 @@ export const diaryScenes: Scenes = {
     await pressButtons(page, /2 places to rank/);
     await recordState('comparison');
     await pressButtons(page, 'Too close to call');
+    await waitForText(page, 'Added to your ranking');
     await recordState('comparison-result');
   },
 
@@ -45,6 +46,7 @@ export const diaryScenes: Scenes = {
     await recordState('comparison-save-failed');
     await phone.updateDevice({ isDiskFull: false });
     await pressButtons(page, 'Try again');
+    await waitForText(page, 'Added to your ranking');
     await recordState('comparison-result-without-photos');
   },
 
