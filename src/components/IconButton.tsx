@@ -8,7 +8,6 @@ import { Touchable } from './Touchable';
 
 const VARIANTS = {
   neutral: { fill: 'surface', foreground: 'text' },
-  primary: { fill: 'primary', foreground: 'onPrimary' },
   tinted: { fill: 'primaryTint', foreground: 'primary' },
   floating: { fill: 'card', foreground: 'text' },
   plain: { fill: null, foreground: 'text' },

@@ -11,15 +11,11 @@ function getThumbnailFileName({ avatar, cover }: PicturedPlace) {
 interface PlaceThumbnailProps {
   place: PicturedPlace;
   size?: number;
-  borderRadius?: number;
 }
 
 /** A square with the place's avatar, else its cover photo, else its emoji. */
-export function PlaceThumbnail({
-  place,
-  size = 48,
-  borderRadius = Math.min(RADII.md, size / 4),
-}: PlaceThumbnailProps) {
+export function PlaceThumbnail({ place, size = 48 }: PlaceThumbnailProps) {
+  const borderRadius = Math.min(RADII.md, size / 4);
   return (
     <PlaceImage
       place={place}

@@ -23,7 +23,7 @@ export interface RowContentProps {
   isDestructive?: boolean;
 }
 
-/** The icon, label and description that ListRow, SwitchRow, CheckRow and RadioRow share. */
+/** The icon, label and description that ListRow, SwitchRow, SelectionRow and ExternalLinkRow share. */
 export function RowContent({
   label,
   description,

@@ -5,13 +5,11 @@ import { ROW_STYLE, RowContent, type RowContentProps } from './RowContent';
 interface SwitchRowProps extends RowContentProps {
   value: boolean;
   onChange: (value: boolean) => void;
-  isDisabled?: boolean;
 }
 
 export function SwitchRow({
   value,
   onChange,
-  isDisabled,
   ...contentProps
 }: SwitchRowProps) {
   const { colors } = useTheme();
@@ -21,7 +19,6 @@ export function SwitchRow({
       <Pressable
         accessible={false}
         tabIndex={-1}
-        disabled={isDisabled}
         onPress={() => onChange(!value)}
         style={[ROW_STYLE, styles.label]}
       >
@@ -32,7 +29,6 @@ export function SwitchRow({
         accessibilityLabel={contentProps.label}
         value={value}
         onValueChange={onChange}
-        disabled={isDisabled}
         trackColor={{ false: colors.controlBorder, true: colors.primary }}
         thumbColor={colors.onMedia}
       />

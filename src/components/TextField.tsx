@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { countCharacters } from '../domain/text';
 import { useTheme } from '../theme/ThemeProvider';
 import { CONTROL_HEIGHT, RADII, SPACING } from '../theme/tokens';
@@ -16,23 +16,19 @@ interface TextFieldProps extends Omit<TextInputProps, 'style' | 'maxLength'> {
   value: string;
   /** Keeps `label` for screen readers only. */
   isLabelHidden?: boolean;
-  hint?: string;
   error?: string | null;
   /** Drives the counter. Longer text is kept, for validation to refuse. */
   characterLimit?: number;
   /** Drawn inside the frame, after the text. */
   trailing?: ReactNode;
-  style?: StyleProp<ViewStyle>;
 }
 
 export function TextField({
   label,
   isLabelHidden = false,
-  hint,
   error,
   characterLimit = Infinity,
   trailing,
-  style,
   onFocus,
   onBlur,
   ...inputProps
@@ -44,7 +40,7 @@ export function TextField({
   const validBorderColor = isFocused ? colors.primary : colors.border;
 
   return (
-    <View style={[styles.field, style]}>
+    <View style={styles.field}>
       {!isLabelHidden && <Text variant="label">{label}</Text>}
       <View
         style={[
@@ -71,11 +67,6 @@ export function TextField({
         {trailing}
       </View>
       <FieldError message={error} />
-      {hint && !error ? (
-        <Text variant="caption" color="muted">
-          {hint}
-        </Text>
-      ) : null}
       {length >= characterLimit * COUNTER_THRESHOLD && (
         <Text
           variant="footnote"

@@ -8,10 +8,8 @@ import { useTheme } from '../theme/ThemeProvider';
 import { MIN_TOUCH_SIZE, SPACING } from '../theme/tokens';
 import { MAX_FONT_SCALE, TEXT_STYLES } from '../theme/typography';
 
-export type TextInputHandle = NativeTextInput;
-
 export interface TextInputProps extends NativeTextInputProps {
-  ref?: Ref<TextInputHandle>;
+  ref?: Ref<NativeTextInput>;
 }
 
 /** A themed input without a frame, which fills the row that contains it. */

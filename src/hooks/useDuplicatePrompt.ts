@@ -4,7 +4,7 @@ import type { Place } from '../domain/place';
 import { formatPlaceSummary, joinDetails } from '../i18n/placeFormatters';
 import { useDialogs } from './useDialogs';
 
-export type DuplicateChoice = 'merge' | 'keepBoth';
+type DuplicateChoice = 'merge' | 'keepBoth';
 
 /** Returns a function that asks what to do with a duplicate of `existing`. Null means dismissed. */
 export function useDuplicatePrompt(): (

@@ -2,7 +2,7 @@ import { getPlaceEmoji } from '../domain/cuisines';
 import type { Place } from '../domain/place';
 import type { ColorName } from './colors';
 
-export interface PlaceTint {
+interface PlaceTint {
   fill: ColorName;
   /** A saturated colour of the same hue, drawn translucently over `fill`. */
   stripeColor: string;

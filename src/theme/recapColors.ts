@@ -1,7 +1,7 @@
 import type { RecapCardKind } from '../domain/recap';
 import type { ColorScheme } from './colors';
 
-export interface RecapPalette {
+interface RecapPalette {
   /** The scheme whose `text` colour is readable on `gradient`. */
   scheme: ColorScheme;
   gradient: readonly [top: string, bottom: string];

@@ -14,7 +14,6 @@ interface ActionSheetProps {
   isOpen: boolean;
   onClose: () => void;
   title: string;
-  message?: string;
   actions: readonly SheetAction[];
 }
 

@@ -13,10 +13,9 @@ import { Text } from '../Text';
 /** A longer label does not fit half of a dialog on a 320 dp screen. */
 const MAX_INLINE_LABEL_LENGTH = 10;
 
-export interface DialogAction extends ButtonAction {
+interface DialogAction extends ButtonAction {
   variant?: ButtonVariant;
   isBusy?: boolean;
-  isDisabled?: boolean;
 }
 
 export interface DialogCardProps {

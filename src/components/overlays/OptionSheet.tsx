@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme/tokens';
@@ -6,7 +5,7 @@ import { Button } from '../Button';
 import { OptionList, type Option, type OptionValue } from './OptionList';
 import { Sheet } from './Sheet';
 
-interface BaseProps<Value extends OptionValue> {
+interface BaseOptionSheetProps<Value extends OptionValue> {
   isOpen: boolean;
   onClose: () => void;
   title: string;
@@ -16,11 +15,11 @@ interface BaseProps<Value extends OptionValue> {
   searchPlaceholder?: string;
   /** Shown when `options` is empty. */
   emptyMessage?: string;
-  /** Extra controls below the list. */
-  footer?: ReactNode;
 }
 
-interface OptionSheetProps<Value extends OptionValue> extends BaseProps<Value> {
+interface OptionSheetProps<
+  Value extends OptionValue,
+> extends BaseOptionSheetProps<Value> {
   value: Value | undefined;
   onChange: (value: Value) => void;
 }
@@ -53,7 +52,7 @@ export function OptionSheet<Value extends OptionValue>({
 
 interface MultiOptionSheetProps<
   Value extends OptionValue,
-> extends BaseProps<Value> {
+> extends BaseOptionSheetProps<Value> {
   values: readonly Value[];
   onChange: (values: Value[]) => void;
 }
@@ -65,7 +64,6 @@ export function MultiOptionSheet<Value extends OptionValue>({
   onChange,
   searchPlaceholder,
   emptyMessage,
-  footer,
   ...sheetProps
 }: MultiOptionSheetProps<Value>) {
   const { t } = useTranslation();
@@ -75,23 +73,20 @@ export function MultiOptionSheet<Value extends OptionValue>({
       layout="fixed"
       isFullHeight={!!searchPlaceholder}
       footer={
-        <>
-          {footer}
-          <View style={styles.buttons}>
-            <Button
-              label={t('common.clear')}
-              variant="neutral"
-              isDisabled={values.length === 0}
-              onPress={() => onChange([])}
-              style={styles.button}
-            />
-            <Button
-              label={t('common.done')}
-              onPress={sheetProps.onClose}
-              style={styles.button}
-            />
-          </View>
-        </>
+        <View style={styles.buttons}>
+          <Button
+            label={t('common.clear')}
+            variant="neutral"
+            isDisabled={values.length === 0}
+            onPress={() => onChange([])}
+            style={styles.button}
+          />
+          <Button
+            label={t('common.done')}
+            onPress={sheetProps.onClose}
+            style={styles.button}
+          />
+        </View>
       }
     >
       <OptionList

@@ -1,6 +1,6 @@
 import { createContext } from 'react';
 
-export interface OverlayStack {
+interface OverlayStack {
   topOverlayId: string | undefined;
   /** Puts `overlayId` on top of the stack and returns the function that removes it. */
   registerOverlay: (overlayId: string) => () => void;

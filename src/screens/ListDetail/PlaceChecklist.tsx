@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { PlaceThumbnail } from '../../components/PlaceThumbnail';
 import { SearchField } from '../../components/SearchField';
-import { CheckRow } from '../../components/SelectionRow';
+import { SelectionRow } from '../../components/SelectionRow';
 import { Text } from '../../components/Text';
 import type { Place } from '../../domain/place';
 import { searchPlaces } from '../../domain/searchPlaces';
@@ -47,7 +47,8 @@ export function PlaceChecklist({
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.list}
         renderItem={({ item: place }) => (
-          <CheckRow
+          <SelectionRow
+            role="checkbox"
             label={place.name}
             description={formatPlaceSummary(place)}
             leading={<PlaceThumbnail place={place} size={44} />}
