@@ -11,6 +11,7 @@ import type { Place } from '../domain/place';
 import { useFormatters } from '../hooks/useFormatters';
 import { useLargeText } from '../hooks/useLargeText';
 import { useNarrowWindow } from '../hooks/useNarrowWindow';
+import { formatPlaceSummary, joinWithCommas } from '../i18n/placeFormatters';
 import { SPACING } from '../theme/tokens';
 import { PlaceThumbnail } from './PlaceThumbnail';
 import { ScoreBadge } from './ScoreBadge';
@@ -55,7 +56,7 @@ export const PlaceRow = memo(function PlaceRowContent({
   ...accessibilityProps
 }: PlaceRowProps) {
   const { t } = useTranslation();
-  const { formatPlaceSummary, formatScore } = useFormatters();
+  const { formatScore } = useFormatters();
   const isLargeText = useLargeText();
   const isCrowded = useNarrowWindow() && rank !== null;
   const lineCount = isLargeText ? 3 : 1;
@@ -119,16 +120,14 @@ export const PlaceRow = memo(function PlaceRowContent({
     return <View style={rowStyle}>{content}</View>;
   }
 
-  const label = [
+  const label = joinWithCommas([
     place.name,
     rank !== null && t('common.rank', { rank }),
     summary,
     detail,
     score !== null && t('common.score', { score: formatScore(score) }),
     trailingLabel,
-  ]
-    .filter(Boolean)
-    .join(', ');
+  ]);
   return (
     <Touchable
       {...accessibilityProps}

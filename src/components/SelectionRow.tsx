@@ -1,3 +1,4 @@
+import { joinWithCommas } from '../i18n/placeFormatters';
 import { CheckIndicator } from './CheckIndicator';
 import { ROW_STYLE, RowContent, type RowContentProps } from './RowContent';
 import { Text } from './Text';
@@ -21,9 +22,11 @@ export function SelectionRow({
   return (
     <Touchable
       role={role}
-      aria-label={[contentProps.label, contentProps.description, detail]
-        .filter(Boolean)
-        .join(', ')}
+      aria-label={joinWithCommas([
+        contentProps.label,
+        contentProps.description,
+        detail,
+      ])}
       aria-checked={isChecked}
       onPress={onPress}
       style={ROW_STYLE}

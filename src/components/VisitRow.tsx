@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Visit } from '../domain/visit';
 import { useFormatters } from '../hooks/useFormatters';
 import { useLargeText } from '../hooks/useLargeText';
+import { joinDetails, joinWithCommas } from '../i18n/placeFormatters';
 import { useDiaryState } from '../store/DiaryContext';
 import { SPACING } from '../theme/tokens';
 import { PlaceThumbnail } from './PlaceThumbnail';
@@ -24,7 +25,7 @@ export const VisitRow = memo(function VisitRowContent({
   onPress,
 }: VisitRowProps) {
   const { t } = useTranslation();
-  const { formatAmount, formatShortDate, joinDetails } = useFormatters();
+  const { formatAmount, formatShortDate } = useFormatters();
   const isLargeText = useLargeText();
   const place = useDiaryState(state => state.places.get(visit.placeId));
   const people = useDiaryState(state => state.people);
@@ -46,9 +47,7 @@ export const VisitRow = memo(function VisitRowContent({
 
   return (
     <Touchable
-      aria-label={[place.name, summary, detail, amount]
-        .filter(Boolean)
-        .join(', ')}
+      aria-label={joinWithCommas([place.name, summary, detail, amount])}
       onPress={() => onPress(visit)}
       style={[styles.container, !isLargeText && styles.row]}
     >

@@ -13,6 +13,13 @@ export function joinDetails(
   return parts.filter(Boolean).join(' · ');
 }
 
+/** Joins the non-empty `parts` with commas, at which a screen reader pauses. */
+export function joinWithCommas(
+  parts: readonly (string | false | null | undefined)[],
+): string {
+  return parts.filter(Boolean).join(', ');
+}
+
 /** "Italian · $$$ · West Town": the area without its city, to fit a row. The category replaces a missing cuisine. */
 export function formatPlaceSummary(
   place: Pick<

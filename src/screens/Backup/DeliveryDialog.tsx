@@ -7,6 +7,7 @@ import { Dialog } from '../../components/overlays/Dialog';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSubmit } from '../../hooks/useSubmit';
 import { useToast } from '../../hooks/useToast';
+import { joinDetails } from '../../i18n/placeFormatters';
 import {
   discardOutputFile,
   type Destination,
@@ -43,7 +44,7 @@ export function DeliveryDialog({
 }: DeliveryDialogProps) {
   const { t } = useTranslation();
   const diary = useDiary();
-  const { formatCount, joinDetails } = useFormatters();
+  const { formatCount } = useFormatters();
   const { showToast } = useToast();
 
   const { submit, isBusy } = useSubmit(async (destination: Destination) => {

@@ -9,6 +9,7 @@ import { IconButton } from '../../components/IconButton';
 import { PersonAvatar } from '../../components/PersonAvatar';
 import { PLACE_STATUSES, PRICES } from '../../domain/place';
 import { useFormatters } from '../../hooks/useFormatters';
+import { formatPrice } from '../../i18n/placeFormatters';
 import { useDiaryState } from '../../store/DiaryContext';
 import { getAllPlaces } from '../../store/selectors';
 import { SPACING } from '../../theme/tokens';
@@ -24,7 +25,7 @@ export const FilterBar = memo(function FilterBarContent({
   onChange,
 }: FilterBarProps) {
   const { t } = useTranslation();
-  const { formatCount, formatPrice } = useFormatters();
+  const { formatCount } = useFormatters();
   const places = useDiaryState(getAllPlaces);
   const people = useDiaryState(state => state.people);
   const lists = useDiaryState(state => state.lists);

@@ -17,6 +17,7 @@ import { useDirections } from '../../hooks/useDirections';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useLargeText } from '../../hooks/useLargeText';
 import { useNarrowWindow } from '../../hooks/useNarrowWindow';
+import { formatPlaceSummary, joinDetails } from '../../i18n/placeFormatters';
 import { useDiaryState } from '../../store/DiaryContext';
 import { getPlaceRank, getPlaceScore } from '../../store/selectors';
 import { CONTROL_HEIGHT, SPACING } from '../../theme/tokens';
@@ -24,7 +25,6 @@ import { CONTROL_HEIGHT, SPACING } from '../../theme/tokens';
 /** "#2 of 38 · 6 visits". */
 function useStatusText(place: Place): string {
   const { t } = useTranslation();
-  const { joinDetails } = useFormatters();
   const rank = useDiaryState(state => getPlaceRank(state, place.id));
   const total = useDiaryState(state => state.ranking.length);
   const rankText =
@@ -48,7 +48,7 @@ interface PlacePreviewProps {
 export function PlacePreview({ place, position }: PlacePreviewProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDistance, formatPlaceSummary, joinDetails } = useFormatters();
+  const { formatDistance } = useFormatters();
   const isLargeText = useLargeText();
   const isNarrowWindow = useNarrowWindow();
   const openDirections = useDirections();

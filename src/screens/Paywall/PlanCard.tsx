@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { joinWithCommas } from '../../i18n/placeFormatters';
 import type { Product } from '../../services/billing';
 import { useTheme } from '../../theme/ThemeProvider';
 import { RADII, SPACING } from '../../theme/tokens';
@@ -31,9 +32,11 @@ export function PlanCard({
   return (
     <Touchable
       role="radio"
-      aria-label={[name, `${product.displayPrice} ${period}`, badge]
-        .filter(Boolean)
-        .join(', ')}
+      aria-label={joinWithCommas([
+        name,
+        `${product.displayPrice} ${period}`,
+        badge,
+      ])}
       aria-checked={isSelected}
       onPress={onPress}
       style={[

@@ -13,6 +13,11 @@ import type { Place } from '../../domain/place';
 import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useLargeText } from '../../hooks/useLargeText';
+import {
+  formatPlaceSummary,
+  joinDetails,
+  joinWithCommas,
+} from '../../i18n/placeFormatters';
 import type { Diary } from '../../store/diary';
 import { getLatestPlaceVisit } from '../../store/queries/visits';
 import { useVisitQuery } from '../../store/useVisitQuery';
@@ -35,7 +40,7 @@ interface ComparisonCardProps {
 
 /** "12 Nov · Mushroom pizza", or an empty string for a place without visits. */
 function useLatestVisitSummary({ id, lastVisitDate }: Place): string {
-  const { formatShortDate, joinDetails } = useFormatters();
+  const { formatShortDate } = useFormatters();
   const latestVisit = useVisitQuery(
     useCallback((diary: Diary) => getLatestPlaceVisit(diary, id), [id]),
   );
@@ -56,7 +61,6 @@ export function ComparisonCard({
 }: ComparisonCardProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { formatPlaceSummary } = useFormatters();
   const isShortWindow = useShortWindow();
   const isLargeText = useLargeText();
   const summary = formatPlaceSummary(place);
@@ -76,13 +80,11 @@ export function ComparisonCard({
   return (
     <Animated.View style={[styles.fill, cardStyle]}>
       <Touchable
-        aria-label={[
+        aria-label={joinWithCommas([
           t('ranking.prefer', { name: place.name }),
           summary,
           visitSummary,
-        ]
-          .filter(Boolean)
-          .join(', ')}
+        ])}
         isDisabled={isDisabled}
         disabledStyle={null}
         onPress={onPress}

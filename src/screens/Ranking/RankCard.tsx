@@ -10,7 +10,7 @@ import { Text } from '../../components/Text';
 import { filterPlaces } from '../../domain/filterPlaces';
 import type { Place } from '../../domain/place';
 import { getScore } from '../../domain/score';
-import { useFormatters } from '../../hooks/useFormatters';
+import { formatPlaceSummary } from '../../i18n/placeFormatters';
 import { useDiaryState } from '../../store/DiaryContext';
 import { getRankedPlaces } from '../../store/selectors';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -44,7 +44,6 @@ function findCuisineRank(rankedPlaces: readonly Place[], place: Place) {
 export function RankCard({ place, rank, previousRank }: RankCardProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { formatPlaceSummary } = useFormatters();
   const rankedPlaces = useDiaryState(getRankedPlaces);
   const cuisineRank = useMemo(
     () => findCuisineRank(rankedPlaces, place),

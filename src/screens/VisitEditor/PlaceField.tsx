@@ -10,6 +10,7 @@ import { NEAREST_PLACE_RADIUS_METERS } from '../../domain/nearestPlace';
 import type { Place } from '../../domain/place';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useLargeText } from '../../hooks/useLargeText';
+import { formatPlaceSummary } from '../../i18n/placeFormatters';
 import { useTheme } from '../../theme/ThemeProvider';
 import { RADII, SPACING } from '../../theme/tokens';
 
@@ -33,7 +34,7 @@ export function PlaceField({
 }: PlaceFieldProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { formatDistance, formatPlaceSummary } = useFormatters();
+  const { formatDistance } = useFormatters();
   const isLargeText = useLargeText();
 
   if (!place) {

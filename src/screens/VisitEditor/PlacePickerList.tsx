@@ -10,6 +10,7 @@ import type { Place } from '../../domain/place';
 import type { PlaceGroups } from '../../domain/visitSuggestions';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useLargeText } from '../../hooks/useLargeText';
+import { formatPlaceSummary, joinDetails } from '../../i18n/placeFormatters';
 import { GUTTER, SPACING } from '../../theme/tokens';
 
 const GROUP_NAMES = ['nearby', 'recent', 'other'] as const;
@@ -37,7 +38,7 @@ export function PlacePickerList({
   onSelect,
 }: PlacePickerListProps) {
   const { t } = useTranslation();
-  const { formatDistance, formatPlaceSummary, joinDetails } = useFormatters();
+  const { formatDistance } = useFormatters();
   const isLargeText = useLargeText();
   const listRef = useRef<FlashListRef<PickerRow>>(null);
 

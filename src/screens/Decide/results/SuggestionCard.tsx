@@ -12,6 +12,11 @@ import { getDistanceMeters, type Coordinates } from '../../../domain/geo';
 import { useAnimatedNumber } from '../../../hooks/useAnimatedNumber';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useLargeText } from '../../../hooks/useLargeText';
+import {
+  formatPlaceSummary,
+  joinDetails,
+  joinWithCommas,
+} from '../../../i18n/placeFormatters';
 import { useDiaryState } from '../../../store/DiaryContext';
 import { getPlaceScore } from '../../../store/selectors';
 import { SPACING } from '../../../theme/tokens';
@@ -42,13 +47,13 @@ export function SuggestionCard({
 
   const summary =
     position && place.location
-      ? formatters.joinDetails([
-          formatters.formatPlaceSummary({ ...place, areaName: null }),
+      ? joinDetails([
+          formatPlaceSummary({ ...place, areaName: null }),
           formatters.formatDistance(
             getDistanceMeters(position, place.location),
           ),
         ])
-      : formatters.formatPlaceSummary(place);
+      : formatPlaceSummary(place);
   const reasonText = formatReason(reason, formatters);
   const scoreText =
     score !== null &&
@@ -76,9 +81,12 @@ export function SuggestionCard({
   return (
     <Animated.View role="listitem" style={entranceStyle}>
       <Touchable
-        aria-label={[place.name, summary, reasonText, scoreText]
-          .filter(Boolean)
-          .join(', ')}
+        aria-label={joinWithCommas([
+          place.name,
+          summary,
+          reasonText,
+          scoreText,
+        ])}
         onPress={() =>
           navigation.navigate('PlaceDetail', { placeId: place.id })
         }

@@ -7,6 +7,7 @@ import { hasChanges, type ImportEntry } from '../../../domain/planImport';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useLargeText } from '../../../hooks/useLargeText';
 import { useNarrowWindow } from '../../../hooks/useNarrowWindow';
+import { joinDetails } from '../../../i18n/placeFormatters';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../theme/tokens';
 import type { PreviewGroup } from './previewGroups';
 
@@ -26,7 +27,7 @@ export function GroupHeader({
   onIncludedChange,
 }: GroupHeaderProps) {
   const { t } = useTranslation();
-  const { formatCount, joinDetails } = useFormatters();
+  const { formatCount } = useFormatters();
   const isNarrow = useNarrowWindow();
   const isLargeText = useLargeText();
   const entries = group.id === 'skipped' ? [] : group.items.filter(hasChanges);

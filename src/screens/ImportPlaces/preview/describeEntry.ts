@@ -1,7 +1,7 @@
 import type { PlaceRecord } from '../../../domain/place';
 import type { ImportEntry } from '../../../domain/planImport';
 import { i18n } from '../../../i18n/i18n';
-import { joinDetails } from '../../../i18n/placeFormatters';
+import { joinDetails, joinWithCommas } from '../../../i18n/placeFormatters';
 
 function formatVisitCount({ newVisitDays }: ImportEntry): string | null {
   const count = newVisitDays.length;
@@ -11,14 +11,12 @@ function formatVisitCount({ newVisitDays }: ImportEntry): string | null {
 function describeAdditions(entry: ImportEntry, saved: PlaceRecord): string {
   const { draft, newListNames, hasNewDetails } = entry;
   const count = newListNames.length;
-  const additions = [
+  const additions = joinWithCommas([
     formatVisitCount(entry),
     count > 0 && i18n.t('importPlaces.preview.listCount', { count }),
     draft.location && !saved.location && i18n.t('importPlaces.preview.newPin'),
     draft.note !== saved.note && i18n.t('importPlaces.preview.newNote'),
-  ]
-    .filter(Boolean)
-    .join(', ');
+  ]);
   const description = joinDetails([
     additions && i18n.t('importPlaces.preview.gains', { additions }),
     draft.status === saved.status

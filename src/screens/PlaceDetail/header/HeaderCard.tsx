@@ -14,6 +14,7 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { useLargeText } from '../../../hooks/useLargeText';
 import { useNarrowWindow } from '../../../hooks/useNarrowWindow';
 import { useSubmit } from '../../../hooks/useSubmit';
+import { formatPrice, joinDetails } from '../../../i18n/placeFormatters';
 import { updatePlace } from '../../../store/actions/places';
 import { useDiary, useDiaryState } from '../../../store/DiaryContext';
 import { getPlaceRank, getPlaceScore } from '../../../store/selectors';
@@ -40,7 +41,7 @@ export function HeaderCard({
 }: HeaderCardProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { formatCount, formatPrice, joinDetails } = useFormatters();
+  const { formatCount } = useFormatters();
   const navigation = useNavigation();
   const diary = useDiary();
   const isLargeText = useLargeText();

@@ -11,6 +11,7 @@ import { parseLink } from '../../../domain/sharing/link';
 import { toVisitDate } from '../../../domain/visitDate';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useSubmit } from '../../../hooks/useSubmit';
+import { formatPrice } from '../../../i18n/placeFormatters';
 import { useServices } from '../../../services/ServicesContext';
 import { useDiaryState } from '../../../store/DiaryContext';
 import { SPACING } from '../../../theme/tokens';
@@ -88,7 +89,7 @@ interface FactsCardProps {
 
 export function FactsCard({ place }: FactsCardProps) {
   const { t } = useTranslation();
-  const { formatPrice, formatShortDate } = useFormatters();
+  const { formatShortDate } = useFormatters();
   const isOnline = useDiaryState(state => state.isOnline);
 
   function explainMissingArea() {

@@ -8,6 +8,7 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import type { Visit } from '../../../domain/visit';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { joinDetails } from '../../../i18n/placeFormatters';
 import { useDiaryState } from '../../../store/DiaryContext';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { GUTTER, RADII, SPACING } from '../../../theme/tokens';
@@ -24,7 +25,7 @@ interface TimelineEntryProps {
 export function TimelineEntry({ visit, isLast }: TimelineEntryProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { formatAmount, formatLongDate, joinDetails } = useFormatters();
+  const { formatAmount, formatLongDate } = useFormatters();
   const navigation = useNavigation();
   const people = useDiaryState(state => state.people);
   const companions = visit.personIds.flatMap(

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gradient } from '../../../components/Gradient';
 import { Icon } from '../../../components/Icon';
 import type { RecapCard, RecapCardKind } from '../../../domain/recap';
-import { useFormatters } from '../../../hooks/useFormatters';
+import { joinDetails, joinWithCommas } from '../../../i18n/placeFormatters';
 import { RECAP_PALETTES } from '../../../theme/recapColors';
 import { SPACING } from '../../../theme/tokens';
 import { CardText } from './CardText';
@@ -46,16 +46,18 @@ export function CardFrame({
   children,
 }: CardFrameProps) {
   const { t } = useTranslation();
-  const { joinDetails } = useFormatters();
   const { gradient } = RECAP_PALETTES[kind];
   const label = joinDetails([String(year), t(`recap.${kind}.subject`)]);
   return (
     <View
       accessible
       role="img"
-      aria-label={[label, summary.replaceAll('\n', ' '), highlight, detail]
-        .filter(Boolean)
-        .join(', ')}
+      aria-label={joinWithCommas([
+        label,
+        summary.replaceAll('\n', ' '),
+        highlight,
+        detail,
+      ])}
       style={[styles.frame, { backgroundColor: gradient[1] }]}
     >
       <Gradient colors={gradient} />

@@ -15,6 +15,7 @@ import type { Stats } from '../../../domain/stats';
 import type { Visit } from '../../../domain/visit';
 import { getVisitMonth } from '../../../domain/visitDate';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { joinDetails } from '../../../i18n/placeFormatters';
 import { SPACING } from '../../../theme/tokens';
 import { DayVisits } from './DayVisits';
 import { Heatmap } from './Heatmap';
@@ -30,7 +31,7 @@ interface CalendarCardProps {
 export function CalendarCard({ stats }: CalendarCardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatMonthHeading, joinDetails } = useFormatters();
+  const { formatMonthHeading } = useFormatters();
   const [selectedDay, setSelectedDay] = useState<string | null>(null);
   const { bestMonth, visitCountsByDay } = stats;
 
