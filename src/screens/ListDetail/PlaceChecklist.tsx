@@ -1,8 +1,9 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { PlaceThumbnail } from '../../components/PlaceThumbnail';
+import { RecyclingList } from '../../components/RecyclingList';
 import { SearchField } from '../../components/SearchField';
 import { SelectionRow } from '../../components/SelectionRow';
 import { Text } from '../../components/Text';
@@ -37,12 +38,11 @@ export function PlaceChecklist({
         }}
         style={styles.search}
       />
-      <FlashList
+      <RecyclingList
         ref={listRef}
         data={matches}
         extraData={selectedIds}
         keyExtractor={place => place.id}
-        maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.list}

@@ -1,6 +1,5 @@
 import { faLink } from '@fortawesome/free-solid-svg-icons/faLink';
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -10,6 +9,7 @@ import { IconButton } from '../../components/IconButton';
 import { IconCircle } from '../../components/IconCircle';
 import { ListRow } from '../../components/ListRow';
 import { PageHeader } from '../../components/PageHeader';
+import { RecyclingList } from '../../components/RecyclingList';
 import { Screen } from '../../components/Screen';
 import { SettingsButton } from '../../components/SettingsButton';
 import { useBottomInset } from '../../hooks/useBottomInset';
@@ -67,11 +67,10 @@ export function ListsScreen({ navigation }: TabScreenProps<'Lists'>) {
   }
   return (
     <Screen header={header} layout="fixed">
-      <FlashList
+      <RecyclingList
         data={newestFirst}
         numColumns={isLargeText ? 1 : 2}
         keyExtractor={list => list.id}
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item }) => <ListCard list={item} onOpen={openList} />}
         contentContainerStyle={{
           paddingHorizontal: GUTTER - LIST_CARD_MARGIN,

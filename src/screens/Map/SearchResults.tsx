@@ -1,10 +1,10 @@
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Divider } from '../../components/Divider';
 import { EmptyState } from '../../components/EmptyState';
+import { RecyclingList } from '../../components/RecyclingList';
 import { SectionHeader } from '../../components/SectionHeader';
 import type { Place } from '../../domain/place';
 import { searchPlaces } from '../../domain/searchPlaces';
@@ -48,14 +48,12 @@ export function SearchResults({
       };
 
   return (
-    <FlashList
+    <RecyclingList
       data={results}
       keyExtractor={place => place.id}
       renderItem={({ item }) => (
         <PlaceResultRow place={item} onPress={onSelect} />
       )}
-      // By default the list scrolls to follow a row when the results change.
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.list}

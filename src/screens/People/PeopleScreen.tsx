@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +6,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
 import { NavigationHeader } from '../../components/NavigationHeader';
 import { PersonAvatar } from '../../components/PersonAvatar';
+import { RecyclingList } from '../../components/RecyclingList';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import type { Person } from '../../domain/person';
@@ -71,7 +71,7 @@ export function PeopleScreen({ navigation }: RootScreenProps<'People'>) {
 
   return (
     <Screen header={header} layout="fixed">
-      <FlashList
+      <RecyclingList
         data={sortedPeople}
         keyExtractor={person => person.id}
         renderItem={renderPerson}
@@ -81,7 +81,6 @@ export function PeopleScreen({ navigation }: RootScreenProps<'People'>) {
             {t('people.introduction')}
           </Text>
         }
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{
           paddingHorizontal: GUTTER,
           paddingBottom: bottomInset + SPACING.xl,

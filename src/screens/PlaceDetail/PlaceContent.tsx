@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { AddToListSheet } from '../../components/AddToListSheet';
+import { RecyclingList } from '../../components/RecyclingList';
 import type { Place } from '../../domain/place';
 import type { Visit } from '../../domain/visit';
 import { useBottomInset } from '../../hooks/useBottomInset';
@@ -87,13 +88,12 @@ export function PlaceContent({ place }: PlaceContentProps) {
       >
         {header.areTabsPinned && tabs}
       </TopBar>
-      <FlashList
+      <RecyclingList
         ref={listRef}
         data={rows}
         renderItem={renderRow}
         keyExtractor={row => row.key}
         getItemType={row => row.type}
-        maintainVisibleContentPosition={{ disabled: true }}
         onScroll={header.handleScroll}
         scrollEventThrottle={16}
         showsVerticalScrollIndicator={false}

@@ -1,8 +1,9 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { PlaceRow } from '../../components/PlaceRow';
+import { RecyclingList } from '../../components/RecyclingList';
 import { StatusTag } from '../../components/StatusTag';
 import { Text } from '../../components/Text';
 import { getDistanceMeters, type Coordinates } from '../../domain/geo';
@@ -78,14 +79,13 @@ export function PlacePickerList({
   }
 
   return (
-    <FlashList
+    <RecyclingList
       ref={listRef}
       data={rows}
       renderItem={renderRow}
       keyExtractor={row => (typeof row === 'string' ? row : row.id)}
       getItemType={row => typeof row}
       ListHeaderComponent={header}
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}

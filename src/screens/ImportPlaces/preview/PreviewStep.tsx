@@ -1,11 +1,11 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Divider } from '../../../components/Divider';
 import { NavigationHeader } from '../../../components/NavigationHeader';
+import { RecyclingList } from '../../../components/RecyclingList';
 import { Screen } from '../../../components/Screen';
 import {
   getChosenStatus,
@@ -30,8 +30,6 @@ import { ImportProgress } from './ImportProgress';
 import { createPreviewGroups, type SkippedItem } from './previewGroups';
 import { SkippedRow } from './SkippedRow';
 import { useImportChoices } from './useImportChoices';
-
-const FIXED_SCROLL_OFFSET = { disabled: true };
 
 interface PreviewStepProps {
   file: ImportFile;
@@ -119,10 +117,9 @@ export function PreviewStep({ file, onBack, onImported }: PreviewStepProps) {
       header={<NavigationHeader title={t('importPlaces.title')} />}
       footer={renderFooter()}
     >
-      <FlashList<ImportEntry | SkippedItem>
+      <RecyclingList<ImportEntry | SkippedItem>
         data={group?.items}
         extraData={choices}
-        maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
         contentContainerStyle={styles.list}
         ItemSeparatorComponent={Divider}
         ListHeaderComponent={
