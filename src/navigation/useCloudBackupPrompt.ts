@@ -1,9 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useContext, useEffect, useEffectEvent, useState } from 'react';
+import { useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OverlayStackContext } from '../components/overlays/OverlayStackContext';
 import { useDialogs } from '../hooks/useDialogs';
 import { useSubmit } from '../hooks/useSubmit';
+import { useTimeout } from '../hooks/useTimeout';
 import { updateSettings } from '../store/actions/settings';
 import { useDiary, useDiaryState } from '../store/DiaryContext';
 
@@ -29,7 +30,7 @@ export function useCloudBackupPrompt(): void {
   // If the answer cannot be saved, the question waits for the next launch.
   const [hasPrompted, setHasPrompted] = useState(false);
 
-  const { submit } = useSubmit(async () => {
+  const { submit: showPrompt } = useSubmit(async () => {
     setHasPrompted(true);
     const isIncludedInCloudBackup = await confirm({
       title: t('settings.cloudBackup.prompt.title'),
@@ -39,14 +40,7 @@ export function useCloudBackupPrompt(): void {
     });
     await updateSettings(diary, { isIncludedInCloudBackup });
   });
-  const showPrompt = useEffectEvent(() => submit());
 
   const shouldPrompt = isDue && !hasPrompted && isFocused && !isOverlayOpen;
-  useEffect(() => {
-    if (!shouldPrompt) {
-      return;
-    }
-    const timer = setTimeout(() => showPrompt(), PROMPT_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [shouldPrompt]);
+  useTimeout(shouldPrompt ? true : null, PROMPT_DELAY_MS, () => showPrompt());
 }

@@ -1,10 +1,5 @@
-import {
-  createContext,
-  useEffect,
-  useMemo,
-  useState,
-  type ReactNode,
-} from 'react';
+import { createContext, useMemo, useState, type ReactNode } from 'react';
+import { useTimeout } from '../../hooks/useTimeout';
 import { Toast, type ToastOptions } from './Toast';
 
 const SHORT_TIMEOUT_MS = 3000;
@@ -34,18 +29,11 @@ export function ToastProvider({ children }: ToastProviderProps) {
     [],
   );
 
-  useEffect(() => {
-    if (!toast) {
-      return;
-    }
-    const timer = setTimeout(
-      () => setToast(null),
-      toast.tone === 'error' || toast.action
-        ? LONG_TIMEOUT_MS
-        : SHORT_TIMEOUT_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [toast]);
+  const timeoutMs =
+    toast?.tone === 'error' || toast?.action
+      ? LONG_TIMEOUT_MS
+      : SHORT_TIMEOUT_MS;
+  useTimeout(toast, timeoutMs, () => setToast(null));
 
   return (
     <ToastContext value={toasts}>

@@ -1,26 +1,14 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
 import { Screen } from '../../components/Screen';
+import { useGoBackWhen } from '../../hooks/useGoBackWhen';
 import type { RootScreenProps } from '../../navigation/types';
 import { useDiaryState } from '../../store/DiaryContext';
 import { ListContent } from './ListContent';
 
-export function ListDetailScreen({
-  navigation,
-  route,
-}: RootScreenProps<'ListDetail'>) {
+export function ListDetailScreen({ route }: RootScreenProps<'ListDetail'>) {
   const list = useDiaryState(state =>
     state.lists.find(({ id }) => id === route.params.listId),
   );
-  const isDeleted = !list;
-
-  useFocusEffect(
-    useCallback(() => {
-      if (isDeleted) {
-        navigation.goBack();
-      }
-    }, [isDeleted, navigation]),
-  );
+  useGoBackWhen(!list);
 
   return list ? (
     <ListContent key={list.id} list={list} />

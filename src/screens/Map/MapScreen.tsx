@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getMarkerId } from '../../domain/createMarkers';
 import type { Coordinates } from '../../domain/geo';
@@ -31,6 +31,7 @@ import {
 } from './useMapFilter';
 import { useMarkers } from './useMarkers';
 import { useNewPins } from './useNewPins';
+import { useRequestParam } from './useRequestParam';
 
 export function MapScreen({ navigation, route }: TabScreenProps<'Map'>) {
   const { haptics, views } = useServices();
@@ -124,22 +125,15 @@ export function MapScreen({ navigation, route }: TabScreenProps<'Map'>) {
   }, isFocused);
 
   // Runs after `useNewPins`, so that its camera move is the one that stays.
-  const focusedPlaceId = route.params?.focusedPlaceId;
-  const consumeFocusedPlaceId = useEffectEvent((placeId: string) => {
+  useRequestParam(route.params?.focusedPlaceId, isFocused, placeId => {
     const place = places.get(placeId);
     if (place) {
       focusPlace(place, false);
     }
     navigation.setParams({ focusedPlaceId: undefined });
   });
-  useEffect(() => {
-    if (focusedPlaceId !== undefined && isFocused) {
-      consumeFocusedPlaceId(focusedPlaceId);
-    }
-  }, [focusedPlaceId, isFocused]);
 
-  const fittedPlaceIds = route.params?.fittedPlaceIds;
-  const consumeFittedPlaceIds = useEffectEvent((placeIds: string[]) => {
+  useRequestParam(route.params?.fittedPlaceIds, isFocused, placeIds => {
     changeFilter({ ...EMPTY_FILTER, listIds: route.params?.listIds ?? [] });
     setIsSearching(false);
     camera.fitPlaces(
@@ -148,11 +142,6 @@ export function MapScreen({ navigation, route }: TabScreenProps<'Map'>) {
     );
     navigation.setParams({ fittedPlaceIds: undefined, listIds: undefined });
   });
-  useEffect(() => {
-    if (fittedPlaceIds !== undefined && isFocused) {
-      consumeFittedPlaceIds(fittedPlaceIds);
-    }
-  }, [fittedPlaceIds, isFocused]);
 
   const hasPreview = selectedPlace !== undefined && !isSearching;
   useAndroidBackButton(closePreview, hasPreview && isFocused);

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { PinPicker } from '../../components/pin/PinPicker';
@@ -9,6 +9,7 @@ import { usePlaceSearch } from '../../hooks/usePlaceSearch';
 import { usePlaceWriter } from '../../hooks/usePlaceWriter';
 import { useStartCamera } from '../../hooks/useStartCamera';
 import { useSubmit } from '../../hooks/useSubmit';
+import { useTimeout } from '../../hooks/useTimeout';
 import { formatPlaceSummary, joinDetails } from '../../i18n/placeFormatters';
 import { useServices } from '../../services/ServicesContext';
 
@@ -44,7 +45,6 @@ export function PinStep({ place, onSaved }: PinStepProps) {
   );
   const { savePlaceEdits } = usePlaceWriter();
   const [savedPlaceId, setSavedPlaceId] = useState<string | null>(null);
-  const handleSaved = useEffectEvent(onSaved);
 
   const { submit } = useSubmit(async (location: Coordinates) => {
     if (savedPlaceId !== null) {
@@ -57,13 +57,7 @@ export function PinStep({ place, onSaved }: PinStepProps) {
     }
   });
 
-  useEffect(() => {
-    if (savedPlaceId === null) {
-      return;
-    }
-    const timer = setTimeout(() => handleSaved(savedPlaceId), SAVED_STATE_MS);
-    return () => clearTimeout(timer);
-  }, [savedPlaceId]);
+  useTimeout(savedPlaceId, SAVED_STATE_MS, onSaved);
 
   return (
     <PinPicker

@@ -10,6 +10,7 @@ import {
   type RankingChoice,
 } from '../../domain/ranking';
 import { useSubmit } from '../../hooks/useSubmit';
+import { useTimeout } from '../../hooks/useTimeout';
 import { useServices } from '../../services/ServicesContext';
 import { saveRank } from '../../store/actions/ranking';
 import { useDiary, useDiaryState } from '../../store/DiaryContext';
@@ -44,16 +45,10 @@ export function useRankingFlow(place: Place) {
     [answers, opponents, place],
   );
 
-  useEffect(() => {
-    if (!pending) {
-      return;
-    }
-    const timer = setTimeout(() => {
-      setAnswers(previousAnswers => [...previousAnswers, pending.answer]);
-      setPending(null);
-    }, DURATIONS_MS.slow);
-    return () => clearTimeout(timer);
-  }, [pending]);
+  useTimeout(pending, DURATIONS_MS.slow, ({ answer }) => {
+    setAnswers(previousAnswers => [...previousAnswers, answer]);
+    setPending(null);
+  });
 
   const { submit: save, isBusy: isSaving } = useSubmit(async () => {
     if (step.kind !== 'result') {

@@ -1,5 +1,6 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect, useMemo, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+import { useGoBackWhen } from '../../hooks/useGoBackWhen';
 import { useDiaryState } from '../../store/DiaryContext';
 import { useTapGuard } from './useTapGuard';
 
@@ -16,7 +17,6 @@ export interface RankingQueue {
 /** Steps through `placeIds`, omitting each place that was deleted or is no longer Been. */
 export function useRankingQueue(placeIds: readonly string[]) {
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
   const places = useDiaryState(state => state.places);
   const { isLocked, runOnce } = useTapGuard();
   const [finishedIds, setFinishedIds] = useState<ReadonlySet<string>>(
@@ -33,11 +33,7 @@ export function useRankingQueue(placeIds: readonly string[]) {
   const [placeId, nextPlaceId] = pendingIds;
 
   const isEmpty = placeId === undefined;
-  useEffect(() => {
-    if (isEmpty && isFocused) {
-      navigation.goBack();
-    }
-  }, [isEmpty, isFocused, navigation]);
+  useGoBackWhen(isEmpty);
 
   const leave = () => runOnce(() => navigation.goBack());
   const advance =
