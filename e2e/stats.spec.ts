@@ -50,10 +50,14 @@ test('check 11: the best month is May and the calendar marks the visit days', as
 });
 
 test('a tap on the heatmap opens the nearest visit day', async ({ page }) => {
-  // The bottom right corner of May is next to Saturday the 30th.
-  await page
-    .getByRole('button', { name: /^May 2026:/ })
-    .click({ position: { x: 80, y: 115 } });
+  const may = page.getByRole('button', { name: /^May 2026:/ });
+  const bottomRight = await may.evaluate(element => ({
+    x: element.clientWidth - 8,
+    y: element.clientHeight - 4,
+  }));
+
+  // That corner of May is next to Saturday the 30th.
+  await may.click({ position: bottomRight });
 
   await expect(page.getByRole('radio', { checked: true })).toHaveText('30');
   await expect(page.getByRole('button', { name: /^Basilico/ })).toBeVisible();

@@ -100,7 +100,7 @@ const styles = StyleSheet.create({
   },
   tile: { flexGrow: 1 },
   halfTile: {
-    minWidth: '48%',
+    flexBasis: '45%',
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',

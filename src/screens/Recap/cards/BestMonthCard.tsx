@@ -8,7 +8,7 @@ import { CardFrame, type CardProps } from './CardFrame';
 import { CardText } from './CardText';
 
 const MIN_BAR_HEIGHT = 6;
-const MAX_BAR_HEIGHT = 240;
+const MAX_BAR_HEIGHT = 228;
 
 /** The month, over a column chart of the year's visits. */
 export function BestMonthCard({ card, year }: CardProps<'bestMonth'>) {
