@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { findPeople } from '../domain/person';
 import type { Visit } from '../domain/visit';
 import { useFormatters } from '../hooks/useFormatters';
 import { useLargeText } from '../hooks/useLargeText';
@@ -33,8 +34,8 @@ export const VisitRow = memo(function VisitRowContent({
     return null;
   }
 
-  const names = visit.personIds
-    .flatMap(id => people.find(person => person.id === id)?.name ?? [])
+  const names = findPeople(people, visit.personIds)
+    .map(person => person.name)
     .join(', ');
   const summary = joinDetails([
     formatShortDate(visit.date),

@@ -13,6 +13,7 @@ import type { RootScreenProps } from '../../navigation/types';
 import { changeAppIcon, changeTheme } from '../../store/actions/appearance';
 import { useDiary, useDiaryState } from '../../store/DiaryContext';
 import { useIsPro } from '../../store/useIsPro';
+import { useTheme } from '../../theme/ThemeProvider';
 import { AppearanceOption } from './AppearanceOption';
 import { OptionGroup } from './OptionGroup';
 import { ThemePreview } from './ThemePreview';
@@ -23,9 +24,9 @@ export function AppearanceScreen({
   const { t } = useTranslation();
   const diary = useDiary();
   const isPro = useIsPro();
-  const { theme, icon } = useDiaryState(state => state.settings);
+  const icon = useDiaryState(state => state.settings.icon);
   // A lapse suspends the chosen theme, while the home screen keeps its icon.
-  const activeTheme = isPro ? theme : 'classic';
+  const activeTheme = useTheme().name;
   const isLocked = (name: ThemeName | AppIconName) =>
     !isPro && name !== 'classic';
 

@@ -9,7 +9,7 @@ import { PersonAvatar } from '../../components/PersonAvatar';
 import { RecyclingList } from '../../components/RecyclingList';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import type { Person } from '../../domain/person';
+import { sortPeopleByName, type Person } from '../../domain/person';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import type { RootScreenProps } from '../../navigation/types';
 import { useDiaryState } from '../../store/DiaryContext';
@@ -18,18 +18,11 @@ import { useVisitQuery } from '../../store/useVisitQuery';
 import { GUTTER, SPACING } from '../../theme/tokens';
 import { PersonMenu } from './PersonMenu';
 
-function sortByName(people: readonly Person[]): Person[] {
-  const collator = new Intl.Collator();
-  return [...people].sort((first, second) =>
-    collator.compare(first.name, second.name),
-  );
-}
-
 export function PeopleScreen({ navigation }: RootScreenProps<'People'>) {
   const { t } = useTranslation();
   const bottomInset = useBottomInset();
   const people = useDiaryState(state => state.people);
-  const sortedPeople = useMemo(() => sortByName(people), [people]);
+  const sortedPeople = useMemo(() => sortPeopleByName(people), [people]);
   const visitCounts = useVisitQuery(getPersonVisitCounts);
   const [selectedPerson, setSelectedPerson] = useState<Person | null>(null);
   const header = <NavigationHeader title={t('people.title')} />;

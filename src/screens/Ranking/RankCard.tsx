@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { ScoreBadge } from '../../components/ScoreBadge';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
-import { filterPlaces } from '../../domain/filterPlaces';
+import { findCuisineRank } from '../../domain/cuisineRank';
 import type { Place } from '../../domain/place';
 import { getScore } from '../../domain/score';
 import { formatPlaceSummary } from '../../i18n/placeFormatters';
@@ -19,7 +19,6 @@ import { TEXT_STYLES } from '../../theme/typography';
 import { CoverCard } from './CoverCard';
 import { Reveal } from './Reveal';
 
-const MAX_SHOWN_CUISINE_RANK = 3;
 /** The rank badge overlaps the cover by half its height. */
 const BADGE_OVERLAP = SPACING.xxl;
 
@@ -27,18 +26,6 @@ interface RankCardProps {
   place: Place;
   rank: number;
   previousRank: number | null;
-}
-
-/** The rank of `place` within its first cuisine, if it is near the top and beats another place. */
-function findCuisineRank(rankedPlaces: readonly Place[], place: Place) {
-  const [cuisine] = place.cuisines;
-  if (!cuisine) {
-    return null;
-  }
-  const peers = filterPlaces(rankedPlaces, { cuisines: [cuisine] });
-  const rank = peers.indexOf(place) + 1;
-  const isNotable = rank <= MAX_SHOWN_CUISINE_RANK && rank < peers.length;
-  return isNotable ? { cuisine, rank } : null;
 }
 
 export function RankCard({ place, rank, previousRank }: RankCardProps) {

@@ -4,7 +4,7 @@ import {
   toAmountText,
   type DecimalSeparator,
 } from '../../domain/parseAmount';
-import type { Person } from '../../domain/person';
+import { findPeople, type Person } from '../../domain/person';
 import {
   createTextSchema,
   personNameSchema,
@@ -78,8 +78,8 @@ export function toFormValues(
   return {
     date: visit.date,
     dishes: visit.dishes,
-    companionNames: visit.personIds.flatMap(
-      personId => people.find(person => person.id === personId)?.name ?? [],
+    companionNames: findPeople(people, visit.personIds).map(
+      person => person.name,
     ),
     spent: toAmountText(visit.spent, decimalSeparator),
     currency: visit.currency,

@@ -6,6 +6,7 @@ import { PersonAvatar } from '../../../components/PersonAvatar';
 import { Tag } from '../../../components/Tag';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { findPeople } from '../../../domain/person';
 import type { Visit } from '../../../domain/visit';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { joinDetails } from '../../../i18n/placeFormatters';
@@ -28,9 +29,7 @@ export function TimelineEntry({ visit, isLast }: TimelineEntryProps) {
   const { formatAmount, formatLongDate } = useFormatters();
   const navigation = useNavigation();
   const people = useDiaryState(state => state.people);
-  const companions = visit.personIds.flatMap(
-    personId => people.find(person => person.id === personId) ?? [],
-  );
+  const companions = findPeople(people, visit.personIds);
   const date = formatLongDate(visit.date);
   const amount =
     visit.spent === null ? null : formatAmount(visit.spent, visit.currency);
