@@ -2,8 +2,8 @@ import type { IconDefinition } from '@fortawesome/fontawesome-svg-core';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../theme/tokens';
-import { GlassCard } from './GlassCard';
 import { IconCircle } from './IconCircle';
+import { RaisedCard } from './RaisedCard';
 import { Text } from './Text';
 
 interface TopicCardProps {
@@ -17,7 +17,7 @@ interface TopicCardProps {
 /** One titled paragraph of an information page. */
 export function TopicCard({ icon, title, message, children }: TopicCardProps) {
   return (
-    <GlassCard style={styles.card}>
+    <RaisedCard style={styles.card}>
       <View style={styles.header}>
         <IconCircle icon={icon} size={36} />
         <Text
@@ -33,7 +33,7 @@ export function TopicCard({ icon, title, message, children }: TopicCardProps) {
         {message}
       </Text>
       {children ? <View style={styles.links}>{children}</View> : null}
-    </GlassCard>
+    </RaisedCard>
   );
 }
 

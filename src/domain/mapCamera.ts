@@ -20,7 +20,7 @@ export interface Size {
 }
 
 export const WORLD_CAMERA: Camera = { center: { lat: 25, lng: 10 }, zoom: 2 };
-export const NEIGHBORHOOD_ZOOM = 14;
+export const NEIGHBOURHOOD_ZOOM = 14;
 export const PLACE_ZOOM = 16;
 
 const MAX_CLUSTER_ZOOM = 19;

@@ -12,7 +12,7 @@ async function requestPosition(geolocation: Geolocation) {
     : fail<PositionError>('permissionDenied');
 }
 
-/** `locate` asks for the permission if need be, then passes the device's position to `onLocated`. */
+/** `locate` requests the permission if it is missing, then passes the device's position to `onLocated`. */
 export function useLocateDevice(onLocated: (position: Coordinates) => void) {
   const { geolocation } = useServices();
   const [isLocating, setIsLocating] = useState(false);
@@ -47,7 +47,7 @@ export function useLocateDevice(onLocated: (position: Coordinates) => void) {
     setIsLocating(true);
   };
 
-  /** Abandons a running request and forgets the last error. */
+  /** Cancels a pending request and clears `error`. */
   const reset = () => {
     setError(null);
     setIsLocating(false);

@@ -7,7 +7,7 @@ import { usePlaceSearch } from './usePlaceSearch';
 
 const NO_PLACES: Place[] = [];
 
-it('drops an answer that arrives after the query changed', async () => {
+it('drops results that arrive after the query changed', async () => {
   const diary = await openTestDiary();
   const resolvers = new Map<string, (results: PlaceSearchResults) => void>();
   jest

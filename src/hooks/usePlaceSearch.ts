@@ -5,8 +5,8 @@ import type { PlaceSearchResults } from '../services/placeSearch';
 import { useDiary } from '../store/DiaryContext';
 
 /**
- * The latest answer for `query`; an answer to an earlier query that arrives late is dropped.
- * Null while `query` is empty and until its first answer.
+ * The latest results for `query`; results for an earlier query that arrive late are dropped.
+ * Null while `query` is empty and until its first results.
  */
 export function usePlaceSearch(
   query: string,
@@ -25,9 +25,9 @@ export function usePlaceSearch(
       return;
     }
     let isCurrent = true;
-    void placeSearch.search(query, savedPlaces, origin).then(answer => {
+    void placeSearch.search(query, savedPlaces, origin).then(newResults => {
       if (isCurrent) {
-        setResults(answer);
+        setResults(newResults);
       }
     });
     return () => {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { restorePurchases } from '../store/actions/entitlement';
 import { useDiary } from '../store/DiaryContext';
-import { useAppStore } from './useAppStore';
 import { useDialogs } from './useDialogs';
+import { useStorefront } from './useStorefront';
 import { useSubmit } from './useSubmit';
 import { useToast } from './useToast';
 
@@ -12,7 +12,7 @@ export function useRestorePurchases() {
   const diary = useDiary();
   const { showNotice } = useDialogs();
   const { showToast } = useToast();
-  const { storeName, accountName } = useAppStore();
+  const { storeName, accountName } = useStorefront();
 
   const { submit, isBusy } = useSubmit(
     async () => {

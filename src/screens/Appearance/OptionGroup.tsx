@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GlassCard } from '../../components/GlassCard';
 import { ProBadge } from '../../components/ProBadge';
+import { RaisedCard } from '../../components/RaisedCard';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
 import { useIsPro } from '../../store/useIsPro';
@@ -16,7 +16,7 @@ interface OptionGroupProps {
 export function OptionGroup({ title, hint, children }: OptionGroupProps) {
   const isPro = useIsPro();
   return (
-    <GlassCard>
+    <RaisedCard>
       <SectionHeader title={title}>{!isPro && <ProBadge />}</SectionHeader>
       <Text variant="caption" color="muted">
         {hint}
@@ -24,7 +24,7 @@ export function OptionGroup({ title, hint, children }: OptionGroupProps) {
       <View role="radiogroup" aria-label={title} style={styles.options}>
         {children}
       </View>
-    </GlassCard>
+    </RaisedCard>
   );
 }
 

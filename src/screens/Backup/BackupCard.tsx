@@ -6,9 +6,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
-import { GlassCard } from '../../components/GlassCard';
 import { IconCircle } from '../../components/IconCircle';
 import { ProBadge } from '../../components/ProBadge';
+import { RaisedCard } from '../../components/RaisedCard';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import type { DiaryCounts } from '../../domain/backup/dump';
@@ -26,7 +26,8 @@ import { useIsPro } from '../../store/useIsPro';
 import { SPACING } from '../../theme/tokens';
 import { DeliveryDialog } from './DeliveryDialog';
 import { OmittedMediaBanner } from './OmittedMediaBanner';
-import { ProgressDialog, useProgress } from './ProgressDialog';
+import { ProgressDialog } from './ProgressDialog';
+import { useProgress } from './useProgress';
 
 function BackupStatus() {
   const { t } = useTranslation();
@@ -87,7 +88,7 @@ export function BackupCard({ counts }: BackupCardProps) {
   }, t('backup.create.failed'));
 
   return (
-    <GlassCard style={styles.card}>
+    <RaisedCard style={styles.card}>
       <BackupStatus />
       {counts && counts.places > 0 && (
         <View style={styles.counts}>
@@ -131,7 +132,7 @@ export function BackupCard({ counts }: BackupCardProps) {
           )}
         </DeliveryDialog>
       )}
-    </GlassCard>
+    </RaisedCard>
   );
 }
 

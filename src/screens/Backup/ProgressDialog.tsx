@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Dialog } from '../../components/overlays/Dialog';
@@ -6,14 +5,6 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
 import { useTheme } from '../../theme/ThemeProvider';
 import { SPACING } from '../../theme/tokens';
-
-/** `reportProgress` takes a fraction and renders once per whole percent, however many files report. */
-export function useProgress() {
-  const [percent, setPercent] = useState(0);
-  const reportProgress = (fraction: number) =>
-    setPercent(Math.floor(fraction * 100));
-  return { percent, reportProgress };
-}
 
 interface ProgressDialogProps {
   title: string;

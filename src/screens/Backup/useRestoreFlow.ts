@@ -13,7 +13,7 @@ import {
 } from '../../store/actions/restore';
 import { useDiary } from '../../store/DiaryContext';
 import { getDiaryCounts } from '../../store/queries/counts';
-import { useProgress } from './ProgressDialog';
+import { useProgress } from './useProgress';
 
 export interface PendingRestore {
   fileName: string;

@@ -2,8 +2,8 @@ import { faFileImport } from '@fortawesome/free-solid-svg-icons/faFileImport';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { GlassCard } from '../../components/GlassCard';
 import { PinIllustration } from '../../components/PinIllustration';
+import { RaisedCard } from '../../components/RaisedCard';
 import { Text } from '../../components/Text';
 import { TextButton } from '../../components/TextButton';
 import { useLargeText } from '../../hooks/useLargeText';
@@ -15,7 +15,7 @@ export function EmptyMapCard() {
   // With large text, the full card would hide the map.
   const isCompact = useLargeText();
   return (
-    <GlassCard style={styles.card}>
+    <RaisedCard style={styles.card}>
       <View style={styles.text}>
         <Text role="heading" variant="section">
           {t('map.empty.title')}
@@ -38,7 +38,7 @@ export function EmptyMapCard() {
           <PinIllustration emoji="🍜" status="been" width={52} />
         </View>
       )}
-    </GlassCard>
+    </RaisedCard>
   );
 }
 

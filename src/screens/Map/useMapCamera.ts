@@ -5,7 +5,7 @@ import {
   getClusterCamera,
   getFittingCamera,
   getVerticalOffset,
-  NEIGHBORHOOD_ZOOM,
+  NEIGHBOURHOOD_ZOOM,
   PLACE_ZOOM,
   WORLD_CAMERA,
 } from '../../domain/mapCamera';
@@ -65,7 +65,7 @@ export function useMapCamera(position: Coordinates | null) {
 
   const openAtPosition = useEffectEvent((center: Coordinates) => {
     if (!savedCamera && !hasMoved.current) {
-      moveCamera({ center, zoom: NEIGHBORHOOD_ZOOM }, false);
+      moveCamera({ center, zoom: NEIGHBOURHOOD_ZOOM }, false);
     }
   });
   useEffect(() => {
@@ -97,7 +97,7 @@ export function useMapCamera(position: Coordinates | null) {
     },
 
     showPosition: (center: Coordinates) => {
-      const zoom = Math.max(currentCamera.zoom, NEIGHBORHOOD_ZOOM);
+      const zoom = Math.max(currentCamera.zoom, NEIGHBOURHOOD_ZOOM);
       moveCamera({ center, zoom });
     },
 

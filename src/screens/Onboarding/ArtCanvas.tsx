@@ -1,6 +1,5 @@
-import { useState, type ComponentProps, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
-import { Text } from '../../components/Text';
 import type { ColorName } from '../../theme/colors';
 import { useTheme } from '../../theme/ThemeProvider';
 import { SPACING } from '../../theme/tokens';
@@ -38,11 +37,6 @@ export function ArtCanvas({ tint, backdrop, children }: ArtCanvasProps) {
       </View>
     </View>
   );
-}
-
-/** Text that is part of a picture, and so ignores the text scale. */
-export function ArtText(props: ComponentProps<typeof Text>) {
-  return <Text allowFontScaling={false} numberOfLines={1} {...props} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { GlassCard } from '../../components/GlassCard';
 import { PlaceThumbnail } from '../../components/PlaceThumbnail';
+import { RaisedCard } from '../../components/RaisedCard';
 import { SHADOWS, SPACING } from '../../theme/tokens';
-import { ArtText } from './ArtCanvas';
+import { ArtText } from './ArtText';
 
 interface ArtPlaceCardProps {
   subtitle: string;
@@ -23,7 +23,7 @@ export function ArtPlaceCard({
 }: ArtPlaceCardProps) {
   const { t } = useTranslation();
   return (
-    <GlassCard style={[styles.card, style]}>
+    <RaisedCard style={[styles.card, style]}>
       <View style={styles.row}>
         <PlaceThumbnail
           place={{ category: 'restaurant', cuisines: ['Italian'] }}
@@ -37,7 +37,7 @@ export function ArtPlaceCard({
         {trailing}
       </View>
       {children}
-    </GlassCard>
+    </RaisedCard>
   );
 }
 

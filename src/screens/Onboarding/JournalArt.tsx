@@ -7,8 +7,9 @@ import { Icon } from '../../components/Icon';
 import { PersonAvatar } from '../../components/PersonAvatar';
 import { useTheme } from '../../theme/ThemeProvider';
 import { RADII, SHADOWS, SPACING } from '../../theme/tokens';
-import { ArtCanvas, ArtText } from './ArtCanvas';
+import { ArtCanvas } from './ArtCanvas';
 import { ArtPlaceCard } from './ArtPlaceCard';
+import { ArtText } from './ArtText';
 
 const DISH_KEYS = ['firstDish', 'secondDish'] as const;
 

@@ -1,14 +1,15 @@
 import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { GlassCard } from '../../components/GlassCard';
 import { Icon } from '../../components/Icon';
 import { PlaceCover } from '../../components/PlaceCover';
+import { RaisedCard } from '../../components/RaisedCard';
 import { ScoreBadge } from '../../components/ScoreBadge';
 import { useTheme } from '../../theme/ThemeProvider';
 import { RADII, SHADOWS, SPACING } from '../../theme/tokens';
-import { ArtCanvas, ArtText } from './ArtCanvas';
+import { ArtCanvas } from './ArtCanvas';
 import { ArtPlaceCard } from './ArtPlaceCard';
+import { ArtText } from './ArtText';
 
 interface ChoiceCardProps {
   cuisine: string;
@@ -20,7 +21,7 @@ interface ChoiceCardProps {
 function ChoiceCard({ cuisine, name, summary, isChosen }: ChoiceCardProps) {
   const { colors } = useTheme();
   return (
-    <GlassCard
+    <RaisedCard
       style={[
         styles.choice,
         isChosen
@@ -44,7 +45,7 @@ function ChoiceCard({ cuisine, name, summary, isChosen }: ChoiceCardProps) {
           <Icon icon={faCheck} size={15} color="onPrimary" />
         </View>
       )}
-    </GlassCard>
+    </RaisedCard>
   );
 }
 

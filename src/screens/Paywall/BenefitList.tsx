@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { GlassCard } from '../../components/GlassCard';
 import { IconCircle } from '../../components/IconCircle';
 import { ListRow } from '../../components/ListRow';
+import { RaisedCard } from '../../components/RaisedCard';
 import { SectionHeader } from '../../components/SectionHeader';
 import { PRO_FEATURES, type ProFeature } from '../../domain/entitlement';
 import { SPACING } from '../../theme/tokens';
@@ -18,7 +18,7 @@ export function BenefitList({ firstFeature }: BenefitListProps) {
     firstFeature ? [firstFeature, ...PRO_FEATURES] : PRO_FEATURES,
   );
   return (
-    <GlassCard>
+    <RaisedCard>
       <SectionHeader
         title={t('paywall.benefitsTitle')}
         size="small"
@@ -37,7 +37,7 @@ export function BenefitList({ firstFeature }: BenefitListProps) {
           )}
         />
       ))}
-    </GlassCard>
+    </RaisedCard>
   );
 }
 

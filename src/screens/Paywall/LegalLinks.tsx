@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { useAppStore } from '../../hooks/useAppStore';
 import { useOpenWebPage } from '../../hooks/useOpenWebPage';
+import { useStorefront } from '../../hooks/useStorefront';
 import { SPACING } from '../../theme/tokens';
 
 export function LegalLinks() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { termsUrl } = useAppStore();
+  const { termsUrl } = useStorefront();
   const openWebPage = useOpenWebPage();
   const links = [
     { label: t('paywall.terms'), onPress: () => openWebPage(termsUrl) },

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
-import { useAppStore } from '../../hooks/useAppStore';
 import { useOpenWebPage } from '../../hooks/useOpenWebPage';
+import { useStorefront } from '../../hooks/useStorefront';
 
 /** Neither store ends a subscription when its owner buys the lifetime product. */
 export function LifetimeWarning() {
   const { t } = useTranslation();
-  const { storeName, subscriptionsUrl } = useAppStore();
+  const { storeName, subscriptionsUrl } = useStorefront();
   const openWebPage = useOpenWebPage();
   return (
     <Banner

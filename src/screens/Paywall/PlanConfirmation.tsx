@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ExternalLinkRow } from '../../components/ExternalLinkRow';
-import { GlassCard } from '../../components/GlassCard';
+import { RaisedCard } from '../../components/RaisedCard';
 import type { ProFeature, ProPlan } from '../../domain/entitlement';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useAppStore } from '../../hooks/useAppStore';
+import { useStorefront } from '../../hooks/useStorefront';
 import { BenefitList } from './BenefitList';
 import { LifetimeWarning } from './LifetimeWarning';
 import { PaywallLayout } from './PaywallLayout';
@@ -25,7 +25,7 @@ export function PlanConfirmation({
   onDone,
 }: PlanConfirmationProps) {
   const { t } = useTranslation();
-  const { subscriptionsUrl } = useAppStore();
+  const { subscriptionsUrl } = useStorefront();
   const wasSubscriber = initialPlan === 'monthly' || initialPlan === 'yearly';
 
   function getHeroText() {
@@ -66,13 +66,13 @@ export function PlanConfirmation({
       {wasSubscriber && activePlan === 'lifetime' && <LifetimeWarning />}
       <BenefitList firstFeature={feature} />
       {initialPlan === 'lifetime' && (
-        <GlassCard padding="rows">
+        <RaisedCard padding="rows">
           <ExternalLinkRow
             label={t('pro.manageSubscription')}
             description={t('paywall.lifetimeWarning.reminder')}
             url={subscriptionsUrl}
           />
-        </GlassCard>
+        </RaisedCard>
       )}
     </PaywallLayout>
   );

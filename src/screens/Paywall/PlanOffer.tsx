@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ExternalLinkRow } from '../../components/ExternalLinkRow';
-import { GlassCard } from '../../components/GlassCard';
+import { RaisedCard } from '../../components/RaisedCard';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
 import { TextButton } from '../../components/TextButton';
 import type { ProFeature, ProPlan } from '../../domain/entitlement';
-import { useAppStore } from '../../hooks/useAppStore';
 import { useRestorePurchases } from '../../hooks/useRestorePurchases';
+import { useStorefront } from '../../hooks/useStorefront';
 import { BenefitList } from './BenefitList';
 import { FEATURE_VALUES } from './featureContent';
 import { LegalLinks } from './LegalLinks';
@@ -28,7 +28,7 @@ interface PlanOfferProps {
 /** Sells Pro to a free user, or another plan to a subscriber. */
 export function PlanOffer({ feature, activePlan, purchase }: PlanOfferProps) {
   const { t } = useTranslation();
-  const { storeName, accountName, subscriptionsUrl } = useAppStore();
+  const { storeName, accountName, subscriptionsUrl } = useStorefront();
   const { products, isLoading, retry } = useProducts();
   const { restore, isRestoring } = useRestorePurchases();
   const [selectedPlan, setSelectedPlan] = useState<ProPlan>(
@@ -106,12 +106,12 @@ export function PlanOffer({ feature, activePlan, purchase }: PlanOfferProps) {
       )}
       {isSubscriber && (
         <>
-          <GlassCard padding="rows">
+          <RaisedCard padding="rows">
             <ExternalLinkRow
               label={t('pro.manageSubscription')}
               url={subscriptionsUrl}
             />
-          </GlassCard>
+          </RaisedCard>
           <SectionHeader title={t('paywall.changePlan.title')} size="small" />
         </>
       )}

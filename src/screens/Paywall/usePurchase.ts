@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ProPlan } from '../../domain/entitlement';
-import { useAppStore } from '../../hooks/useAppStore';
 import { useDialogs } from '../../hooks/useDialogs';
+import { useStorefront } from '../../hooks/useStorefront';
 import { useSubmit } from '../../hooks/useSubmit';
 import { useToast } from '../../hooks/useToast';
 import { purchasePlan } from '../../store/actions/entitlement';
@@ -16,7 +16,7 @@ export function usePurchase(activePlan: ProPlan | null) {
   const diary = useDiary();
   const { confirm, showNotice } = useDialogs();
   const { showToast } = useToast();
-  const { storeName, accountName } = useAppStore();
+  const { storeName, accountName } = useStorefront();
   const [status, setStatus] = useState<'idle' | 'pending' | 'purchased'>(
     'idle',
   );

@@ -19,7 +19,7 @@ import {
   MAP_PRIVACY_POLICY_URL,
   MAP_TERMS_URL,
 } from '../../domain/mapProvider';
-import { useAppStore } from '../../hooks/useAppStore';
+import { useStorefront } from '../../hooks/useStorefront';
 import { useServices } from '../../services/ServicesContext';
 import { SPACING } from '../../theme/tokens';
 
@@ -34,7 +34,7 @@ const TOPICS = [
 export function PrivacyScreen() {
   const { t } = useTranslation();
   const { platform } = useServices();
-  const { storeName } = useAppStore();
+  const { storeName } = useStorefront();
   return (
     <Screen header={<NavigationHeader title={t('settings.privacy.title')} />}>
       <View style={styles.hero}>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { GlassCard } from '../../components/GlassCard';
 import { PlaceCover } from '../../components/PlaceCover';
+import { RaisedCard } from '../../components/RaisedCard';
 import type { Place } from '../../domain/place';
 import { RADII } from '../../theme/tokens';
 
@@ -24,14 +24,14 @@ export function CoverCard({
   children,
 }: CoverCardProps) {
   return (
-    <GlassCard padding="none" style={styles.card}>
+    <RaisedCard padding="none" style={styles.card}>
       <PlaceCover
         place={place}
         height={minCoverHeight}
         style={[styles.cover, { paddingBottom: coverOverlap }]}
       />
       {children}
-    </GlassCard>
+    </RaisedCard>
   );
 }
 

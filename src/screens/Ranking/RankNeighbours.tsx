@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { GlassCard } from '../../components/GlassCard';
 import { PlaceRow } from '../../components/PlaceRow';
+import { RaisedCard } from '../../components/RaisedCard';
 import { Text } from '../../components/Text';
 import { getScore } from '../../domain/score';
 import { useDiaryState } from '../../store/DiaryContext';
@@ -24,7 +24,7 @@ export function RankNeighbours({ rank }: RankNeighboursProps) {
   return (
     <View style={styles.container}>
       {rankedPlaces.length > 1 && (
-        <GlassCard style={styles.card}>
+        <RaisedCard style={styles.card}>
           {rankedPlaces.slice(firstRank - 1, rank + 1).map((place, offset) => {
             const rowRank = firstRank + offset;
             return (
@@ -40,7 +40,7 @@ export function RankNeighbours({ rank }: RankNeighboursProps) {
               />
             );
           })}
-        </GlassCard>
+        </RaisedCard>
       )}
       {!hasScores && (
         <Text variant="subhead" color="muted" align="center">

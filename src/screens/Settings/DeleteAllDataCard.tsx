@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { GlassCard } from '../../components/GlassCard';
+import { RaisedCard } from '../../components/RaisedCard';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useDialogs } from '../../hooks/useDialogs';
@@ -66,7 +66,7 @@ export function DeleteAllDataCard() {
 
   return (
     <View style={styles.container}>
-      <GlassCard padding="none">
+      <RaisedCard padding="none">
         <Touchable
           onPress={confirmDeletion}
           isDisabled={isDeleting}
@@ -86,7 +86,7 @@ export function DeleteAllDataCard() {
             )}
           </Text>
         </Touchable>
-      </GlassCard>
+      </RaisedCard>
       <Text variant="caption" color="muted" align="center">
         {t(isPro ? 'settings.deleteAll.proHint' : 'settings.deleteAll.hint')}
       </Text>

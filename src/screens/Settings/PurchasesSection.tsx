@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { ExternalLinkRow } from '../../components/ExternalLinkRow';
 import { ListRow } from '../../components/ListRow';
-import { useAppStore } from '../../hooks/useAppStore';
 import { useRestorePurchases } from '../../hooks/useRestorePurchases';
+import { useStorefront } from '../../hooks/useStorefront';
 import { useActivePlan } from '../../store/useActivePlan';
 import { useTheme } from '../../theme/ThemeProvider';
 import { SettingsSection } from './SettingsSection';
@@ -14,7 +14,7 @@ export function PurchasesSection() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const activePlan = useActivePlan();
-  const { subscriptionsUrl } = useAppStore();
+  const { subscriptionsUrl } = useStorefront();
   const { restore, isRestoring } = useRestorePurchases();
   return (
     <SettingsSection title={t('settings.sections.purchases')}>

@@ -1,7 +1,7 @@
 import { Children, Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from '../../components/Divider';
-import { GlassCard } from '../../components/GlassCard';
+import { RaisedCard } from '../../components/RaisedCard';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SPACING } from '../../theme/tokens';
 
@@ -13,7 +13,7 @@ interface SettingsSectionProps {
 
 export function SettingsSection({ title, children }: SettingsSectionProps) {
   return (
-    <GlassCard padding="rows">
+    <RaisedCard padding="rows">
       <SectionHeader title={title} size="small" style={styles.title} />
       <View style={styles.rows}>
         {Children.toArray(children).map((row, rowIndex) => (
@@ -23,7 +23,7 @@ export function SettingsSection({ title, children }: SettingsSectionProps) {
           </Fragment>
         ))}
       </View>
-    </GlassCard>
+    </RaisedCard>
   );
 }
 

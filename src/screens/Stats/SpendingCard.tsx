@@ -14,8 +14,8 @@ import { getSpending } from '../../store/queries/stats';
 import { useVisitQuery } from '../../store/useVisitQuery';
 import { SPACING } from '../../theme/tokens';
 import { BarRow } from './BarRow';
-import { FigureTile } from './FigureTile';
-import { ListCard } from './ListCard';
+import { ExpandableCard } from './ExpandableCard';
+import { MetricTile } from './MetricTile';
 
 function SpendingChart({ spending }: { spending: Spending }) {
   const { t } = useTranslation();
@@ -24,7 +24,7 @@ function SpendingChart({ spending }: { spending: Spending }) {
   // The minimum keeps the divisor positive when every amount is 0.
   const maxSpent = Math.max(1, ...months.map(entry => entry.spent));
   return (
-    <ListCard
+    <ExpandableCard
       title={t('stats.spending.title')}
       detail={currency}
       emptyMessage={t('stats.spending.empty', { currency })}
@@ -42,12 +42,12 @@ function SpendingChart({ spending }: { spending: Spending }) {
     >
       {averageSpent !== null && (
         <View style={styles.tiles}>
-          <FigureTile
+          <MetricTile
             name={t('stats.spending.total')}
             value={formatAmount(spending.totalSpent, currency)}
             style={styles.tile}
           />
-          <FigureTile
+          <MetricTile
             name={t('stats.spending.average')}
             value={formatAmount(averageSpent, currency)}
             style={styles.tile}
@@ -59,7 +59,7 @@ function SpendingChart({ spending }: { spending: Spending }) {
           {t('stats.spending.excluded', { count: excludedVisitCount })}
         </Text>
       )}
-    </ListCard>
+    </ExpandableCard>
   );
 }
 

@@ -19,7 +19,7 @@ function useStatsQuery(selectedYear: number | null) {
   const query = useCallback(
     async (diary: Diary) => {
       const visitYears = await getVisitYears(diary);
-      // A selected year that has lost its last visit gives way to all time.
+      // A selected year that no longer has a visit falls back to all time.
       const year = visitYears.find(value => value === selectedYear) ?? null;
       const stats = await getStats(diary, year, { places, people });
       return { visitYears, stats };

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Stats } from '../../domain/stats';
 import { useFormatters } from '../../hooks/useFormatters';
 import { SPACING } from '../../theme/tokens';
-import { FigureTile } from './FigureTile';
+import { MetricTile } from './MetricTile';
 
 /** Four tiles need this window width at the default text size. */
 const MIN_SINGLE_ROW_WIDTH = 320;
@@ -30,22 +30,22 @@ export function Totals({ stats }: TotalsProps) {
   const tileStyle = isSingleRow ? styles.quarter : styles.half;
   return (
     <View style={styles.tiles}>
-      <FigureTile
+      <MetricTile
         name={t('stats.totals.visits')}
         value={formatCount(stats.visitCount)}
         style={tileStyle}
       />
-      <FigureTile
+      <MetricTile
         name={t('stats.totals.places')}
         value={formatCount(stats.placeCount)}
         style={tileStyle}
       />
-      <FigureTile
+      <MetricTile
         name={t('stats.totals.areas')}
         value={formatCount(stats.areas.length)}
         style={tileStyle}
       />
-      <FigureTile
+      <MetricTile
         name={t('stats.totals.bestMonth')}
         value={month ? formatShortMonthName(month) : t('stats.totals.noValue')}
         spokenValue={

@@ -11,7 +11,7 @@ import type { NamedCount } from '../../domain/stats';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { ColorName } from '../../theme/colors';
 import { BarRow } from './BarRow';
-import { ListCard } from './ListCard';
+import { ExpandableCard } from './ExpandableCard';
 
 /** Above this count, a value is too wide to share a line with its bar. */
 const MAX_INLINE_COUNT = 999;
@@ -50,7 +50,7 @@ function VisitChartCard({
         INLINE_BASE_WIDTH + name.length * INLINE_CHARACTER_WIDTH > width,
     );
   return (
-    <ListCard
+    <ExpandableCard
       title={t(`stats.${subject}.title`)}
       detail={t(`stats.${subject}.detail`)}
       emptyMessage={t(`stats.${subject}.empty`)}
@@ -109,7 +109,7 @@ function AreaCountRow({ name, count }: NamedCount) {
 export function AreasCard({ entries }: CountCardProps) {
   const { t } = useTranslation();
   return (
-    <ListCard
+    <ExpandableCard
       title={t('stats.areas.title')}
       detail={t('stats.areas.count', { count: entries.length })}
       emptyMessage={t('stats.areas.empty')}

@@ -33,7 +33,7 @@ export function CompanionsField({ control }: CompanionsFieldProps) {
   const { field } = useController({ control, name: 'companionNames' });
   const selectedNames = field.value;
   /** Everyone selected so far, so that a chip stays in the row when it is switched off. */
-  const [pinnedNames, setPinnedNames] = useState(selectedNames);
+  const [retainedNames, setRetainedNames] = useState(selectedNames);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const savedNames = useMemo(
     () => sortPeopleByPlaceCount(people, places).map(person => person.name),
@@ -41,12 +41,12 @@ export function CompanionsField({ control }: CompanionsFieldProps) {
   );
   const chipNames = removeDuplicateNames([
     ...savedNames.slice(0, MAX_SUGGESTED_COUNT),
-    ...pinnedNames,
+    ...retainedNames,
   ]);
 
   function selectNames(names: string[]) {
     field.onChange(removeDuplicateNames(names));
-    setPinnedNames(removeDuplicateNames([...pinnedNames, ...names]));
+    setRetainedNames(removeDuplicateNames([...retainedNames, ...names]));
   }
 
   function toggleName(name: string) {
@@ -75,7 +75,7 @@ export function CompanionsField({ control }: CompanionsFieldProps) {
       validate: validateName,
     });
     if (typedName !== null) {
-      const knownName = [...savedNames, ...pinnedNames].find(
+      const knownName = [...savedNames, ...retainedNames].find(
         name => toMatchKey(name) === toMatchKey(typedName),
       );
       selectNames([...selectedNames, knownName ?? typedName]);

@@ -3,7 +3,7 @@ import type { DecideFilters } from '../../../domain/decide/filters';
 import { formatPrice } from '../../../i18n/placeFormatters';
 import { useDiaryState } from '../../../store/DiaryContext';
 
-/** Words the value of each filter, such as "Up to $$" or "Anywhere". */
+/** Formats the value of each filter, such as "Up to $$" or "Anywhere". */
 export function useFilterLabels() {
   const { t } = useTranslation();
   const people = useDiaryState(state => state.people);

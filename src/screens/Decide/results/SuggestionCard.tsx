@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { GlassCard } from '../../../components/GlassCard';
 import { PlaceThumbnail } from '../../../components/PlaceThumbnail';
+import { RaisedCard } from '../../../components/RaisedCard';
 import { ScoreBadge } from '../../../components/ScoreBadge';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
@@ -91,7 +91,7 @@ export function SuggestionCard({
           navigation.navigate('PlaceDetail', { placeId: place.id })
         }
       >
-        <GlassCard
+        <RaisedCard
           padding="none"
           style={[styles.card, isLargeText && styles.wrappingCard]}
         >
@@ -102,7 +102,7 @@ export function SuggestionCard({
           {isLargeText ? <View style={styles.text} /> : text}
           {score !== null && <ScoreBadge score={score} />}
           {isLargeText && text}
-        </GlassCard>
+        </RaisedCard>
       </Touchable>
     </Animated.View>
   );

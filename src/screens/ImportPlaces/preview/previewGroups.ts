@@ -42,7 +42,7 @@ function listSkippedItems(file: ImportFile): SkippedItem[] {
   ];
 }
 
-/** The groups that are not empty, in the order of their chips. */
+/** The groups that are not empty, in the order of their tiles. */
 export function createPreviewGroups(file: ImportFile): PreviewGroup[] {
   const newEntries = file.entries.filter(entry => !entry.savedPlace);
   const savedEntries = file.entries

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
-import { GlassCard } from '../../../components/GlassCard';
 import { PlaceThumbnail } from '../../../components/PlaceThumbnail';
+import { RaisedCard } from '../../../components/RaisedCard';
 import { ScoreBadge } from '../../../components/ScoreBadge';
 import { StatusTag } from '../../../components/StatusTag';
 import { Text } from '../../../components/Text';
@@ -59,7 +59,7 @@ export function HeaderCard({
   });
 
   return (
-    <GlassCard style={styles.card}>
+    <RaisedCard style={styles.card}>
       {/* Without a visit photo, the cover already shows the avatar. */}
       {place.avatar && place.cover && (
         <View style={[styles.avatar, { backgroundColor: colors.card }]}>
@@ -137,7 +137,7 @@ export function HeaderCard({
         onRank={startRanking}
         onAddToList={onAddToList}
       />
-    </GlassCard>
+    </RaisedCard>
   );
 }
 

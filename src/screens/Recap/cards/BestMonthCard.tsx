@@ -4,14 +4,14 @@ import { listYearMonths } from '../../../domain/calendar';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { RECAP_PALETTES } from '../../../theme/recapColors';
 import { RADII, SPACING } from '../../../theme/tokens';
-import { CardFrame, type CardProps } from './CardFrame';
+import { CardFrame, type RecapCardProps } from './CardFrame';
 import { CardText } from './CardText';
 
 const MIN_BAR_HEIGHT = 6;
 const MAX_BAR_HEIGHT = 228;
 
 /** The month, over a column chart of the year's visits. */
-export function BestMonthCard({ card, year }: CardProps<'bestMonth'>) {
+export function BestMonthCard({ card, year }: RecapCardProps<'bestMonth'>) {
   const { t } = useTranslation();
   const { formatMonthName } = useFormatters();
   const { accent, subtleFill } = RECAP_PALETTES.bestMonth;

@@ -18,7 +18,7 @@ const CANVAS_PADDING = 28;
 
 export const CONTENT_WIDTH = CANVAS_WIDTH - 2 * CANVAS_PADDING;
 
-export interface CardProps<Kind extends RecapCardKind> {
+export interface RecapCardProps<Kind extends RecapCardKind> {
   card: Extract<RecapCard, { kind: Kind }>;
   year: number;
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RECAP_PALETTES } from '../../../theme/recapColors';
 import { SPACING } from '../../../theme/tokens';
-import { CardFrame, type CardProps } from './CardFrame';
+import { CardFrame, type RecapCardProps } from './CardFrame';
 import { CardText } from './CardText';
 import { Circle } from './Circle';
 import { PlaceTile } from './PlaceTile';
@@ -17,7 +17,7 @@ const getTilt = (tileIndex: number) => ({
 });
 
 /** A collage of the new places, over their count. */
-export function NewPlacesCard({ card, year }: CardProps<'newPlaces'>) {
+export function NewPlacesCard({ card, year }: RecapCardProps<'newPlaces'>) {
   const { t } = useTranslation();
   const { accent, gradient } = RECAP_PALETTES.newPlaces;
   const placeCount = card.places.length;

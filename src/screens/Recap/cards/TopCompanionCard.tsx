@@ -3,13 +3,16 @@ import { StyleSheet, View } from 'react-native';
 import { Emoji } from '../../../components/Emoji';
 import { RECAP_PALETTES } from '../../../theme/recapColors';
 import { useTheme } from '../../../theme/ThemeProvider';
-import { CardFrame, type CardProps } from './CardFrame';
+import { CardFrame, type RecapCardProps } from './CardFrame';
 import { CardText, getNameSize } from './CardText';
 import { Circle } from './Circle';
 import { describeRunnersUp } from './describeRunnersUp';
 
 /** The user and the companion as two overlapping circles. */
-export function TopCompanionCard({ card, year }: CardProps<'topCompanion'>) {
+export function TopCompanionCard({
+  card,
+  year,
+}: RecapCardProps<'topCompanion'>) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { accent, gradient, subtleFill } = RECAP_PALETTES.topCompanion;

@@ -5,7 +5,7 @@ import { getCuisineEmoji } from '../../../domain/cuisines';
 import { RECAP_PALETTES } from '../../../theme/recapColors';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { SPACING } from '../../../theme/tokens';
-import { CardFrame, type CardProps } from './CardFrame';
+import { CardFrame, type RecapCardProps } from './CardFrame';
 import { CardText, getNameSize } from './CardText';
 import { Circle } from './Circle';
 import { describeRunnersUp } from './describeRunnersUp';
@@ -16,7 +16,7 @@ const RUNNER_UP_POSITIONS = [
 ];
 
 /** The cuisine on a large plate, with the runners-up on side plates. */
-export function TopCuisineCard({ card, year }: CardProps<'topCuisine'>) {
+export function TopCuisineCard({ card, year }: RecapCardProps<'topCuisine'>) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { accent, subtleFill } = RECAP_PALETTES.topCuisine;

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { RECAP_PALETTES } from '../../../theme/recapColors';
 import { RADII } from '../../../theme/tokens';
-import { CardFrame, type CardProps } from './CardFrame';
+import { CardFrame, type RecapCardProps } from './CardFrame';
 import { CardText, getNameSize } from './CardText';
 import { Circle } from './Circle';
 import { PlaceTile } from './PlaceTile';
@@ -13,7 +13,7 @@ const FRONT_TILE_SIZE = 216;
 const BACK_TILE_SIZE = 180;
 
 /** The name, over two overlapping pictures and a medal. */
-export function TopPlaceCard({ card, year }: CardProps<'topPlace'>) {
+export function TopPlaceCard({ card, year }: RecapCardProps<'topPlace'>) {
   const { t } = useTranslation();
   const { accent, subtleFill } = RECAP_PALETTES.topPlace;
   const { place, rank } = card;

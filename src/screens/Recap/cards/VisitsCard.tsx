@@ -4,7 +4,7 @@ import Svg, { Path } from 'react-native-svg';
 import { listMonthDays, listYearMonths } from '../../../domain/calendar';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { RECAP_PALETTES } from '../../../theme/recapColors';
-import { CardFrame, CONTENT_WIDTH, type CardProps } from './CardFrame';
+import { CardFrame, CONTENT_WIDTH, type RecapCardProps } from './CardFrame';
 import { CardText } from './CardText';
 
 /** 366 days fit in 14 rows of this length. */
@@ -24,7 +24,7 @@ function createDotPath(dayIndex: number): string {
 }
 
 /** The total, over one dot for each day of the year. */
-export function VisitsCard({ card, year }: CardProps<'visits'>) {
+export function VisitsCard({ card, year }: RecapCardProps<'visits'>) {
   const { t } = useTranslation();
   const { formatCount } = useFormatters();
   const { accent, subtleFill } = RECAP_PALETTES.visits;

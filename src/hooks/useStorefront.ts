@@ -14,7 +14,7 @@ const STORE_URLS = {
 };
 
 /** The names and pages of this platform's app store. */
-export function useAppStore() {
+export function useStorefront() {
   const { t } = useTranslation();
   const { platform } = useServices();
   return {

@@ -4,7 +4,7 @@ import { Text } from '../../components/Text';
 import { useTheme } from '../../theme/ThemeProvider';
 import { RADII, SPACING } from '../../theme/tokens';
 
-interface FigureTileProps {
+interface MetricTileProps {
   name: string;
   value: string;
   /** What screen readers say instead of `value`. */
@@ -12,12 +12,12 @@ interface FigureTileProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function FigureTile({
+export function MetricTile({
   name,
   value,
   spokenValue = value,
   style,
-}: FigureTileProps) {
+}: MetricTileProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (

@@ -4,7 +4,7 @@ import { RADII, SHADOWS } from '../theme/tokens';
 import { Card, type CardProps } from './Card';
 
 /** A raised card with large corners and a soft shadow. */
-export function GlassCard({ style, ...cardProps }: CardProps) {
+export function RaisedCard({ style, ...cardProps }: CardProps) {
   const { colors } = useTheme();
   return (
     <Card

@@ -10,7 +10,7 @@ import { GUTTER, SPACING } from '../../theme/tokens';
 
 const PREVIEW_ROW_COUNT = 5;
 
-interface ListCardProps<Entry> {
+interface ExpandableCardProps<Entry> {
   title: string;
   detail?: string;
   emptyMessage: string;
@@ -22,7 +22,7 @@ interface ListCardProps<Entry> {
 }
 
 /** Shows the first few of `entries`, and all of them in a sheet. */
-export function ListCard<Entry>({
+export function ExpandableCard<Entry>({
   title,
   detail,
   emptyMessage,
@@ -30,7 +30,7 @@ export function ListCard<Entry>({
   getKey,
   renderEntry,
   children,
-}: ListCardProps<Entry>) {
+}: ExpandableCardProps<Entry>) {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const count = entries.length;
