@@ -1,5 +1,5 @@
 import { faArrowUpRightFromSquare } from '@fortawesome/free-solid-svg-icons/faArrowUpRightFromSquare';
-import { useOpenWebPage } from '../hooks/useOpenWebPage';
+import { useOpenUrl } from '../hooks/useOpenUrl';
 import { Icon } from './Icon';
 import { ROW_STYLE, RowContent, type RowContentProps } from './RowContent';
 import { Touchable } from './Touchable';
@@ -13,9 +13,9 @@ export function ExternalLinkRow({
   url,
   ...contentProps
 }: ExternalLinkRowProps) {
-  const openWebPage = useOpenWebPage();
+  const openUrl = useOpenUrl();
   return (
-    <Touchable role="link" onPress={() => openWebPage(url)} style={ROW_STYLE}>
+    <Touchable role="link" onPress={() => openUrl(url)} style={ROW_STYLE}>
       <RowContent {...contentProps} />
       <Icon icon={faArrowUpRightFromSquare} size={13} color="muted" />
     </Touchable>

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { toggleItem } from '../../domain/toggleItem';
 import { SPACING } from '../../theme/tokens';
 import { Button } from '../Button';
 import { OptionList, type Option, type OptionValue } from './OptionList';
@@ -95,13 +96,7 @@ export function MultiOptionSheet<Value extends OptionValue>({
         selectedValues={values}
         searchPlaceholder={searchPlaceholder}
         emptyMessage={emptyMessage}
-        onPress={pressedValue =>
-          onChange(
-            values.includes(pressedValue)
-              ? values.filter(value => value !== pressedValue)
-              : [...values, pressedValue],
-          )
-        }
+        onPress={pressedValue => onChange(toggleItem(values, pressedValue))}
       />
     </Sheet>
   );

@@ -2,7 +2,7 @@ import { faArrowUpRightFromSquare } from '@fortawesome/free-solid-svg-icons/faAr
 import { useTranslation } from 'react-i18next';
 import { getMapsSearchUrl } from '../../domain/mapsSearchUrl';
 import type { PlaceDraft } from '../../domain/place';
-import { useSubmit } from '../../hooks/useSubmit';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useServices } from '../../services/ServicesContext';
 import { Button } from '../Button';
 
@@ -15,11 +15,8 @@ interface SourceLinkButtonProps {
 /** Opens the link that a place was saved from, or else searches the maps app for its name. */
 export function SourceLinkButton({ place }: SourceLinkButtonProps) {
   const { t } = useTranslation();
-  const { links, platform } = useServices();
-  const { submit } = useSubmit(
-    () => links.openUrl(place.sourceUrl ?? getMapsSearchUrl(place, platform)),
-    t('pin.openSourceFailed'),
-  );
+  const { platform } = useServices();
+  const openUrl = useOpenUrl(t('pin.openSourceFailed'));
   if (!place.sourceUrl && place.name.trim() === '') {
     return null;
   }
@@ -29,7 +26,9 @@ export function SourceLinkButton({ place }: SourceLinkButtonProps) {
       icon={faArrowUpRightFromSquare}
       variant="tinted"
       isCompact
-      onPress={submit}
+      onPress={() =>
+        openUrl(place.sourceUrl ?? getMapsSearchUrl(place, platform))
+      }
     />
   );
 }

@@ -6,14 +6,14 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { TextButton } from '../../components/TextButton';
 import { TopicCard } from '../../components/TopicCard';
-import { useOpenWebPage } from '../../hooks/useOpenWebPage';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useDiaryState } from '../../store/DiaryContext';
 import { SPACING } from '../../theme/tokens';
 import { CREDITS } from './credits';
 
 export function CreditsScreen() {
   const { t } = useTranslation();
-  const openWebPage = useOpenWebPage();
+  const openUrl = useOpenUrl();
   const appIconName = useDiaryState(state => state.settings.icon);
   return (
     <Screen header={<NavigationHeader title={t('settings.credits.title')} />}>
@@ -38,12 +38,12 @@ export function CreditsScreen() {
               <TextButton
                 label={t('settings.credits.website')}
                 aria-label={t('settings.credits.websiteOf', { name })}
-                onPress={() => openWebPage(websiteUrl)}
+                onPress={() => openUrl(websiteUrl)}
               />
               <TextButton
                 label={license}
                 aria-label={t('settings.credits.licenseOf', { name, license })}
-                onPress={() => openWebPage(licenseUrl)}
+                onPress={() => openUrl(licenseUrl)}
               />
             </View>
           </TopicCard>

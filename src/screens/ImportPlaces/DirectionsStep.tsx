@@ -10,8 +10,7 @@ import { IconCircle } from '../../components/IconCircle';
 import { NavigationHeader } from '../../components/NavigationHeader';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { useSubmit } from '../../hooks/useSubmit';
-import { useServices } from '../../services/ServicesContext';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { SPACING } from '../../theme/tokens';
 import type { ImportSource } from './sources';
 
@@ -32,11 +31,7 @@ export function DirectionsStep({
   onBack,
 }: DirectionsStepProps) {
   const { t } = useTranslation();
-  const { links } = useServices();
-  const { submit: openTakeout } = useSubmit(
-    () => links.openUrl(TAKEOUT_URL),
-    t('importPlaces.openTakeoutFailed'),
-  );
+  const openUrl = useOpenUrl(t('importPlaces.openTakeoutFailed'));
   // The header's button, Android's back button and the iOS swipe all go back one step.
   usePreventRemove(true, onBack);
 
@@ -75,7 +70,7 @@ export function DirectionsStep({
           label={t('importPlaces.openTakeout')}
           icon={faArrowUpRightFromSquare}
           variant="neutral"
-          onPress={openTakeout}
+          onPress={() => openUrl(TAKEOUT_URL)}
         />
       )}
       <Banner

@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Sheet } from '../../components/overlays/Sheet';
 import type { PlaceList } from '../../domain/placeList';
+import { toggleItem } from '../../domain/toggleItem';
 import { useSubmit } from '../../hooks/useSubmit';
 import { addPlacesToList } from '../../store/actions/lists';
 import { useDiary, useDiaryState } from '../../store/DiaryContext';
@@ -35,11 +36,7 @@ export function AddPlacesSheet({ list, onClose }: AddPlacesSheetProps) {
   });
 
   const togglePlace = (placeId: string) =>
-    setSelectedIds(ids =>
-      ids.includes(placeId)
-        ? ids.filter(id => id !== placeId)
-        : [...ids, placeId],
-    );
+    setSelectedIds(ids => toggleItem(ids, placeId));
 
   if (unlistedPlaces.length === 0) {
     return (

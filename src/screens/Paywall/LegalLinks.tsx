@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { useOpenWebPage } from '../../hooks/useOpenWebPage';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useStorefront } from '../../hooks/useStorefront';
 import { SPACING } from '../../theme/tokens';
 
@@ -11,9 +11,9 @@ export function LegalLinks() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { termsUrl } = useStorefront();
-  const openWebPage = useOpenWebPage();
+  const openUrl = useOpenUrl();
   const links = [
-    { label: t('paywall.terms'), onPress: () => openWebPage(termsUrl) },
+    { label: t('paywall.terms'), onPress: () => openUrl(termsUrl) },
     {
       label: t('paywall.privacy'),
       onPress: () => navigation.navigate('Privacy'),

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
-import { useOpenWebPage } from '../../hooks/useOpenWebPage';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useStorefront } from '../../hooks/useStorefront';
 
 /** Neither store ends a subscription when its owner buys the lifetime product. */
 export function LifetimeWarning() {
   const { t } = useTranslation();
   const { storeName, subscriptionsUrl } = useStorefront();
-  const openWebPage = useOpenWebPage();
+  const openUrl = useOpenUrl();
   return (
     <Banner
       variant="warning"
@@ -15,7 +15,7 @@ export function LifetimeWarning() {
       message={t('paywall.lifetimeWarning.message', { storeName })}
       action={{
         label: t('pro.manageSubscription'),
-        onPress: () => openWebPage(subscriptionsUrl),
+        onPress: () => openUrl(subscriptionsUrl),
       }}
     />
   );

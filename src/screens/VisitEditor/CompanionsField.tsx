@@ -11,6 +11,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { MAX_PERSON_NAME_LENGTH } from '../../domain/person';
 import { personNameSchema } from '../../domain/schemas';
 import { removeDuplicateNames, toMatchKey } from '../../domain/text';
+import { toggleItem } from '../../domain/toggleItem';
 import { sortPeopleByPlaceCount } from '../../domain/visitSuggestions';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useDiaryState } from '../../store/DiaryContext';
@@ -47,14 +48,6 @@ export function CompanionsField({ control }: CompanionsFieldProps) {
   function selectNames(names: string[]) {
     field.onChange(removeDuplicateNames(names));
     setRetainedNames(removeDuplicateNames([...retainedNames, ...names]));
-  }
-
-  function toggleName(name: string) {
-    selectNames(
-      selectedNames.includes(name)
-        ? selectedNames.filter(selectedName => selectedName !== name)
-        : [...selectedNames, name],
-    );
   }
 
   function validateName(text: string): string | null {
@@ -95,7 +88,7 @@ export function CompanionsField({ control }: CompanionsFieldProps) {
               label={name}
               isSelected={isSelected}
               trailingIcon={isSelected ? faCheck : undefined}
-              onPress={() => toggleName(name)}
+              onPress={() => selectNames(toggleItem(selectedNames, name))}
             />
           );
         })}

@@ -10,9 +10,8 @@ import type { Place } from '../../../domain/place';
 import { parseLink } from '../../../domain/sharing/link';
 import { toVisitDate } from '../../../domain/visitDate';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { useSubmit } from '../../../hooks/useSubmit';
+import { useOpenUrl } from '../../../hooks/useOpenUrl';
 import { formatPrice } from '../../../i18n/placeFormatters';
-import { useServices } from '../../../services/ServicesContext';
 import { useDiaryState } from '../../../store/DiaryContext';
 import { SPACING } from '../../../theme/tokens';
 
@@ -49,11 +48,7 @@ function Fact({ label, value, explanation }: FactProps) {
 /** Draws nothing unless `url` is a web or geo link, since a restored backup can hold any text. */
 function SourceLink({ url }: { url: string }) {
   const { t } = useTranslation();
-  const { links } = useServices();
-  const { submit: openSource } = useSubmit(
-    () => links.openUrl(url),
-    t('placeDetail.about.sourceFailed'),
-  );
+  const openUrl = useOpenUrl(t('placeDetail.about.sourceFailed'));
   const link = parseLink(url);
   if (!link) {
     return null;
@@ -61,7 +56,7 @@ function SourceLink({ url }: { url: string }) {
   return (
     <>
       <Divider />
-      <Touchable role="link" onPress={openSource} style={styles.fact}>
+      <Touchable role="link" onPress={() => openUrl(url)} style={styles.fact}>
         <Text variant="callout" color="muted">
           {t('placeDetail.about.source')}
         </Text>

@@ -1,0 +1,6 @@
+/** `items` without `item` if they include it, else with `item` appended. */
+export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
+  return items.includes(item)
+    ? items.filter(other => other !== item)
+    : [...items, item];
+}
