@@ -1,4 +1,5 @@
 import { act, renderHook, screen } from '@testing-library/react-native';
+import { advanceTime } from '../../test/advanceTime';
 import { OverlayWrapper } from '../../test/OverlayWrapper';
 import { useSubmit } from './useSubmit';
 
@@ -8,9 +9,6 @@ const FAILURE_MESSAGE = 'Couldn’t save. Nothing was changed.';
 const saveSlowly = () =>
   new Promise(resolve => setTimeout(resolve, SAVE_DURATION_MS));
 const failToSave = () => Promise.reject(new Error('The disk is full.'));
-
-const advanceTime = (durationMs: number) =>
-  act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 function renderSubmit(action: () => Promise<unknown>) {
   return renderHook(() => useSubmit(action), { wrapper: OverlayWrapper })

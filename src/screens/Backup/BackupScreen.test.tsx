@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 import { act, screen } from '@testing-library/react-native';
+import { advanceTime } from '../../../test/advanceTime';
 import {
   createPickedDocument,
   listCachedFiles,
@@ -22,7 +23,7 @@ const ARCHIVE = fs.readFileSync(VERSION_1_ARCHIVE_PATH);
 async function renderBackupScreen(diary: TestDiary) {
   const { user, navigation } = await renderNavigator(diary);
   act(() => navigation.navigate('Backup'));
-  await act(() => jest.advanceTimersByTimeAsync(0));
+  await advanceTime(0);
   return { user, navigation };
 }
 

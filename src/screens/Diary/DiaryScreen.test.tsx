@@ -1,4 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { advanceTime } from '../../../test/advanceTime';
 import {
   openTab,
   pressButton,
@@ -19,7 +20,7 @@ beforeEach(async () => {
   diary = await openTestDiary();
 });
 
-const flushUpdates = () => act(() => jest.advanceTimersByTimeAsync(50));
+const flushUpdates = () => advanceTime(50);
 
 async function openDiaryTab(name: string) {
   const user = await renderApp(diary);
@@ -34,7 +35,7 @@ async function pressChip(user: User, name: string) {
   await flushUpdates();
 }
 
-async function search(text: string) {
+async function searchDiary(text: string) {
   const user = await openDiaryTab('Ranking');
   await pressButton(user, 'Search your diary');
   await user.type(screen.getByLabelText('Places, dishes, notes'), text);
@@ -129,7 +130,7 @@ describe('search', () => {
   it('finds a place by its area', async () => {
     await seedPlace(diary, 'Alder', { areaName: 'Pilsen' });
 
-    await search('pilsen');
+    await searchDiary('pilsen');
 
     expect(getButton(/^Alder/)).toBeOnTheScreen();
   });
@@ -140,7 +141,7 @@ describe('search', () => {
       await seedVisit(diary, placeId, { dishes: [{ name, again: false }] });
     }
 
-    await search('rav');
+    await searchDiary('rav');
 
     expect(
       screen.getAllByRole('button', { name: /^Alder, 19 Dec/ }),
@@ -152,7 +153,7 @@ describe('search', () => {
     for (let number = 1; number <= 6; number++) {
       await seedPlace(diary, `Alder ${number}`);
     }
-    const user = await search('alder');
+    const user = await searchDiary('alder');
 
     await pressButton(user, 'Show all 6 places');
     await flushUpdates();
@@ -161,7 +162,7 @@ describe('search', () => {
   });
 
   it('says when nothing matches', async () => {
-    await search('zzz');
+    await searchDiary('zzz');
 
     expect(screen.getByText('Nothing in your diary')).toBeOnTheScreen();
   });

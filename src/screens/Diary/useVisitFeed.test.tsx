@@ -1,5 +1,6 @@
 import { act, renderHook } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
+import { advanceTime } from '../../../test/advanceTime';
 import { seedPlace, seedVisit } from '../../../test/seed';
 import { openTestDiary, type TestDiary } from '../../../test/testDiary';
 import { VISIT_PAGE_SIZE } from '../../storage/repositories/visitPages';
@@ -21,7 +22,7 @@ function Wrapper({ children }: { children: ReactNode }) {
   return <DiaryContext value={diary}>{children}</DiaryContext>;
 }
 
-const flushUpdates = () => act(() => jest.advanceTimersByTimeAsync(0));
+const flushUpdates = () => advanceTime(0);
 
 async function renderFeed() {
   const { result } = renderHook(() => useVisitFeed(''), { wrapper: Wrapper });

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DEFAULT_COORDINATES } from '../../../dev/fakes/geolocation';
+import { advanceTime } from '../../../test/advanceTime';
 import { pressButton, type User } from '../../../test/renderApp';
 import { renderNavigator } from '../../../test/renderNavigator';
 import { seedPlace, seedRankedPlace, seedVisit } from '../../../test/seed';
@@ -63,7 +64,7 @@ describe('pins', () => {
     const { navigation } = await renderNavigator(diary);
 
     fireEvent(screen.getByTestId('map'), 'longPress', PARIS);
-    await act(() => jest.advanceTimersByTimeAsync(0));
+    await advanceTime(0);
 
     expect(navigation.getCurrentRoute()).toMatchObject({
       name: 'PlaceEditor',
@@ -231,7 +232,7 @@ describe('camera', () => {
   it('is saved after it comes to rest', async () => {
     await renderNavigator(diary);
 
-    await act(() => jest.advanceTimersByTimeAsync(1000));
+    await advanceTime(1000);
 
     expect(diary.store.getState().settings.mapCamera?.center).toEqual(
       DEFAULT_COORDINATES,
@@ -242,7 +243,7 @@ describe('camera', () => {
     await renderNavigator(diary);
     const mapProps = screen.getByTestId('map').props;
 
-    await act(() => jest.advanceTimersByTimeAsync(1000));
+    await advanceTime(1000);
 
     expect(screen.getByTestId('map').props).toBe(mapProps);
   });

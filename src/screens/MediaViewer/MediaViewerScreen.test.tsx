@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { advanceTime } from '../../../test/advanceTime';
 import { createPickedVideo } from '../../../test/fakeMedia';
 import { activeVideoPlayers } from '../../../test/fakeVideo';
 import { pressButton } from '../../../test/renderApp';
@@ -25,8 +26,7 @@ beforeEach(async () => {
   });
 });
 
-const flushAnimationFrames = () =>
-  act(() => jest.advanceTimersByTimeAsync(100));
+const flushAnimationFrames = () => advanceTime(100);
 
 async function openViewer(mediaIndex: number) {
   const app = await renderNavigator(diary);

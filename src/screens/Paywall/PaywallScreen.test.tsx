@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { SLOW_BILLING_LATENCY_MS } from '../../../dev/fakes/billing';
+import { advanceTime } from '../../../test/advanceTime';
 import { pressButton } from '../../../test/renderApp';
 import { renderNavigator } from '../../../test/renderNavigator';
 import { seedPro } from '../../../test/seed';
@@ -56,7 +57,7 @@ describe('on the free tier', () => {
       screen.getByRole('progressbar', { name: 'Loading prices' }),
     ).toBeOnTheScreen();
 
-    await act(() => jest.advanceTimersByTimeAsync(SLOW_BILLING_LATENCY_MS));
+    await advanceTime(SLOW_BILLING_LATENCY_MS);
 
     expect(screen.getByRole('button', { name: SUBSCRIBE })).toBeEnabled();
   });

@@ -55,7 +55,7 @@ it('starts with the place that was added last', async () => {
   expect(screen.getByText('Fig & Tinder')).toBeOnTheScreen();
 });
 
-it('stores no location for a skipped place', async () => {
+it('reports that a skipped place still needs a pin', async () => {
   await pressButton(await openPinScreen(), 'Skip');
 
   expect(screen.getByText(/^1 place still needs a pin/)).toBeOnTheScreen();

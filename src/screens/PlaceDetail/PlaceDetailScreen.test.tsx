@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { advanceTime } from '../../../test/advanceTime';
 import { openTab, pressButton, type User } from '../../../test/renderApp';
 import { renderNavigator } from '../../../test/renderNavigator';
 import {
@@ -32,7 +33,7 @@ beforeEach(async () => {
 async function openDetail(placeId = osteriaId) {
   const app = await renderNavigator(diary);
   act(() => app.navigation.navigate('PlaceDetail', { placeId }));
-  await act(() => jest.advanceTimersByTimeAsync(0));
+  await advanceTime(0);
   return app;
 }
 

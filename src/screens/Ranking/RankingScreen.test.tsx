@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
+import { advanceTime } from '../../../test/advanceTime';
 import {
   openTab,
   pressButton,
@@ -23,9 +24,6 @@ let diary: TestDiary;
 beforeEach(async () => {
   diary = await openTestDiary();
 });
-
-const advanceTime = (durationMs: number) =>
-  act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 async function startQueue(
   rankedNames = ['Alder', 'Birch', 'Cedar'],
@@ -64,7 +62,7 @@ it('shows "#1 of 1" without a question when nothing is ranked', async () => {
   expect(await screen.findByText('#1 of 1')).toBeOnTheScreen();
 });
 
-it('saves the rank that the answers fix', async () => {
+it('saves the rank that the answers determine', async () => {
   const user = await startQueue();
 
   await pressAndSettle(user, PREFER_NEW);
@@ -118,7 +116,7 @@ it('returns to the previous question on Undo', async () => {
   expect(getCard('Birch')).toBeOnTheScreen();
 });
 
-it('takes back an answer on the back button of Android', async () => {
+it('undoes an answer on the Android back button', async () => {
   const platform = jest.replaceProperty(Platform, 'OS', 'android');
   const addListener = jest.spyOn(BackHandler, 'addEventListener');
   const user = await startQueue();

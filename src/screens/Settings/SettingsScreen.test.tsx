@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { advanceTime } from '../../../test/advanceTime';
 import {
   launchApp,
   openTab,
@@ -155,7 +156,7 @@ describe('Delete all data', () => {
 
 describe('the iPhone backup question', () => {
   const queryQuestion = () => screen.queryByText(`${CLOUD_BACKUP_SWITCH}?`);
-  const advancePastDelay = () => act(() => jest.advanceTimersByTimeAsync(2000));
+  const advancePastDelay = () => advanceTime(2000);
 
   async function launchWithPlaces(placeCount: number) {
     await completeOnboarding(diary);

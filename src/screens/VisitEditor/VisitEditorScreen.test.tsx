@@ -1,5 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { DEFAULT_COORDINATES } from '../../../dev/fakes/geolocation';
+import { advanceTime } from '../../../test/advanceTime';
 import { loadStoredPlaces } from '../../../test/placeFlows';
 import { pressButton, renderApp, type User } from '../../../test/renderApp';
 import { seedPlace, seedRankedPlace, seedVisit } from '../../../test/seed';
@@ -69,7 +70,7 @@ describe('the place', () => {
       diary.services.geolocation.setSignal(signal);
 
       await openNewVisit();
-      await act(() => jest.advanceTimersByTimeAsync(3000));
+      await advanceTime(3000);
 
       expect(screen.getByText(/^Couldn’t tell exactly/)).toBeOnTheScreen();
     },
