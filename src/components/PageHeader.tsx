@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GUTTER, SPACING } from '../theme/tokens';
+import { GUTTER, PAGE_HEADER_HEIGHT, SPACING } from '../theme/tokens';
 import { Text } from './Text';
 
 interface PageHeaderProps {
@@ -23,7 +23,7 @@ export function PageHeader({ title, children }: PageHeaderProps) {
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: 60,
+    minHeight: PAGE_HEADER_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 2,

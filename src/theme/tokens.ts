@@ -16,6 +16,8 @@ export const MIN_TOUCH_SIZE = 44;
 
 /** The height of buttons and single-line fields at the default text size. */
 export const CONTROL_HEIGHT = 48;
+/** The minimum height of a tab root's header, which is the tallest kind. */
+export const PAGE_HEADER_HEIGHT = 60;
 
 /** Outlines a control on a dark map, where a shadow does not show. */
 const DARK_EDGE = '0 0 0 1px rgba(255, 255, 255, 0.14)';

@@ -11,6 +11,7 @@ import { useTheme } from '../../theme/ThemeProvider';
 import {
   CONTROL_HEIGHT,
   GUTTER,
+  PAGE_HEADER_HEIGHT,
   RADII,
   SHADOWS,
   SPACING,
@@ -36,7 +37,7 @@ interface ToastProps extends ToastOptions {
   onClose: () => void;
 }
 
-/** Appears at the top, where neither the keyboard nor a footer covers it. */
+/** Appears below the header, clear of the header's controls, the keyboard and a footer. */
 export function Toast({
   message,
   tone = 'success',
@@ -46,7 +47,7 @@ export function Toast({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { icon, fill, foreground } = VARIANTS[tone];
-  const offset = useAnimatedNumber(0, -SPACING.xl);
+  const offset = useAnimatedNumber(0, -SPACING.md);
   const slideStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: offset.get() }],
   }));
@@ -58,7 +59,7 @@ export function Toast({
       style={[
         styles.container,
         action ? styles.interactive : styles.passive,
-        { top: insets.top + SPACING.xs },
+        { top: insets.top + PAGE_HEADER_HEIGHT + SPACING.sm },
       ]}
     >
       <Animated.View
