@@ -59,3 +59,15 @@ it('runs the action again after a rejection', async () => {
 
   expect(action).toHaveBeenCalledTimes(2);
 });
+
+it('hides the failure toast when a retry succeeds', async () => {
+  const action = jest.fn(saveSlowly).mockImplementationOnce(failToSave);
+  const result = renderSubmit(action);
+  act(() => result.current.submit());
+  await screen.findByRole('alert');
+
+  act(() => result.current.submit());
+  await advanceTime(SAVE_DURATION_MS);
+
+  expect(screen.queryByRole('alert')).toBeNull();
+});

@@ -9,6 +9,8 @@ const LONG_TIMEOUT_MS = 6000;
 export interface Toasts {
   /** Replaces the visible toast, if there is one. */
   showToast: (message: string, options?: ToastOptions) => void;
+  /** Hides the visible toast if it shows `message`. */
+  hideToast: (message: string) => void;
 }
 
 export const ToastContext = createContext<Toasts | null>(null);
@@ -25,6 +27,8 @@ export function ToastProvider({ children }: ToastProviderProps) {
   const toasts = useMemo<Toasts>(
     () => ({
       showToast: (message, options) => setToast({ ...options, message }),
+      hideToast: message =>
+        setToast(current => (current?.message === message ? null : current)),
     }),
     [],
   );
