@@ -28,7 +28,7 @@ export const map = {
   search: {
     placeholder: 'Search your places',
     noResultsTitle: 'Not on your map yet',
-    noResultsMessage: 'None of your places matches “{{query}}”.',
+    noResultsMessage: 'None of your places match “{{query}}”.',
     addQuery: 'Add it as a new place',
     recent: 'Recently added',
     emptyTitle: 'Nothing to search yet',
