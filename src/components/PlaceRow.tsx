@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   StyleSheet,
@@ -15,6 +15,7 @@ import { formatPlaceSummary, joinWithCommas } from '../i18n/placeFormatters';
 import { SPACING } from '../theme/tokens';
 import { PlaceThumbnail } from './PlaceThumbnail';
 import { ScoreBadge } from './ScoreBadge';
+import { StatusTag } from './StatusTag';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -32,10 +33,10 @@ interface PlaceRowProps extends Pick<
   subtitle?: string;
   /** A third line, such as the dish that matched a search. */
   detail?: string;
-  /** Non-interactive content at the end of the row. */
-  trailing?: ReactNode;
-  /** What screen readers say for `trailing`. */
-  trailingLabel?: string;
+  /** Ends the row with the Been or Want tag. */
+  showsStatus?: boolean;
+  /** Ends the row with a short text, such as a distance. */
+  trailingText?: string | null;
   onPress?: (placeId: string) => void;
   onLongPress?: (placeId: string) => void;
   style?: StyleProp<ViewStyle>;
@@ -48,8 +49,8 @@ export const PlaceRow = memo(function PlaceRowContent({
   score = null,
   subtitle,
   detail,
-  trailing,
-  trailingLabel,
+  showsStatus = false,
+  trailingText,
   onPress,
   onLongPress,
   style,
@@ -62,7 +63,11 @@ export const PlaceRow = memo(function PlaceRowContent({
   const lineCount = isLargeText ? 3 : 1;
   // Alone on the first line of a large row, the thumbnail would only take up space.
   const showsThumbnail =
-    !isLargeText || rank !== null || score !== null || Boolean(trailing);
+    !isLargeText ||
+    rank !== null ||
+    score !== null ||
+    showsStatus ||
+    Boolean(trailingText);
   const summary = subtitle ?? formatPlaceSummary(place);
 
   const rowStyle = [
@@ -112,7 +117,18 @@ export const PlaceRow = memo(function PlaceRowContent({
       {score !== null && (
         <ScoreBadge score={score} size={isCrowded ? 36 : 40} />
       )}
-      {trailing}
+      {showsStatus && <StatusTag status={place.status} />}
+      {trailingText ? (
+        <Text
+          variant="caption"
+          weight="medium"
+          color="muted"
+          isTabular
+          maxFontSizeMultiplier={1.3}
+        >
+          {trailingText}
+        </Text>
+      ) : null}
       {isLargeText && text}
     </>
   );
@@ -126,7 +142,8 @@ export const PlaceRow = memo(function PlaceRowContent({
     summary,
     detail,
     score !== null && t('common.score', { score: formatScore(score) }),
-    trailingLabel,
+    showsStatus && t(`common.status.${place.status}`),
+    trailingText,
   ]);
   return (
     <Touchable

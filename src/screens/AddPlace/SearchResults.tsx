@@ -3,9 +3,7 @@ import { View } from 'react-native';
 import { AreaRow } from '../../components/AreaRow';
 import { PlaceRow } from '../../components/PlaceRow';
 import { SectionHeader } from '../../components/SectionHeader';
-import { StatusTag } from '../../components/StatusTag';
 import { useKnownPosition } from '../../hooks/useKnownPosition';
-import { useLargeText } from '../../hooks/useLargeText';
 import { usePlaceSearch } from '../../hooks/usePlaceSearch';
 import type { Area } from '../../services/placeSearch';
 import { useDiaryState } from '../../store/DiaryContext';
@@ -26,7 +24,6 @@ export function SearchResults({
   onAreaPress,
 }: SearchResultsProps) {
   const { t } = useTranslation();
-  const isLargeText = useLargeText();
   const savedPlaces = useDiaryState(getAllPlaces);
   const mapCenter = useDiaryState(state => state.settings.mapCamera?.center);
   const devicePosition = useKnownPosition();
@@ -41,7 +38,7 @@ export function SearchResults({
             <PlaceRow
               key={place.id}
               place={place}
-              trailing={!isLargeText && <StatusTag status={place.status} />}
+              showsStatus
               onPress={onPlacePress}
             />
           ))}

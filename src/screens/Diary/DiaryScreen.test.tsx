@@ -102,6 +102,14 @@ describe('Want to try', () => {
     expect(getFirstName()).toHaveTextContent('Near');
   });
 
+  it('tells screen readers the distance', async () => {
+    await openDiaryTab('Want to try');
+
+    expect(
+      await screen.findByRole('button', { name: /^Near, .*\d k?m$/ }),
+    ).toBeOnTheScreen();
+  });
+
   it('links to the device settings when location is denied', async () => {
     diary.services.geolocation.setPermissionGranted(false);
     const user = await openDiaryTab('Want to try');

@@ -96,19 +96,10 @@ export function WantTab({ sortOrder, onSortOrderChange }: WantTabProps) {
               place={place}
               detail={place.note}
               onPress={openPlace}
-              trailing={
+              trailingText={
                 origin &&
-                place.location && (
-                  <Text
-                    variant="caption"
-                    weight="medium"
-                    color="muted"
-                    isTabular
-                    maxFontSizeMultiplier={1.3}
-                  >
-                    {formatDistance(getDistanceMeters(origin, place.location))}
-                  </Text>
-                )
+                place.location &&
+                formatDistance(getDistanceMeters(origin, place.location))
               }
             />
           </CardSegment>

@@ -10,7 +10,6 @@ import { useIsActive, useReorderableDrag } from 'react-native-reorderable-list';
 import { IconButton } from '../../components/IconButton';
 import { ActionSheet } from '../../components/overlays/ActionSheet';
 import { PlaceRow } from '../../components/PlaceRow';
-import { StatusTag } from '../../components/StatusTag';
 import type { Place } from '../../domain/place';
 import { useLargeText } from '../../hooks/useLargeText';
 import { useServices } from '../../services/ServicesContext';
@@ -83,10 +82,7 @@ export function ListPlaceRow({
       <PlaceRow
         place={place}
         score={score}
-        trailing={score === null && <StatusTag status={place.status} />}
-        trailingLabel={
-          score === null ? t(`common.status.${place.status}`) : undefined
-        }
+        showsStatus={score === null}
         onPress={onOpen}
         onLongPress={() => {
           haptics.trigger('selection');

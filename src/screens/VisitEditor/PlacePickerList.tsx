@@ -4,13 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { PlaceRow } from '../../components/PlaceRow';
 import { RecyclingList } from '../../components/RecyclingList';
-import { StatusTag } from '../../components/StatusTag';
 import { Text } from '../../components/Text';
 import { getDistanceMeters, type Coordinates } from '../../domain/geo';
 import type { Place } from '../../domain/place';
 import type { PlaceGroups } from '../../domain/visitSuggestions';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useLargeText } from '../../hooks/useLargeText';
 import { formatPlaceSummary, joinDetails } from '../../i18n/placeFormatters';
 import { GUTTER, SPACING } from '../../theme/tokens';
 
@@ -40,7 +38,6 @@ export function PlacePickerList({
 }: PlacePickerListProps) {
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
-  const isLargeText = useLargeText();
   const listRef = useRef<FlashListRef<PickerRow>>(null);
 
   useEffect(() => {
@@ -69,9 +66,7 @@ export function PlacePickerList({
       <PlaceRow
         place={item}
         subtitle={joinDetails([distance, formatPlaceSummary(item)])}
-        trailing={
-          item.status === 'want' && !isLargeText && <StatusTag status="want" />
-        }
+        showsStatus={item.status === 'want'}
         onPress={onSelect}
         style={styles.row}
       />

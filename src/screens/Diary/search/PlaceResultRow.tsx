@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { PlaceRow } from '../../../components/PlaceRow';
-import { StatusTag } from '../../../components/StatusTag';
 import type { Place } from '../../../domain/place';
 import { useDiaryState } from '../../../store/DiaryContext';
 import { getPlaceRank, getPlaceScore } from '../../../store/selectors';
@@ -23,7 +22,7 @@ export function PlaceResultRow({ place, onPress }: PlaceResultRowProps) {
       detail={
         rank === null ? place.note : t('common.rankOfTotal', { rank, total })
       }
-      trailing={rank === null && <StatusTag status={place.status} />}
+      showsStatus={rank === null}
       onPress={onPress}
     />
   );
