@@ -95,6 +95,19 @@ export class Phone {
     );
   }
 
+  async setSchemaVersion(version: number): Promise<void> {
+    const controls = await this.getControls();
+    await controls.evaluate(
+      (phone, value) => phone.setSchemaVersion(value),
+      version,
+    );
+  }
+
+  async removeMediaFiles(): Promise<void> {
+    const controls = await this.getControls();
+    await controls.evaluate(phone => phone.removeMediaFiles());
+  }
+
   async grantPurchase(plan: ProPlan): Promise<void> {
     const controls = await this.getControls();
     await controls.evaluate(

@@ -23,6 +23,10 @@ export interface PreviewControls {
   getSharedFiles(): SharedFile[];
   /** Writes `seed` into the diary. The app must be closed. */
   seedDiary(seed: DiarySeed): Promise<void>;
+  /** Marks the diary as written by the release with this schema version. The diary must not be open. */
+  setSchemaVersion(version: number): Promise<void>;
+  /** Removes every photo and video file, and leaves the visits that refer to them. */
+  removeMediaFiles(): Promise<void>;
   /** Starts the app, or brings it to the foreground if it is running. */
   openApp(): Promise<void>;
   /** Ends the app by loading the home screen in its place. */

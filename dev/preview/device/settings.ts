@@ -13,6 +13,8 @@ export const LOCALES = {
   'de-DE': { currency: 'EUR', decimalSeparator: ',', uses24HourClock: true },
 } as const;
 
+export const READ_MODES = ['succeed', 'stall', 'fail'] as const;
+
 /** The state of the simulated device. The panel and the tests write it; the services read it. */
 export interface DeviceSettings {
   coordinates: Coordinates;
@@ -27,6 +29,8 @@ export interface DeviceSettings {
   billingMode: BillingMode;
   /** Database and file writes fail as they do on a full disk. */
   isDiskFull: boolean;
+  /** `stall` delays the diary's SQL statements until the mode changes; `fail` rejects them. */
+  readMode: (typeof READ_MODES)[number];
   /** The user dismisses every share sheet and save dialog. */
   isSharingCancelled: boolean;
   languageTag: keyof typeof LOCALES;
@@ -44,6 +48,7 @@ export const useDeviceSettings = createSharedStore<DeviceSettings>('settings', {
   fixedTime: null,
   billingMode: 'succeed',
   isDiskFull: false,
+  readMode: 'succeed',
   isSharingCancelled: false,
   languageTag: 'en-US',
   platform: 'ios',

@@ -1,4 +1,5 @@
 import { v4 as createUuid } from 'uuid';
+import { getMediaDirectory } from '../../../src/storage/mediaFiles';
 import type { DiarySeed } from '../../sampleDiary/diarySeed';
 import type { PreviewControls } from '../device/controls';
 import { useDeviceRecords } from '../device/records';
@@ -44,10 +45,17 @@ export function createControls(
     },
     getRecords: useDeviceRecords.getState,
     getSharedFiles: () => services.shareSheet.getSharedFiles(),
+    removeMediaFiles: () =>
+      volume.remove(getMediaDirectory(services.fileSystem)),
     seedDiary,
     openApp,
     quitApp,
     writeInboxFile,
+
+    async setSchemaVersion(version) {
+      const connection = await services.databases.openDiary();
+      await connection.execute(`PRAGMA user_version = ${version}`);
+    },
 
     async openLink(url) {
       services.links.deliverLink(url);

@@ -17,7 +17,7 @@ const DIARY_PATH = `${DIARY_DIRECTORY}/${DIARY_DATABASE_NAME}`;
 const BEGIN_STATEMENT = /^\s*BEGIN\b/i;
 const END_STATEMENT = /^\s*(COMMIT|END|ROLLBACK)\b/i;
 const WRITE_STATEMENT =
-  /^\s*(INSERT|UPDATE|DELETE|REPLACE|CREATE|ALTER|DROP|VACUUM)\b/i;
+  /^\s*(INSERT|UPDATE|DELETE|REPLACE|CREATE|ALTER|DROP|VACUUM|PRAGMA user_version(?= =))\b/i;
 
 const loadSqlJs = () => initSqlJs({ locateFile: () => sqlWasmUrl });
 
@@ -47,6 +47,15 @@ function exportDatabase(database: Database): Uint8Array {
   return bytes;
 }
 
+function waitForSettingsChange(): Promise<void> {
+  return new Promise(resolve => {
+    const unsubscribe = useDeviceSettings.subscribe(() => {
+      unsubscribe();
+      resolve();
+    });
+  });
+}
+
 async function openDiary(volume: Volume): Promise<SqlConnection> {
   const sqlJs = await loadSqlJs();
   const database = new sqlJs.Database(volume.entries.get(DIARY_PATH)?.slice());
@@ -55,6 +64,12 @@ async function openDiary(volume: Volume): Promise<SqlConnection> {
 
   return {
     async execute(sql, parameters) {
+      while (useDeviceSettings.getState().readMode === 'stall') {
+        await waitForSettingsChange();
+      }
+      if (useDeviceSettings.getState().readMode === 'fail') {
+        throw new Error('disk I/O error');
+      }
       const isWrite = WRITE_STATEMENT.test(sql);
       if (isWrite && useDeviceSettings.getState().isDiskFull) {
         throw new Error('database or disk is full');

@@ -5,6 +5,7 @@ import { DEFAULT_COORDINATES, LOCATION_SIGNALS } from '../../fakes/geolocation';
 import { useDeviceRecords } from '../device/records';
 import {
   LOCALES,
+  READ_MODES,
   useDeviceSettings,
   type DeviceSettings,
 } from '../device/settings';
@@ -89,6 +90,12 @@ export function DeviceSection() {
         label="Writes fail"
         isOn={settings.isDiskFull}
         onChange={isDiskFull => updateSettings({ isDiskFull })}
+      />
+      <SelectField
+        label="Reads"
+        options={READ_MODES}
+        value={settings.readMode}
+        onChange={readMode => updateSettings({ readMode })}
       />
     </Section>
   );

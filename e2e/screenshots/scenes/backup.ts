@@ -17,7 +17,11 @@ export const backupScenes: Scenes = {
     await openSettings(page);
     await pressButtons(page, /^Backup and export/);
     await recordState('no-backup');
+    await phone.updateDevice({ readMode: 'stall' });
     await pressButtons(page, 'Back up now');
+    await waitForText(page, 'Making your backup');
+    await recordState('backup-progress');
+    await phone.updateDevice({ readMode: 'succeed' });
     await waitForText(page, 'Your backup is ready');
     await recordState('backup-ready');
     await pressButtons(page, 'Share');

@@ -50,7 +50,11 @@ export const importPlacesScenes: Scenes = {
     await recordState('preview-saved');
     await pickOption(page, /^Skipped/);
     await recordState('preview-skipped');
+    await phone.updateDevice({ readMode: 'stall' });
     await pressButtons(page, /^Import \d/);
+    await waitForText(page, 'Importing your places…');
+    await recordState('progress');
+    await phone.updateDevice({ readMode: 'succeed' });
     await waitForText(page, '5 places added');
     await recordState('summary');
     await pressButtons(page, 'Import another file');

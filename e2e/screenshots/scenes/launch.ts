@@ -1,4 +1,5 @@
 import { LOG_VISIT_LINK } from '../../../src/domain/logVisitLink';
+import { SCHEMA_VERSION } from '../../../src/storage/migrations';
 import { pressButtons } from '../../support/steps';
 import { PHOTOLESS_DIARY } from '../diaries';
 import type { Scenes } from '../scene';
@@ -35,5 +36,10 @@ export const launchScenes: Scenes = {
     await phone.launch({ device: { isDiskFull: true } });
     await waitForText(page, 'Your diary can’t be opened');
     await recordState('recovery');
+    await phone.updateDevice({ isDiskFull: false });
+    await phone.setSchemaVersion(SCHEMA_VERSION + 1);
+    await pressButtons(page, 'Try again');
+    await waitForText(page, 'Update Platemark');
+    await recordState('recovery-newer-version');
   },
 };

@@ -19,10 +19,14 @@ export const placeDetailScenes: Scenes = {
     await recordState('add-to-list');
     await pressButtons(page, 'Close');
     await openTab(page, /^Visits \(/);
-    await getButton(page, /^Photo 1 of/)
-      .first()
-      .click();
+    const photoButton = getButton(page, /^Photo 1 of/).first();
+    await photoButton.click();
     await recordState('photo-viewer');
+    await pressButtons(page, 'Close');
+    await phone.removeMediaFiles();
+    await photoButton.click();
+    await waitForText(page, 'This photo can’t be shown');
+    await recordState('photo-viewer-missing-file');
   },
 
   async 'places without photos'({ phone, page, recordState }) {

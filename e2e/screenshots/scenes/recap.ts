@@ -1,6 +1,9 @@
-import { openTab, pressButtons } from '../../support/steps';
+import { DEFAULT_COORDINATES } from '../../../dev/fakes/geolocation';
+import { LOG_VISIT_LINK } from '../../../src/domain/logVisitLink';
+import { getButton, openTab, pressButtons } from '../../support/steps';
 import { LONG_NAME_DIARY } from '../longNameDiary';
 import type { SceneContext, Scenes } from '../scene';
+import { waitForText } from '../steps';
 
 const CARD_NAMES = [
   'visits',
@@ -37,5 +40,32 @@ export const recapScenes: Scenes = {
   async 'long names and no photos'(context) {
     await context.phone.launch({ diary: LONG_NAME_DIARY });
     await recordCards(context, 'long-names');
+  },
+
+  async 'a failed query and a year without visits'({
+    phone,
+    page,
+    recordState,
+  }) {
+    const visits = [{ date: '2026-05-09T19:30:00-05:00' }];
+    await phone.launch({
+      diary: {
+        rankedPlaces: [
+          { name: 'Quiet Kettle', location: DEFAULT_COORDINATES, visits },
+        ],
+      },
+    });
+    await openTab(page, 'Stats');
+    await getButton(page, 'Your 2026 recap').waitFor();
+    await phone.updateDevice({ readMode: 'fail' });
+    await pressButtons(page, 'Your 2026 recap');
+    await waitForText(page, 'Couldn’t load this');
+    await recordState('error');
+    await phone.updateDevice({ readMode: 'succeed' });
+    // A year is empty only if its visits are deleted while its recap is open.
+    await phone.openLink(LOG_VISIT_LINK);
+    await pressButtons(page, 'Save visit', 'More', 'Delete place', /^Delete$/);
+    await waitForText(page, 'No visits in 2026');
+    await recordState('empty');
   },
 };

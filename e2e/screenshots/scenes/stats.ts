@@ -6,7 +6,15 @@ import { scrollToText, waitForText } from '../steps';
 export const statsScenes: Scenes = {
   async 'no visits'({ phone, page, recordState }) {
     await phone.launch({ diary: {} });
+    await page.getByRole('tab', { name: 'Stats' }).waitFor();
+    await phone.updateDevice({ readMode: 'stall' });
     await openTab(page, 'Stats');
+    await recordState('loading');
+    await phone.updateDevice({ readMode: 'fail' });
+    await waitForText(page, 'Couldn’t load this');
+    await recordState('error');
+    await phone.updateDevice({ readMode: 'succeed' });
+    await pressButtons(page, 'Try again');
     await waitForText(page, 'It starts with a visit');
     await recordState('empty');
   },
