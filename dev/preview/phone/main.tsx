@@ -7,6 +7,7 @@ import { createPreviewServices } from '../services/createPreviewServices';
 import { openVolume } from '../services/volume';
 import { shouldStartApp, startApp } from './appProcess';
 import { createControls } from './createControls';
+import { installKeyboardAccess } from './keyboardAccess';
 import { Phone } from './Phone';
 import { installTextScaling } from './textScaling';
 import './phone.css';
@@ -27,6 +28,7 @@ function loadFonts(): Promise<unknown> {
 
 async function bootPhone(): Promise<PreviewControls> {
   installEmojiFont();
+  installKeyboardAccess();
   installTextScaling();
   const [volume] = await Promise.all([openVolume(), loadFonts()]);
   const services = createPreviewServices(volume);
