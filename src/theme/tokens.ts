@@ -19,7 +19,7 @@ export const CONTROL_HEIGHT = 48;
 /** The minimum height of a tab root's header, which is the tallest kind. */
 export const PAGE_HEADER_HEIGHT = 60;
 
-/** Outlines a control on a dark map, where a shadow does not show. */
+/** Outlines a control or an overlay on a dark background, where a shadow does not show. */
 const DARK_EDGE = '0 0 0 1px rgba(255, 255, 255, 0.14)';
 
 /** Values for the `boxShadow` style. */
@@ -27,7 +27,7 @@ export const SHADOWS = {
   control: `${DARK_EDGE}, 0 1px 3px rgba(0, 0, 0, 0.14)`,
   floating: `${DARK_EDGE}, 0 2px 10px rgba(0, 0, 0, 0.16)`,
   card: '0 8px 24px rgba(0, 0, 0, 0.08)',
-  overlay: '0 12px 40px rgba(0, 0, 0, 0.24)',
+  overlay: `${DARK_EDGE}, 0 12px 40px rgba(0, 0, 0, 0.24)`,
   plate: '0 4px 12px rgba(0, 0, 0, 0.18)',
   plateWell: 'inset 0 1px 5px rgba(0, 0, 0, 0.14)',
 } as const;

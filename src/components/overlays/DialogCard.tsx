@@ -63,7 +63,7 @@ export function DialogCard({
           contentContainerStyle={styles.content}
         >
           <View style={styles.text}>
-            <Text role="heading" variant="section">
+            <Text role="heading" variant="section" maxFontSizeMultiplier={1.5}>
               {title}
             </Text>
             {message ? (

@@ -161,7 +161,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingBottom: SPACING.xs,
   },
-  title: { flex: 1 },
+  title: { flex: 1, marginVertical: SPACING.sm },
   message: { paddingBottom: SPACING.md },
   scrollContent: { paddingHorizontal: GUTTER, paddingBottom: SPACING.sm },
   footer: {

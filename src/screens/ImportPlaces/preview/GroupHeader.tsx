@@ -54,6 +54,7 @@ export function GroupHeader({
               style={[
                 styles.tile,
                 (isLargeText || isNarrow) && styles.halfTile,
+                isNarrow && !isLargeText && styles.inlineTile,
               ]}
             >
               <Text
@@ -99,8 +100,8 @@ const styles = StyleSheet.create({
     marginBottom: SPACING.xs,
   },
   tile: { flexGrow: 1 },
-  halfTile: {
-    flexBasis: '45%',
+  halfTile: { flexBasis: '45%' },
+  inlineTile: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
