@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -12,15 +12,22 @@ interface ChipRowProps {
   /** `scroll` is one line with its own gutters; `wrap` has no padding. */
   layout?: 'scroll' | 'wrap';
   style?: StyleProp<ViewStyle>;
+  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
-export function ChipRow({ layout = 'scroll', style, children }: ChipRowProps) {
+export function ChipRow({
+  layout = 'scroll',
+  style,
+  scrollRef,
+  children,
+}: ChipRowProps) {
   if (layout === 'wrap') {
     return <View style={[styles.wrap, style]}>{children}</View>;
   }
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

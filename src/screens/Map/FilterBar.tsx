@@ -1,7 +1,7 @@
 import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
-import { memo } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ScrollView } from 'react-native';
 import { ChipRow } from '../../components/ChipRow';
 import { CuisineFilterChip } from '../../components/CuisineFilterChip';
 import { FilterChip } from '../../components/FilterChip';
@@ -29,9 +29,18 @@ export const FilterBar = memo(function FilterBarContent({
   const places = useDiaryState(getAllPlaces);
   const people = useDiaryState(state => state.people);
   const lists = useDiaryState(state => state.lists);
+  const scrollRef = useRef<ScrollView>(null);
+
+  // A list's screen can set this filter, whose chip is the last and starts off-screen.
+  const [firstListId] = filter.listIds;
+  useEffect(() => {
+    if (firstListId) {
+      scrollRef.current?.scrollToEnd({ animated: false });
+    }
+  }, [firstListId]);
 
   return (
-    <ChipRow style={styles.bar}>
+    <ChipRow scrollRef={scrollRef} style={styles.bar}>
       {isFilterActive(filter) && (
         <IconButton
           icon={faXmark}
