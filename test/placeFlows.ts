@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { Coordinates } from '../src/domain/geo';
 import { getAllPlaces } from '../src/store/selectors';
+import { createViewport } from './createViewport';
 import { pressButton, type User } from './renderApp';
 import { loadStoredData, type TestDiary } from './testDiary';
 
@@ -15,7 +16,7 @@ export function dragMap(center: Coordinates, zoom = 16) {
   fireEvent(
     screen.getByTestId('map'),
     'viewportChange',
-    { center, zoom },
+    createViewport({ center, zoom }),
     true,
   );
 }

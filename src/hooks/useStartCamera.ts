@@ -1,8 +1,8 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import type { Camera } from '../domain/geo';
 import { getStartCamera } from '../domain/pinCamera';
 import type { PlaceDraft } from '../domain/place';
-import { useDiaryState } from '../store/DiaryContext';
+import { useDiary } from '../store/DiaryContext';
 import { useKnownPosition } from './useKnownPosition';
 
 /**
@@ -13,7 +13,9 @@ export function useStartCamera(
   place: Pick<PlaceDraft, 'location' | 'locationHint'>,
   { prefersDevice }: { prefersDevice: boolean },
 ): Camera {
-  const lastCamera = useDiaryState(state => state.settings.mapCamera);
+  const { store } = useDiary();
+  // Read once: the Map saves its camera after a delay, which must not move a pin on display.
+  const [lastCamera] = useState(() => store.getState().settings.mapCamera);
   const devicePosition = useKnownPosition();
   const { center, zoom } = getStartCamera(
     place,

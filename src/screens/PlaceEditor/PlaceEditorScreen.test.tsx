@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { advanceTime } from '../../../test/advanceTime';
 import {
   dragMap,
   loadStoredPlaces,
@@ -12,6 +13,7 @@ import {
   setWritesFailing,
   type TestDiary,
 } from '../../../test/testDiary';
+import { updateSettings } from '../../store/actions/settings';
 
 const LOGAN_SQUARE = { lat: 41.9277, lng: -87.7068 };
 
@@ -72,6 +74,24 @@ describe('a new place', () => {
 
     expect(await loadStoredPlaces(diary)).toMatchObject([
       { location: LOGAN_SQUARE },
+    ]);
+  });
+
+  it('keeps its suggested pin when the Map saves its camera after the form opened', async () => {
+    await updateSettings(diary, {
+      mapCamera: { center: WICKER_PARK, zoom: 16 },
+    });
+    const user = await renderApp(diary);
+    dragMap(LOGAN_SQUARE);
+    await searchInAddPlace(user, 'Lula');
+    await pressButton(user, /^Add “Lula”/);
+
+    await advanceTime(1_000);
+    await pressButton(user, 'Confirm pin');
+    await pressButton(user, 'Save place');
+
+    expect(await loadStoredPlaces(diary)).toMatchObject([
+      { location: WICKER_PARK },
     ]);
   });
 
