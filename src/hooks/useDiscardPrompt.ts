@@ -1,6 +1,11 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import {
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useCloseScreen } from './useCloseScreen';
 import { useDialogs } from './useDialogs';
 
 /**
@@ -10,6 +15,7 @@ import { useDialogs } from './useDialogs';
 export function useDiscardPrompt(hasChanges: boolean) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const dialogs = useDialogs();
   const isLeavingAllowed = useRef(false);
   const isPromptOpen = useRef(false);
@@ -27,21 +33,30 @@ export function useDiscardPrompt(hasChanges: boolean) {
     return isConfirmed;
   }
 
+  function allowLeaving() {
+    isLeavingAllowed.current = true;
+  }
+
+  function discardChanges(action: NavigationAction) {
+    if (action.type === 'GO_BACK') {
+      allowLeaving();
+      closeScreen();
+    } else {
+      navigation.dispatch(action);
+    }
+  }
+
   usePreventRemove(hasChanges, ({ data }) => {
     if (isLeavingAllowed.current) {
       navigation.dispatch(data.action);
     } else if (!isPromptOpen.current) {
       void confirmDiscard().then(isConfirmed => {
         if (isConfirmed) {
-          navigation.dispatch(data.action);
+          discardChanges(data.action);
         }
       });
     }
   });
-
-  const allowLeaving = () => {
-    isLeavingAllowed.current = true;
-  };
 
   return { allowLeaving };
 }

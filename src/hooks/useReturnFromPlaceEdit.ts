@@ -1,18 +1,20 @@
-import { useNavigation } from '@react-navigation/native';
-import type { RootScreenProps } from '../navigation/types';
+import { useCloseScreen, type StackRoute } from './useCloseScreen';
 
 /**
- * Returns a function that goes back after an edit. A merge can have replaced the
- * edited place, so a Place detail screen beneath is switched to `placeId`.
+ * Returns a function that goes back after an edit and opens `addedRoutes`. A merge can have
+ * replaced the edited place, so a Place detail screen beneath is switched to `placeId`.
  */
-export function useReturnFromPlaceEdit(): (placeId: string) => void {
-  const navigation =
-    useNavigation<RootScreenProps<'PlaceEditor' | 'Pin'>['navigation']>();
-  return placeId => {
-    if (navigation.getState().routes.at(-2)?.name === 'PlaceDetail') {
-      navigation.popTo('PlaceDetail', { placeId });
-    } else {
-      navigation.goBack();
-    }
-  };
+export function useReturnFromPlaceEdit() {
+  const closeScreen = useCloseScreen();
+  return (placeId: string, addedRoutes: StackRoute[] = []) =>
+    closeScreen(routes => {
+      const topRoute = routes.at(-1);
+      return topRoute?.name === 'PlaceDetail'
+        ? [
+            ...routes.slice(0, -1),
+            { ...topRoute, params: { placeId } },
+            ...addedRoutes,
+          ]
+        : [...routes, ...addedRoutes];
+    });
 }

@@ -6,6 +6,7 @@ import { IconCircle } from '../../components/IconCircle';
 import { NavigationHeader } from '../../components/NavigationHeader';
 import { Screen } from '../../components/Screen';
 import { decodeListLink } from '../../domain/decodeListLink';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { usePasteListLink } from '../../hooks/usePasteListLink';
 import type { RootScreenProps } from '../../navigation/types';
 import { ImportPreview } from './ImportPreview';
@@ -15,19 +16,21 @@ export function ImportListScreen({
   route,
 }: RootScreenProps<'ImportList'>) {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const { text } = route.params;
   const decoded = useMemo(() => decodeListLink(text), [text]);
   const promptLink = usePasteListLink(pastedText =>
     navigation.setParams({ text: pastedText }),
   );
 
+  const openList = (listId: string) =>
+    closeScreen(routes => [
+      ...routes,
+      { name: 'ListDetail', params: { listId } },
+    ]);
+
   if (decoded.ok) {
-    return (
-      <ImportPreview
-        sharedList={decoded.value}
-        onOpenList={listId => navigation.replace('ListDetail', { listId })}
-      />
-    );
+    return <ImportPreview sharedList={decoded.value} onOpenList={openList} />;
   }
   return (
     <Screen

@@ -1,11 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { PlaceDraft } from '../../domain/place';
 import { getPlaceEdits } from '../../domain/placeForm';
+import { useCloseScreen, type StackRoute } from '../../hooks/useCloseScreen';
 import { useDialogs } from '../../hooks/useDialogs';
 import { usePlaceWriter } from '../../hooks/usePlaceWriter';
 import { useReturnFromPlaceEdit } from '../../hooks/useReturnFromPlaceEdit';
-import type { RootScreenProps } from '../../navigation/types';
 import { useDiary } from '../../store/DiaryContext';
 import { getPlaceRank } from '../../store/selectors';
 
@@ -16,23 +15,48 @@ export interface EditorTarget {
   isForVisit: boolean;
 }
 
+function popToVisitEditor(routes: StackRoute[], placeId: string): StackRoute[] {
+  const index = routes.map(route => route.name).lastIndexOf('VisitEditor');
+  const editor = routes[index];
+  return editor?.name === 'VisitEditor'
+    ? [
+        ...routes.slice(0, index),
+        { ...editor, params: { ...editor.params, placeId } },
+      ]
+    : routes;
+}
+
+function popToMap([tabs]: StackRoute[], focusedPlaceId: string): StackRoute[] {
+  return [
+    {
+      ...tabs,
+      name: 'Tabs',
+      params: { screen: 'Map', params: { focusedPlaceId } },
+    },
+  ];
+}
+
 /** Returns a function that saves a draft and leaves the editor, unless the user backs out of a prompt. */
 export function useSavePlace(
   { initialDraft, placeId: editedPlaceId, isForVisit }: EditorTarget,
   allowLeaving: () => void,
 ): (draft: PlaceDraft) => Promise<void> {
   const { t } = useTranslation();
-  const navigation =
-    useNavigation<RootScreenProps<'PlaceEditor'>['navigation']>();
+  const closeScreen = useCloseScreen();
   const diary = useDiary();
   const dialogs = useDialogs();
   const { saveNewPlace, savePlaceEdits } = usePlaceWriter();
   const returnFromEdit = useReturnFromPlaceEdit();
 
-  function openRankingIfUnranked(placeId: string) {
-    if (getPlaceRank(diary.store.getState(), placeId) === null) {
-      navigation.navigate('Ranking', { placeIds: [placeId] });
-    }
+  /** Ranking, if the save set `status` to Been and the place has no rank. */
+  function getRankingRoutes(
+    placeId: string,
+    status: PlaceDraft['status'] | undefined,
+  ): StackRoute[] {
+    return status === 'been' &&
+      getPlaceRank(diary.store.getState(), placeId) === null
+      ? [{ name: 'Ranking', params: { placeIds: [placeId] } }]
+      : [];
   }
 
   async function saveNew(draft: PlaceDraft) {
@@ -41,17 +65,14 @@ export function useSavePlace(
       return;
     }
     allowLeaving();
-    if (isForVisit) {
-      navigation.popTo('VisitEditor', { placeId }, { merge: true });
-      return;
-    }
-    navigation.popTo('Tabs', {
-      screen: 'Map',
-      params: { focusedPlaceId: placeId },
-    });
-    if (draft.status === 'been') {
-      openRankingIfUnranked(placeId);
-    }
+    closeScreen(routes =>
+      isForVisit
+        ? popToVisitEditor(routes, placeId)
+        : [
+            ...popToMap(routes, placeId),
+            ...getRankingRoutes(placeId, draft.status),
+          ],
+    );
   }
 
   function confirmMoveToWant(name: string) {
@@ -72,10 +93,7 @@ export function useSavePlace(
       return;
     }
     allowLeaving();
-    returnFromEdit(keptId);
-    if (edits.status === 'been') {
-      openRankingIfUnranked(keptId);
-    }
+    returnFromEdit(keptId, getRankingRoutes(keptId, edits.status));
   }
 
   return draft =>

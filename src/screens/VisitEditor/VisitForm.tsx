@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -8,9 +7,9 @@ import { NavigationHeader } from '../../components/NavigationHeader';
 import { Sheet } from '../../components/overlays/Sheet';
 import { Screen } from '../../components/Screen';
 import type { Visit } from '../../domain/visit';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
 import { useSubmit } from '../../hooks/useSubmit';
-import type { RootScreenProps } from '../../navigation/types';
 import { saveVisit } from '../../store/actions/visits';
 import { useDiary } from '../../store/DiaryContext';
 import { getPlaceRank } from '../../store/selectors';
@@ -20,11 +19,11 @@ import { CompanionsField } from './CompanionsField';
 import { DateField } from './DateField';
 import { DeleteVisitButton } from './DeleteVisitButton';
 import { DishesField } from './DishesField';
+import { getSavedVisitRoutes } from './getSavedVisitRoutes';
 import { MediaField } from './MediaField';
 import { NoteField } from './NoteField';
 import { PlaceField } from './PlaceField';
 import { PlacePicker } from './PlacePicker';
-import { showSavedVisit } from './showSavedVisit';
 import { useErrorScroll } from './useErrorScroll';
 import { useRestartRequest } from './useRestartRequest';
 import { useVisitForm } from './useVisitForm';
@@ -39,8 +38,7 @@ interface VisitFormProps {
 
 export function VisitForm({ visit }: VisitFormProps) {
   const { t } = useTranslation();
-  const navigation =
-    useNavigation<RootScreenProps<'VisitEditor'>['navigation']>();
+  const closeScreen = useCloseScreen();
   const diary = useDiary();
   const { scrollRef, registerSection, scrollToError } = useErrorScroll();
   const { control, formState, handleSubmit, setFocus } = useVisitForm(visit);
@@ -51,7 +49,6 @@ export function VisitForm({ visit }: VisitFormProps) {
   const hasChanges =
     formState.isDirty || media.hasChanges || (visit !== null && isNewToPlace);
   const { allowLeaving } = useDiscardPrompt(hasChanges);
-  useRestartRequest(hasChanges);
 
   async function saveFields(fields: VisitFormOutput) {
     if (!place) {
@@ -68,20 +65,20 @@ export function VisitForm({ visit }: VisitFormProps) {
     const isNewlyBeen =
       isNewToPlace && (place.status === 'want' || visitPlace.isJustAdded);
     const isRanked = getPlaceRank(diary.store.getState(), place.id) !== null;
-    // The user can leave while the write is in progress.
-    if (navigation.isFocused()) {
-      allowLeaving();
-      showSavedVisit(navigation, place.id, isNewlyBeen && !isRanked);
-    }
+    allowLeaving();
+    closeScreen(routes =>
+      getSavedVisitRoutes(routes, place.id, isNewlyBeen && !isRanked),
+    );
   }
 
   const { submit, isBusy } = useSubmit(() =>
     handleSubmit(saveFields, scrollToError)(),
   );
+  useRestartRequest(hasChanges || isBusy);
 
   function handleDeleted() {
     allowLeaving();
-    navigation.goBack();
+    closeScreen();
   }
 
   return (

@@ -4,14 +4,14 @@ import type { RootScreenProps } from '../../navigation/types';
 
 type EditorProps = RootScreenProps<'VisitEditor'>;
 
-/** The widget can find an editor that was opened days ago. Unless it `hasChanges`, it restarts with the current time and place. */
-export function useRestartRequest(hasChanges: boolean): void {
+/** The widget can find an editor that was opened days ago. Unless it `isInUse`, it restarts with the current time and place. */
+export function useRestartRequest(isInUse: boolean): void {
   const navigation = useNavigation<EditorProps['navigation']>();
   const isRequested =
     useRoute<EditorProps['route']>().params?.isRestartRequested;
 
   const handleRequest = useEffectEvent(() => {
-    if (hasChanges) {
+    if (isInUse) {
       navigation.setParams({ isRestartRequested: false });
     } else {
       navigation.replace('VisitEditor');

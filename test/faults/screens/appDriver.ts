@@ -21,6 +21,19 @@ export async function renderLinkedDiary() {
     diary,
     ids,
     user,
+    /** The root stack, from the bottom up. */
+    getRouteNames: () =>
+      navigation.getRootState()?.routes.map(route => route.name),
+    /** Makes writes wait, as a slow one does. Resolves to a function that lets them finish. */
+    async holdDatabaseLock() {
+      const release = await new Promise<() => void>(onLocked => {
+        void diary.database.runExclusive(() => new Promise<void>(onLocked));
+      });
+      return async () => {
+        release();
+        await advanceTime(0);
+      };
+    },
     seed: <Value>(change: (seeded: TestDiary) => Value | Promise<Value>) =>
       act(async () => await change(diary)),
     async navigate<Route extends keyof RootStackParamList>(
