@@ -1,4 +1,3 @@
-import { fail, succeed, type Result } from '../domain/result';
 import type { SqlConnection } from '../services/database';
 import { runTransaction } from './database';
 import { selectRows } from './sql';
@@ -115,10 +114,10 @@ const MIGRATIONS: readonly (readonly string[])[] = [
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
 
-/** Brings the database to `SCHEMA_VERSION` in one transaction. A newer database is left untouched. */
-export async function migrateDatabase(
+/** Resolves to 0 for a database that has no schema yet. */
+export async function selectSchemaVersion(
   connection: SqlConnection,
-): Promise<Result<{ wasCreated: boolean }, 'newerVersion'>> {
+): Promise<number> {
   const [row] = await selectRows<{ user_version: number }>(
     connection,
     'PRAGMA user_version',
@@ -126,10 +125,14 @@ export async function migrateDatabase(
   if (!row) {
     throw new Error('PRAGMA user_version returned no row.');
   }
-  const version = row.user_version;
-  if (version > SCHEMA_VERSION) {
-    return fail('newerVersion');
-  }
+  return row.user_version;
+}
+
+/** Brings the database from `version` to `SCHEMA_VERSION` in one transaction. */
+export async function migrateDatabase(
+  connection: SqlConnection,
+  version: number,
+): Promise<void> {
   if (version < SCHEMA_VERSION) {
     await runTransaction(connection, async () => {
       for (const statement of MIGRATIONS.slice(version).flat()) {
@@ -138,5 +141,4 @@ export async function migrateDatabase(
       await connection.execute(`PRAGMA user_version = ${SCHEMA_VERSION}`);
     });
   }
-  return succeed({ wasCreated: version === 0 });
 }

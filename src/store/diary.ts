@@ -32,6 +32,4 @@ export interface Diary {
   database: Database;
   placeSearch: PlaceSearch;
   store: StoreApi<DiaryState>;
-  /** Whether this launch created the database. */
-  wasCreated: boolean;
 }

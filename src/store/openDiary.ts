@@ -4,7 +4,12 @@ import type { Services } from '../services/services';
 import { createDatabase } from '../storage/database';
 import { createPlaceSearch } from '../storage/gazetteer/placeSearch';
 import { getMediaDirectory } from '../storage/mediaFiles';
-import { migrateDatabase } from '../storage/migrations';
+import {
+  migrateDatabase,
+  SCHEMA_VERSION,
+  selectSchemaVersion,
+} from '../storage/migrations';
+import { recordOrphanedMedia } from '../storage/orphanedMedia';
 import { removeTemporaryFiles } from '../storage/temporaryFiles';
 import type { Diary, DiaryState } from './diary';
 import { loadDiaryData } from './loadDiaryData';
@@ -18,10 +23,14 @@ async function migrateAndLoad(
   await fileSystem.makeDirectory(getMediaDirectory(fileSystem));
   const connection = await databases.openDiary();
   await connection.execute('PRAGMA foreign_keys = ON');
-  const migration = await migrateDatabase(connection);
-  if (!migration.ok) {
-    return migration;
+  const version = await selectSchemaVersion(connection);
+  if (version > SCHEMA_VERSION) {
+    return fail('newerVersion');
   }
+  if (version === 0) {
+    await recordOrphanedMedia(fileSystem);
+  }
+  await migrateDatabase(connection, version);
   const data = await loadDiaryData(connection, locale);
   return succeed({
     services,
@@ -32,7 +41,6 @@ async function migrateAndLoad(
       visitRevision: 0,
       isOnline: true,
     })),
-    wasCreated: migration.value.wasCreated,
   });
 }
 

@@ -1,6 +1,7 @@
 import type { FileSystem } from '../../services/files';
 import { deleteAllRows, purgeDeletedRows } from '../../storage/eraseDatabase';
 import { getMediaDirectory } from '../../storage/mediaFiles';
+import { getOrphanListPath } from '../../storage/orphanedMedia';
 import { removeTemporaryFiles } from '../../storage/temporaryFiles';
 import { commitChangeWithConnection } from '../commitChange';
 import type { Diary } from '../diary';
@@ -32,6 +33,7 @@ export async function deleteAllData(
     return [
       ...(await Promise.allSettled([
         emptyMediaDirectory(fileSystem),
+        fileSystem.remove(getOrphanListPath(fileSystem)),
         removeInbox(fileSystem),
         removeTemporaryFiles(fileSystem),
       ])),

@@ -3,6 +3,7 @@ import type { Media } from '../../domain/visit';
 import type { PickedMedia } from '../../services/media';
 import { discardFiles } from '../../storage/discardFiles';
 import { getMediaDirectory, removeMediaFiles } from '../../storage/mediaFiles';
+import { readOrphanedFileNames } from '../../storage/orphanedMedia';
 import {
   countReferencedFiles,
   selectReferencedFileNames,
@@ -84,17 +85,19 @@ export async function discardStagedMedia(
   );
 }
 
-/** Removes files left by an interrupted action. A new database is no evidence that a file is unused. */
+/** Removes files left by an interrupted action. The media of a lost database stays. */
 export async function removeUnreferencedMedia(diary: Diary): Promise<void> {
-  if (diary.wasCreated) {
-    return;
-  }
   const { fileSystem } = diary.services;
+  const orphanedNames = await readOrphanedFileNames(fileSystem);
   // Files are added under the database lock, so a listed file's transaction ends before the query runs.
   const entries = await fileSystem.listDirectory(getMediaDirectory(fileSystem));
+  const fileNames = entries
+    .map(entry => entry.name)
+    .filter(name => !orphanedNames.has(name));
   // Each reference has its own file, so equal counts mean that none is left over.
   if (
-    entries.length === (await diary.database.runExclusive(countReferencedFiles))
+    fileNames.length ===
+    (await diary.database.runExclusive(countReferencedFiles))
   ) {
     return;
   }
@@ -103,6 +106,6 @@ export async function removeUnreferencedMedia(diary: Diary): Promise<void> {
   );
   await removeMediaFiles(
     fileSystem,
-    entries.map(entry => entry.name).filter(name => !referencedNames.has(name)),
+    fileNames.filter(name => !referencedNames.has(name)),
   );
 }

@@ -101,9 +101,9 @@ export async function restoreBackup(
       );
       return {
         everything: true,
-        // If the file of a referenced name was missing, that name can now belong to a restored file.
-        removedFileNames: [...referencedNames].filter(name =>
-          takenNames.has(name),
+        // Orphaned media goes only if the backup has its own copy.
+        removedFileNames: [...takenNames].filter(
+          name => referencedNames.has(name) || newNames.has(name),
         ),
       };
     });
