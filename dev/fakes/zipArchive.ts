@@ -1,6 +1,7 @@
 import { unzipSync, zipSync } from 'fflate';
 import type { ZipArchive, ZipEntry } from '../../src/services/files';
 import { getFileName } from '../../src/services/paths';
+import { throwIfAborted } from '../../src/services/throwIfAborted';
 
 export interface ByteStorage {
   readBytes(path: string): Promise<Uint8Array>;
@@ -12,13 +13,14 @@ export interface ByteStorage {
 
 export function createFflateZipArchive(storage: ByteStorage): ZipArchive {
   return {
-    async create(sourcePaths, archivePath, onProgress) {
+    async create(sourcePaths, archivePath, onProgress, signal) {
       const pathsBySource = await Promise.all(
         sourcePaths.map(path => storage.listFiles(path)),
       );
       const filePaths = pathsBySource.flat();
       const bytesByName: Record<string, Uint8Array> = {};
       for (const [index, path] of filePaths.entries()) {
+        throwIfAborted(signal);
         bytesByName[getFileName(path)] = await storage.readBytes(path);
         onProgress((index + 1) / filePaths.length);
       }
@@ -37,13 +39,14 @@ export function createFflateZipArchive(storage: ByteStorage): ZipArchive {
       return entries;
     },
 
-    async extract(archivePath, targetDirectory, onProgress) {
+    async extract(archivePath, targetDirectory, onProgress, signal) {
       const files = Object.entries(
         unzipSync(await storage.readBytes(archivePath), {
           filter: ({ name }) => !name.endsWith('/'),
         }),
       );
       for (const [index, [name, bytes]] of files.entries()) {
+        throwIfAborted(signal);
         await storage.writeBytes(`${targetDirectory}/${name}`, bytes);
         onProgress((index + 1) / files.length);
       }

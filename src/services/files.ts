@@ -47,12 +47,14 @@ export interface ZipEntry {
 /** Receives a fraction from 0 to 1. */
 export type ProgressListener = (fraction: number) => void;
 
+/** After `signal` is aborted, `create` and `extract` stop as soon as they can, and settle only once they write no more. */
 export interface ZipArchive {
   /** Stores each source file, and each file of a flat source directory, at the archive's root. */
   create(
     sourcePaths: readonly string[],
     archivePath: string,
     onProgress: ProgressListener,
+    signal?: AbortSignal,
   ): Promise<void>;
   /** Rejects if the file is not a complete zip archive. */
   listEntries(archivePath: string): Promise<ZipEntry[]>;
@@ -60,6 +62,7 @@ export interface ZipArchive {
     archivePath: string,
     targetDirectory: string,
     onProgress: ProgressListener,
+    signal?: AbortSignal,
   ): Promise<void>;
 }
 

@@ -33,6 +33,7 @@ export async function extractBackup(
   document: PickedDocument,
   targetDirectory: string,
   onProgress: ProgressListener,
+  signal?: AbortSignal,
 ): Promise<Result<ExtractedBackup, BackupFileError>> {
   const { fileSystem, zipArchive } = services;
   const entries = await zipArchive.listEntries(document.path).catch(() => null);
@@ -54,7 +55,12 @@ export async function extractBackup(
   const mediaDirectory = `${targetDirectory}/${prefix}`.replace(/\/$/, '');
   let dumpText: string;
   try {
-    await zipArchive.extract(document.path, targetDirectory, onProgress);
+    await zipArchive.extract(
+      document.path,
+      targetDirectory,
+      onProgress,
+      signal,
+    );
     // iOS can ignore a write error.
     assertCompleteEntries(
       mediaDirectory,

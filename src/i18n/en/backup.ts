@@ -9,6 +9,7 @@ export const backup = {
   privacy:
     'These files aren’t encrypted, and they go only where you send them.',
   keepOpen: 'Keep Platemark open until this finishes.',
+  cancelling: 'Cancelling…',
   percent: '{{percent}}%',
   kilobytes: '{{size}} KB',
   megabytes: '{{size}} MB',
@@ -37,6 +38,7 @@ export const backup = {
     ready: 'Your backup is ready',
     readyMessage: 'Keep it somewhere off this phone.',
     done: 'Diary backed up',
+    cancelled: 'Backup cancelled',
     failed: 'Couldn’t make the backup. Your diary is unchanged.',
     notEnoughSpace: {
       title: 'Not enough free space',
@@ -67,6 +69,7 @@ export const backup = {
     checking: 'Checking the backup',
     restoring: 'Restoring your diary',
     done: 'Diary restored',
+    cancelled: 'Restore cancelled. Your diary is unchanged.',
     confirm: {
       title: 'Replace your diary?',
       message:

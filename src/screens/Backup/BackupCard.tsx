@@ -27,7 +27,7 @@ import { SPACING } from '../../theme/tokens';
 import { DeliveryDialog } from './DeliveryDialog';
 import { OmittedMediaBanner } from './OmittedMediaBanner';
 import { ProgressDialog } from './ProgressDialog';
-import { useProgress } from './useProgress';
+import { useCancellableTask } from './useCancellableTask';
 
 function BackupStatus() {
   const { t } = useTranslation();
@@ -70,16 +70,19 @@ export function BackupCard({ counts }: BackupCardProps) {
   const diary = useDiary();
   const isPro = useIsPro();
   const { showNotice } = useDialogs();
-  const { percent, reportProgress } = useProgress();
+  const { progress, runTask } = useCancellableTask(
+    t('backup.create.cancelled'),
+  );
   const [backup, setBackup] = useState<Backup | null>(null);
   const label = t('backup.create.action');
 
   const { submit: startBackup, isBusy } = useSubmit(async () => {
-    reportProgress(0);
-    const result = await createBackup(diary, reportProgress);
-    if (result.ok) {
+    const result = await runTask((onProgress, signal) =>
+      createBackup(diary, onProgress, signal),
+    );
+    if (result?.ok) {
       setBackup(result.value);
-    } else {
+    } else if (result) {
       void showNotice({
         title: t(`backup.create.${result.error}.title`),
         message: t(`backup.create.${result.error}.message`),
@@ -114,7 +117,10 @@ export function BackupCard({ counts }: BackupCardProps) {
         </View>
       )}
       {isBusy && (
-        <ProgressDialog title={t('backup.create.progress')} percent={percent} />
+        <ProgressDialog
+          title={t('backup.create.progress')}
+          progress={progress}
+        />
       )}
       {backup && (
         <DeliveryDialog

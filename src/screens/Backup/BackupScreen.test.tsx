@@ -28,8 +28,8 @@ async function renderBackupScreen(diary: TestDiary) {
 }
 
 /** Picks `bytes` on a phone whose diary has one place. */
-async function chooseBackupFile(bytes: Uint8Array) {
-  const diary = await openProDiary();
+async function chooseBackupFile(bytes: Uint8Array, emptyDiary?: TestDiary) {
+  const diary = emptyDiary ?? (await openProDiary());
   await seedRankedPlace(diary, 'Osteria');
   jest
     .spyOn(diary.services.documentPicker, 'pickDocument')
@@ -119,4 +119,84 @@ it('shows a message when the restore fails', async () => {
   expect(
     await screen.findByText('Couldn’t restore this backup'),
   ).toBeOnTheScreen();
+});
+
+describe('Cancel', () => {
+  /** Suspends the next call of `target[name]`. Returns a function that resumes it. */
+  function suspendNextCall<Name extends string>(
+    target: Record<Name, (...parameters: never[]) => Promise<unknown>>,
+    name: Name,
+  ) {
+    const original = target[name];
+    let resume: () => void;
+    const resumed = new Promise<void>(resolve => (resume = resolve));
+    target[name] = (...parameters) => {
+      target[name] = original;
+      return resumed.then(() => original(...parameters));
+    };
+    return () => {
+      resume();
+      return advanceTime(0);
+    };
+  }
+
+  it('stops a running backup', async () => {
+    const diary = await openFullDiary();
+    const { user } = await renderBackupScreen(diary);
+    const resume = suspendNextCall(diary.services.zipArchive, 'create');
+    await pressButton(user, 'Back up now');
+
+    await pressButton(user, 'Cancel');
+    await resume();
+
+    expect(screen.getByText('Backup cancelled')).toBeOnTheScreen();
+    expect(screen.queryByText('Your backup is ready')).toBeNull();
+  });
+
+  it('does not affect the next backup', async () => {
+    const diary = await openFullDiary();
+    const { user } = await renderBackupScreen(diary);
+    const resume = suspendNextCall(diary.services.zipArchive, 'create');
+    await pressButton(user, 'Back up now');
+    await pressButton(user, 'Cancel');
+    await resume();
+
+    await pressButton(user, 'Back up now');
+
+    expect(await screen.findByText('Your backup is ready')).toBeOnTheScreen();
+  });
+
+  it('stops the check of a backup file, without an error', async () => {
+    const diary = await openProDiary();
+    const resume = suspendNextCall(diary.services.zipArchive, 'extract');
+    const { user } = await chooseBackupFile(ARCHIVE, diary);
+
+    await pressButton(user, 'Cancel');
+    await resume();
+
+    expect(screen.getByText(/^Restore cancelled/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^(OK|Replace)/ })).toBeNull();
+  });
+
+  it('stops a running restore', async () => {
+    const { diary, user } = await chooseBackupFile(ARCHIVE);
+    const resume = suspendNextCall(diary.services.fileSystem, 'moveFile');
+    await pressButton(user, 'Replace diary');
+
+    await pressButton(user, 'Cancel');
+    await resume();
+
+    expect(screen.getByText(/^Restore cancelled/)).toBeOnTheScreen();
+    expect(getRankedNames(diary)).toEqual(['Osteria']);
+  });
+
+  it('is disabled once the restore can no longer be rolled back', async () => {
+    const { diary, user } = await chooseBackupFile(ARCHIVE);
+    await screen.findByText('Replace your diary?');
+    suspendNextCall(diary.services.fileSystem, 'remove');
+
+    await pressButton(user, 'Replace diary');
+
+    expect(screen.getByRole('button', { name: 'Cancel' })).toBeDisabled();
+  });
 });

@@ -1,24 +1,31 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
 import { Dialog } from '../../components/overlays/Dialog';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
 import { useTheme } from '../../theme/ThemeProvider';
 import { SPACING } from '../../theme/tokens';
+import type { TaskProgress } from './useCancellableTask';
 
 interface ProgressDialogProps {
   title: string;
-  percent: number;
+  progress: TaskProgress;
 }
 
-/** Open while it is mounted. The work cannot be cancelled, so Android's back button is ignored. */
-export function ProgressDialog({ title, percent }: ProgressDialogProps) {
+/** Open while it is mounted. Android's back button cancels too. */
+export function ProgressDialog({
+  title,
+  progress: { percent, isCancelling, cancel },
+}: ProgressDialogProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  // At 100%, a restore is being committed.
+  const canCancel = percent < 100 && !isCancelling;
   return (
     <Dialog
       isOpen
-      onClose={() => undefined}
+      onClose={canCancel ? cancel : () => undefined}
       title={title}
       message={t('backup.keepOpen')}
     >
@@ -31,6 +38,12 @@ export function ProgressDialog({ title, percent }: ProgressDialogProps) {
           </Text>
         </View>
       </View>
+      <Button
+        label={t(isCancelling ? 'backup.cancelling' : 'common.cancel')}
+        variant="neutral"
+        isDisabled={!canCancel}
+        onPress={cancel}
+      />
     </Dialog>
   );
 }

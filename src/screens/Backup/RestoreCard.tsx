@@ -75,7 +75,7 @@ export function RestoreCard() {
       {(step.name === 'checking' || step.name === 'restoring') && (
         <ProgressDialog
           title={t(`backup.restore.${step.name}`)}
-          percent={flow.percent}
+          progress={flow.progress}
         />
       )}
       {step.name === 'confirming' && (

@@ -13,7 +13,7 @@ import {
 } from '../../store/actions/restore';
 import { useDiary } from '../../store/DiaryContext';
 import { getDiaryCounts } from '../../store/queries/counts';
-import { useProgress } from './useProgress';
+import { useCancellableTask } from './useCancellableTask';
 
 export interface PendingRestore {
   fileName: string;
@@ -30,13 +30,10 @@ export function useRestoreFlow() {
   const diary = useDiary();
   const { showNotice } = useDialogs();
   const { showToast } = useToast();
-  const { percent, reportProgress } = useProgress();
+  const { progress, runTask } = useCancellableTask(
+    t('backup.restore.cancelled'),
+  );
   const [step, setStep] = useState<RestoreStep>({ name: 'idle' });
-
-  function startStep(name: 'checking' | 'restoring') {
-    reportProgress(0);
-    setStep({ name });
-  }
 
   function showError(error: RestoreError | 'openFailed' | 'restoreFailed') {
     setStep({ name: 'idle' });
@@ -53,8 +50,14 @@ export function useRestoreFlow() {
     if (!document) {
       return;
     }
-    startStep('checking');
-    const staged = await stageBackup(diary, document, reportProgress);
+    setStep({ name: 'checking' });
+    const staged = await runTask((onProgress, signal) =>
+      stageBackup(diary, document, onProgress, signal),
+    );
+    if (!staged) {
+      setStep({ name: 'idle' });
+      return;
+    }
     if (!staged.ok) {
       showError(staged.error);
       return;
@@ -68,10 +71,12 @@ export function useRestoreFlow() {
   }
 
   async function replaceDiary(backup: StagedBackup) {
-    startStep('restoring');
-    await restoreBackup(diary, backup, reportProgress);
+    setStep({ name: 'restoring' });
+    await runTask(async (onProgress, signal) => {
+      await restoreBackup(diary, backup, onProgress, signal);
+      showToast(t('backup.restore.done'), { tone: 'success' });
+    });
     setStep({ name: 'idle' });
-    showToast(t('backup.restore.done'), { tone: 'success' });
   }
 
   const { submit: chooseBackup, isBusy: isChoosing } = useSubmit(() =>
@@ -89,7 +94,7 @@ export function useRestoreFlow() {
 
   return {
     step,
-    percent,
+    progress,
     isChoosing,
     chooseBackup,
     confirmRestore,

@@ -6,6 +6,7 @@ import {
 } from '../../domain/backup/dumpMedia';
 import { fail, succeed, type Result } from '../../domain/result';
 import type { ProgressListener } from '../../services/files';
+import { throwIfAborted } from '../../services/throwIfAborted';
 import { selectDump } from '../../storage/dumpRows';
 import { hasFreeSpace } from '../../storage/freeSpace';
 import { getMediaDirectory } from '../../storage/mediaFiles';
@@ -28,10 +29,11 @@ export interface Backup {
   omittedMedia: OmittedMedia[];
 }
 
-/** Writes the archive to a temporary directory. Rejects without Pro. */
+/** Writes the archive to a temporary directory. Rejects without Pro, or if `signal` is aborted. */
 export async function createBackup(
   diary: Diary,
   onProgress: ProgressListener,
+  signal?: AbortSignal,
 ): Promise<Result<Backup, 'notEnoughSpace'>> {
   assertPro(diary, 'backup');
   const { clock, fileSystem, zipArchive } = diary.services;
@@ -45,6 +47,7 @@ export async function createBackup(
       await selectDump(connection, diary.store.getState().settings, createdAt),
       new Set(mediaFiles.map(file => file.name)),
     );
+    throwIfAborted(signal);
     const dumpText = JSON.stringify(dump);
     const requiredByteCount =
       sumByteCounts(mediaFiles) +
@@ -60,7 +63,9 @@ export async function createBackup(
         mediaFiles.length > 0 ? [dumpPath, mediaDirectory] : [dumpPath],
         archivePath,
         onProgress,
+        signal,
       );
+      throwIfAborted(signal);
       await fileSystem.remove(dumpPath);
     }
 

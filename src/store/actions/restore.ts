@@ -5,6 +5,7 @@ import {
 } from '../../domain/backup/dumpMedia';
 import { succeed, type Result } from '../../domain/result';
 import type { PickedDocument, ProgressListener } from '../../services/files';
+import { throwIfAborted } from '../../services/throwIfAborted';
 import {
   extractBackup,
   type BackupFileError,
@@ -34,11 +35,15 @@ export async function discardStagedBackup(
   await discardFiles(diary.services.fileSystem, [stagingDirectory]);
 }
 
-/** Extracts and validates `document` without changing the diary. Consumes the picked file. Rejects without Pro. */
+/**
+ * Extracts and validates `document` without changing the diary. Consumes the picked file.
+ * Rejects without Pro, or if `signal` is aborted.
+ */
 export async function stageBackup(
   diary: Diary,
   document: PickedDocument,
   onProgress: ProgressListener,
+  signal?: AbortSignal,
 ): Promise<Result<StagedBackup, RestoreError>> {
   const { services } = diary;
   try {
@@ -51,12 +56,15 @@ export async function stageBackup(
       document,
       stagingDirectory,
       onProgress,
+      signal,
     );
-    if (!extracted.ok) {
+    if (!extracted.ok || signal?.aborted) {
       await discardStagedBackup(diary, { stagingDirectory });
-      return extracted;
+      throwIfAborted(signal);
     }
-    return succeed({ ...extracted.value, stagingDirectory });
+    return extracted.ok
+      ? succeed({ ...extracted.value, stagingDirectory })
+      : extracted;
   } finally {
     await discardFiles(services.fileSystem, [document.path]);
   }
@@ -69,11 +77,13 @@ function createUniqueFileName(fileName: string): string {
 /**
  * Replaces the diary with `backup`, and consumes its files even on failure. Rejects without Pro.
  * The old diary's files are untouched until the commit: a restored file whose name is taken gets a new one.
+ * Until `onProgress` receives 1, aborting `signal` rolls the restore back and rejects.
  */
 export async function restoreBackup(
   diary: Diary,
   backup: StagedBackup,
   onProgress: ProgressListener,
+  signal?: AbortSignal,
 ): Promise<void> {
   const { fileSystem } = diary.services;
   const fileNames = listDumpFileNames(backup.dump);
@@ -87,6 +97,7 @@ export async function restoreBackup(
       const referencedNames = await selectReferencedFileNames(connection);
       const newNames = new Map<string, string>();
       for (const [index, name] of fileNames.entries()) {
+        throwIfAborted(signal);
         const newName = takenNames.has(name)
           ? createUniqueFileName(name)
           : name;
@@ -99,6 +110,8 @@ export async function restoreBackup(
         connection,
         renameDumpFiles(backup.dump, newNames),
       );
+      throwIfAborted(signal);
+      onProgress(1);
       return {
         everything: true,
         // Orphaned media goes only if the backup has its own copy.
@@ -107,7 +120,6 @@ export async function restoreBackup(
         ),
       };
     });
-    onProgress(1);
   } finally {
     await discardStagedBackup(diary, backup);
   }
