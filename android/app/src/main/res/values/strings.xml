@@ -12,6 +12,8 @@
 
     <string name="widget_description">See where you last ate, and log your next visit in one tap.</string>
     <string name="widget_visit_date">Last visit · %1$s</string>
+    <string name="widget_today">Today</string>
+    <string name="widget_yesterday">Yesterday</string>
     <string name="widget_empty_title">No visits yet</string>
     <string name="widget_empty_detail">Your latest meal out will show here.</string>
 
