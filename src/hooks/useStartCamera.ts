@@ -16,7 +16,12 @@ export function useStartCamera(
   const { store } = useDiary();
   // Read once: the Map saves its camera after a delay, which must not move a pin on display.
   const [lastCamera] = useState(() => store.getState().settings.mapCamera);
-  const devicePosition = useKnownPosition();
+  const knownPosition = useKnownPosition();
+  // A request that fails after one has succeeded must not move the pin back to `lastCamera`.
+  const [devicePosition, setDevicePosition] = useState(knownPosition);
+  if (knownPosition && knownPosition !== devicePosition) {
+    setDevicePosition(knownPosition);
+  }
   const { center, zoom } = getStartCamera(
     place,
     prefersDevice && devicePosition ? null : lastCamera,

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DEFAULT_COORDINATES } from '../../../dev/fakes/geolocation';
 import { advanceTime } from '../../../test/advanceTime';
 import { loadStoredPlaces } from '../../../test/placeFlows';
@@ -244,6 +244,26 @@ describe('on a trip', () => {
 
     await user.paste(await screen.findByRole('searchbox'), 'Trattoria');
     await pressButton(user, 'Add a new place');
+    await pressButton(user, 'Confirm pin');
+    await pressButton(user, 'Save place');
+
+    expect(await loadStoredPlaces(diary)).toMatchObject([
+      { name: 'Noodle Almanac' },
+      { name: 'Trattoria', location: FLORENCE },
+    ]);
+  });
+
+  it('leaves the pin of a new place at the device when a later position request fails', async () => {
+    const { geolocation, lifecycle } = diary.services;
+    await updateSettings(diary, { mapCamera: { center: NEARBY, zoom: 15 } });
+    geolocation.setCoordinates(FLORENCE);
+    const user = await openNewVisit();
+    await user.paste(await screen.findByRole('searchbox'), 'Trattoria');
+    await pressButton(user, 'Add a new place');
+    geolocation.setSignal('slow');
+
+    act(() => lifecycle.enterForeground());
+    await advanceTime(10_000);
     await pressButton(user, 'Confirm pin');
     await pressButton(user, 'Save place');
 
