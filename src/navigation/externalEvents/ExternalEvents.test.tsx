@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { createPickedPhoto } from '../../../test/fakeMedia';
 import { sharePlace, writeInboxFile } from '../../../test/inbox';
 import { launchApp, pressButton, renderApp } from '../../../test/renderApp';
 import { seedPlace, seedRankedPlace, WICKER_PARK } from '../../../test/seed';
@@ -8,6 +9,7 @@ import {
   type TestDiary,
 } from '../../../test/testDiary';
 import { LOG_VISIT_LINK } from '../../domain/logVisitLink';
+import { succeed } from '../../domain/result';
 
 const RANKING_QUESTION = 'Which did you prefer?';
 const LIST_LINK = 'platemark://list?d=truncated';
@@ -178,6 +180,27 @@ describe('the widget link in a running app', () => {
     await deliverLink(LOG_VISIT_LINK);
 
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('Terrace');
+  });
+
+  it('keeps the photos that are being picked in the visit editor', async () => {
+    const user = await renderApp(diary);
+    const { fileSystem, mediaPicker } = diary.services;
+    const result = succeed([await createPickedPhoto(fileSystem)]);
+    let closePicker = () => {};
+    jest.spyOn(mediaPicker, 'pickMedia').mockReturnValue(
+      new Promise(resolve => {
+        closePicker = () => resolve(result);
+      }),
+    );
+    await deliverLink(LOG_VISIT_LINK);
+    await pressButton(user, /^Add photos/);
+
+    await deliverLink(LOG_VISIT_LINK);
+    await runAndSettle(closePicker);
+
+    expect(
+      screen.getByRole('button', { name: /^Remove photo/ }),
+    ).toBeOnTheScreen();
   });
 
   it('closes a sheet that would cover the visit editor', async () => {

@@ -74,7 +74,7 @@ export function VisitForm({ visit }: VisitFormProps) {
   const { submit, isBusy } = useSubmit(() =>
     handleSubmit(saveFields, scrollToError)(),
   );
-  useRestartRequest(hasChanges || isBusy);
+  useRestartRequest(hasChanges || isBusy || media.isAdding);
 
   function handleDeleted() {
     allowLeaving();
