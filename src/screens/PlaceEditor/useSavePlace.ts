@@ -7,33 +7,13 @@ import { usePlaceWriter } from '../../hooks/usePlaceWriter';
 import { useReturnFromPlaceEdit } from '../../hooks/useReturnFromPlaceEdit';
 import { useDiary } from '../../store/DiaryContext';
 import { getPlaceRank } from '../../store/selectors';
+import { popToMap, popToVisitEditor } from './newPlaceRoutes';
 
 export interface EditorTarget {
   initialDraft: PlaceDraft;
   /** Null for a new place. */
   placeId: string | null;
   isForVisit: boolean;
-}
-
-function popToVisitEditor(routes: StackRoute[], placeId: string): StackRoute[] {
-  const index = routes.map(route => route.name).lastIndexOf('VisitEditor');
-  const editor = routes[index];
-  return editor?.name === 'VisitEditor'
-    ? [
-        ...routes.slice(0, index),
-        { ...editor, params: { ...editor.params, placeId } },
-      ]
-    : routes;
-}
-
-function popToMap([tabs]: StackRoute[], focusedPlaceId: string): StackRoute[] {
-  return [
-    {
-      ...tabs,
-      name: 'Tabs',
-      params: { screen: 'Map', params: { focusedPlaceId } },
-    },
-  ];
 }
 
 /** Returns a function that saves a draft and leaves the editor, unless the user backs out of a prompt. */

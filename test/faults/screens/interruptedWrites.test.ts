@@ -170,3 +170,15 @@ it('Discard closes the editor, not a list link that opened behind the prompt', a
 
   expect(app.getRouteNames()).toEqual(['Tabs', 'ImportList']);
 });
+
+it('a new place closes its own editor, not one that a list link has covered', async () => {
+  await app.navigate('VisitEditor', { placeId: app.ids.fig });
+  await app.paste('Note', 'Terrace');
+  await app.navigate('ListDetail', { listId: app.ids.list });
+  await app.navigate('AddPlace');
+  await app.navigate('PlaceEditor', { draft: OAK });
+
+  await app.press('Save place');
+
+  expect(app.getRouteNames()).toEqual(['Tabs', 'VisitEditor', 'ListDetail']);
+});
