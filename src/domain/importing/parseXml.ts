@@ -1,5 +1,5 @@
 import { gpx, kml } from '@tmcw/togeojson';
-import type { Document, Element, Node } from '@xmldom/xmldom';
+import type { Document } from '@xmldom/xmldom';
 import { z } from 'zod';
 import { isPresent } from '../collections';
 import { toCoordinates } from '../geo';
@@ -8,13 +8,8 @@ import { fail, succeed, type Result } from '../result';
 import { parseAngles } from '../sharing/coordinateText';
 import { createParsedFile, type PlaceRow } from './placeRows';
 import type { ImportError, ParsedFile } from './types';
-import {
-  convertHtmlToText,
-  findChild,
-  findElements,
-  getChildText,
-  parseXmlDocument,
-} from './xml';
+import { convertHtmlToText, findChild, parseXmlDocument } from './xml';
+import type { XmlElement } from './xmlElement';
 
 const textSchema = z.string().optional().catch(undefined);
 
@@ -39,32 +34,41 @@ const waypointSchema = z.object({
   osmand_amenity_subtype: textSchema,
 });
 
+/** togeojson's types require a whole DOM, of which it reads only what `XmlElement` has. */
+function toDomDocument(xmlDocument: XmlElement): Document {
+  return xmlDocument as unknown as Document;
+}
+
 /** Organic Maps writes types such as `amenity-cafe` and `cuisine-pizza`, which togeojson leaves out. */
-function readFeatureTypes(placemark: Element | undefined): string[] {
+function readFeatureTypes(placemark: XmlElement | undefined): string[] {
   const featureTypes = findChild(
     findChild(placemark, 'ExtendedData'),
     'featureTypes',
   );
-  return Array.from(featureTypes?.childNodes ?? [])
-    .map(value => value.textContent?.trim().split('-')[1])
+  return (featureTypes?.children ?? [])
+    .map(value => value.textContent.trim().split('-')[1])
     .filter(isPresent);
 }
 
 /** Cached, because a container without a name is searched to its last placemark. */
-const readContainerNames = memoizeByIdentity((container: Node) =>
-  [getChildText(container, 'name')].filter(isPresent),
-);
+const readContainerNames = memoizeByIdentity((container: XmlElement) => {
+  const name = findChild(container, 'name')?.textContent.trim();
+  return name ? [name] : [];
+});
 
 /** The list of a placemark is the folder that contains it, or else its document. */
-function readListNames(placemark: Element | undefined): string[] {
+function readListNames(placemark: XmlElement | undefined): string[] {
   const container = placemark?.parentNode;
   return container ? [...readContainerNames(container)] : [];
 }
 
-function readKmlRows(xmlDocument: Document): PlaceRow[] {
-  const placemarks = findElements(xmlDocument, 'Placemark');
+function readKmlRows(xmlDocument: XmlElement): PlaceRow[] {
+  const placemarks = xmlDocument.getElementsByTagName('Placemark');
   // togeojson returns one feature for each placemark, in order, before overlays and network links.
-  const features = kml(xmlDocument).features.slice(0, placemarks.length);
+  const features = kml(toDomDocument(xmlDocument)).features.slice(
+    0,
+    placemarks.length,
+  );
   return features.map(({ geometry, properties }, index) => {
     const values = placemarkSchema.parse(properties);
     const shapes =
@@ -87,20 +91,18 @@ function readKmlRows(xmlDocument: Document): PlaceRow[] {
   });
 }
 
-function readGpxRows(xmlDocument: Document): PlaceRow[] {
-  const locations = findElements(xmlDocument, 'wpt').map(waypoint => {
+function readGpxRows(xmlDocument: XmlElement): PlaceRow[] {
+  const locations = xmlDocument.getElementsByTagName('wpt').map(waypoint => {
     const location = parseAngles(
       waypoint.getAttribute('lat')?.trim() ?? '',
       waypoint.getAttribute('lon')?.trim() ?? '',
     );
-    if (!location) {
-      // togeojson drops a waypoint without numeric coordinates, and its name with it.
-      waypoint.setAttribute('lat', '0');
-      waypoint.setAttribute('lon', '0');
-    }
+    // togeojson drops a waypoint without numeric coordinates, and its name with it.
+    waypoint.setAttribute('lat', '0');
+    waypoint.setAttribute('lon', '0');
     return location;
   });
-  const waypoints = gpx(xmlDocument).features.filter(
+  const waypoints = gpx(toDomDocument(xmlDocument)).features.filter(
     ({ geometry }) => geometry.type === 'Point',
   );
   return waypoints.map(({ properties }, index) => {
@@ -131,7 +133,7 @@ export function parseXml(
   if (format !== 'kml' && format !== 'gpx') {
     return fail('unsupportedFormat');
   }
-  // Counting tags refuses a large file before the slow construction of its DOM.
+  // Counting tags refuses a large file before it is parsed.
   if ((xml.match(/<(?:Placemark|wpt)[\s/>]/g)?.length ?? 0) > maxRowCount) {
     return fail('tooManyRows');
   }
