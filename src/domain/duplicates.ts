@@ -1,5 +1,5 @@
 import { appendToGroup } from './collections';
-import { isWithinRadius } from './geo';
+import { isWithinRadius, type Coordinates } from './geo';
 import type { PlaceDraft } from './place';
 import { toMatchKey } from './text';
 
@@ -29,6 +29,10 @@ export function isDuplicate(
   );
 }
 
+function getBandIndex({ lat }: Coordinates): number {
+  return Math.floor(lat * LATITUDE_BANDS_PER_DEGREE);
+}
+
 interface DuplicateIndex<Indexed> {
   add(place: Indexed): void;
   findDuplicate(candidate: PlaceIdentity): Indexed | null;
@@ -38,34 +42,42 @@ interface DuplicateIndex<Indexed> {
 export function createDuplicateIndex<Indexed extends PlaceIdentity>(
   places: Iterable<Indexed>,
 ): DuplicateIndex<Indexed> {
-  const buckets = new Map<string, Indexed[]>();
-
-  function getBucketKeys(place: PlaceIdentity, bandOffsets: number[]) {
-    const keys = place.sourceRef === null ? [] : [`source ${place.sourceRef}`];
-    if (place.location) {
-      const band = Math.floor(place.location.lat * LATITUDE_BANDS_PER_DEGREE);
-      const nameKey = toMatchKey(place.name);
-      keys.push(...bandOffsets.map(offset => `${band + offset} ${nameKey}`));
-    }
-    return keys;
-  }
+  const placesBySourceRef = new Map<string, Indexed[]>();
+  /** For each latitude band, its places by the match key of their name. */
+  const bands = new Map<number, Map<string, Indexed[]>>();
 
   function add(place: Indexed) {
-    for (const key of getBucketKeys(place, [0])) {
-      appendToGroup(buckets, key, place);
+    if (place.sourceRef !== null) {
+      appendToGroup(placesBySourceRef, place.sourceRef, place);
+    }
+    if (place.location) {
+      const bandIndex = getBandIndex(place.location);
+      const band = bands.get(bandIndex) ?? new Map<string, Indexed[]>();
+      bands.set(bandIndex, band);
+      appendToGroup(band, toMatchKey(place.name), place);
     }
   }
 
   function findDuplicate(candidate: PlaceIdentity) {
-    for (const key of getBucketKeys(candidate, [0, -1, 1])) {
-      const match = buckets
-        .get(key)
-        ?.find(place => isDuplicate(place, candidate));
-      if (match) {
-        return match;
-      }
+    const { name, location, sourceRef } = candidate;
+    const isMatch = (place: Indexed) => isDuplicate(place, candidate);
+    const sourceMatch =
+      sourceRef === null
+        ? undefined
+        : placesBySourceRef.get(sourceRef)?.find(isMatch);
+    if (sourceMatch || !location) {
+      return sourceMatch ?? null;
     }
-    return null;
+    const bandIndex = getBandIndex(location);
+    const nameKey = toMatchKey(name);
+    const findInBand = (index: number) =>
+      bands.get(index)?.get(nameKey)?.find(isMatch);
+    return (
+      findInBand(bandIndex) ??
+      findInBand(bandIndex - 1) ??
+      findInBand(bandIndex + 1) ??
+      null
+    );
   }
 
   for (const place of places) {

@@ -59,6 +59,8 @@ export function toSearchTerms(query: string): string[] {
   return toSearchKey(query).split(' ').filter(Boolean);
 }
 
+const NUL_OR_SURROGATE = /[\0\ud800-\udfff]/;
+
 /** Captures a valid pair. Babel rewrites the shorter `u` pattern into one that also matches the preceding character. */
 const SURROGATES = /([\ud800-\udbff][\udc00-\udfff])|[\ud800-\udfff]/g;
 
@@ -67,7 +69,9 @@ const SURROGATES = /([\ud800-\udbff][\udc00-\udfff])|[\ud800-\udfff]/g;
  * the iOS bridge truncates a string, and lone surrogates, which UTF-8 cannot encode.
  */
 export function cleanText(text: string): string {
-  return text.replaceAll('\0', '').replace(SURROGATES, '$1').trim();
+  return NUL_OR_SURROGATE.test(text)
+    ? text.replaceAll('\0', '').replace(SURROGATES, '$1').trim()
+    : text.trim();
 }
 
 /** Counts Unicode code points, the unit of every length limit. */
@@ -77,8 +81,12 @@ export function countCharacters(text: string): number {
 
 /** Keeps the first of each group of values that share a match key. */
 export function removeDuplicateNames(names: readonly string[]): string[] {
+  const distinctNames = [...new Set(names)];
+  if (distinctNames.length < 2) {
+    return distinctNames;
+  }
   const namesByKey = new Map<string, string>();
-  for (const name of names) {
+  for (const name of distinctNames) {
     const key = toMatchKey(name);
     if (!namesByKey.has(key)) {
       namesByKey.set(key, name);

@@ -1,119 +1,30 @@
-import { z } from 'zod';
 import { isPresent } from '../collections';
 import { toCoordinates, type Coordinates } from '../geo';
 import { fail, succeed, type Result } from '../result';
 import { parseAngles } from '../sharing/coordinateText';
 import { createParsedFile, type PlaceRow } from './placeRows';
 import type { ImportError, ParsedFile, TextFormat } from './types';
-import { toCuisine, toTermKey } from './vocabulary';
+import { toCuisine } from './vocabulary';
 
-/** A value of another type counts as absent, so that one odd property does not lose the place. */
-function allowAbsent<Schema extends z.ZodType>(schema: Schema) {
-  return schema.optional().catch(undefined);
+type JsonObject = Partial<Record<string, unknown>>;
+
+interface Feature {
+  geometry: JsonObject;
+  properties: JsonObject;
 }
 
-const textSchema = allowAbsent(z.string());
-const angleFields = { Latitude: textSchema, Longitude: textSchema };
+// A value of another type counts as absent, so that one odd property does not lose the place.
 
-const geometrySchema = z.object({
-  type: z.string(),
-  coordinates: z.unknown().optional(),
-});
-
-const collectionSchema = z.object({ features: z.array(z.unknown()) });
-const featureSchema = z
-  .object({
-    geometry: allowAbsent(geometrySchema),
-    properties: z.unknown().optional(),
-  })
-  .catch({});
-
-/** Takeout's current keys are lowercase; the capitalized ones are from its older schema. */
-const takeoutSchema = z
-  .object({
-    date: textSchema,
-    google_maps_url: textSchema,
-    location: allowAbsent(z.object({ name: textSchema, address: textSchema })),
-    five_star_rating_published: z.unknown().optional(),
-    review_text_published: textSchema,
-    Title: textSchema,
-    Published: textSchema,
-    'Google Maps URL': textSchema,
-    Location: allowAbsent(
-      z.object({
-        'Business Name': textSchema,
-        Address: textSchema,
-        'Geo Coordinates': allowAbsent(z.object(angleFields)),
-        ...angleFields,
-      }),
-    ),
-    'Star Rating': z.unknown().optional(),
-    'Review Comment': textSchema,
-  })
-  .catch({});
-
-/** Mapstr's keys, and those that other GeoJSON files commonly use. */
-const namedSchema = z
-  .object({
-    name: textSchema,
-    Name: textSchema,
-    title: textSchema,
-    address: textSchema,
-    icon: textSchema,
-    amenity: textSchema,
-    cuisine: textSchema,
-    userComment: textSchema,
-    description: textSchema,
-    tags: allowAbsent(
-      z.array(
-        z.union([
-          z.object({ name: textSchema }).transform(tag => tag.name),
-          textSchema,
-        ]),
-      ),
-    ),
-  })
-  .catch({});
-
-type Feature = z.infer<typeof featureSchema>;
-
-function readTakeoutRow(properties: unknown, rowNumber: number): PlaceRow {
-  const values = takeoutSchema.parse(properties);
-  const { location: place, Location: oldPlace } = values;
-  const oldAngles = oldPlace?.['Geo Coordinates'] ?? oldPlace;
-  const address = place?.address ?? oldPlace?.Address;
-  const review = values.review_text_published ?? values['Review Comment'];
-  const isReviewed = [
-    review,
-    values.five_star_rating_published,
-    values['Star Rating'],
-  ].some(isPresent);
-  return {
-    rowNumber,
-    name: place?.name ?? oldPlace?.['Business Name'] ?? values.Title ?? address,
-    address,
-    location: parseAngles(
-      oldAngles?.Latitude ?? '',
-      oldAngles?.Longitude ?? '',
-    ),
-    url: values.google_maps_url ?? values['Google Maps URL'],
-    notes: [review],
-    status: isReviewed ? 'been' : null,
-    savedDate: values.date ?? values.Published,
-  };
+function toObject(value: unknown): JsonObject {
+  return typeof value === 'object' && value !== null ? value : {};
 }
 
-function readNamedRow(properties: unknown, rowNumber: number): PlaceRow {
-  const values = namedSchema.parse(properties);
-  return {
-    rowNumber,
-    name: values.name ?? values.Name ?? values.title,
-    address: values.address,
-    notes: [values.userComment, values.description],
-    placeTypes: [values.icon, values.amenity].filter(isPresent),
-    cuisines: values.cuisine?.split(';').map(toCuisine).filter(isPresent),
-    tags: values.tags?.filter(isPresent),
-  };
+function toArray(value: unknown): unknown[] {
+  return Array.isArray(value) ? value : [];
+}
+
+function toText(value: unknown): string | undefined {
+  return typeof value === 'string' ? value : undefined;
 }
 
 /** Some exporters write numbers as strings. */
@@ -124,21 +35,82 @@ function toDegrees(value: unknown): number {
   return typeof value === 'number' ? value : NaN;
 }
 
-function readLocation({ geometry }: Feature): Coordinates | null {
-  const position: unknown[] = Array.isArray(geometry?.coordinates)
-    ? geometry.coordinates
-    : [];
+function toFeature(value: unknown): Feature {
+  const { geometry, properties } = toObject(value);
+  return { geometry: toObject(geometry), properties: toObject(properties) };
+}
+
+/** Takeout's current keys are lowercase; the capitalized ones are from its older schema. */
+function readTakeoutRow(properties: JsonObject, rowNumber: number): PlaceRow {
+  const place = toObject(properties.location);
+  const oldPlace = toObject(properties.Location);
+  const oldAngles = toObject(oldPlace['Geo Coordinates'] ?? oldPlace);
+  const address = toText(place.address) ?? toText(oldPlace.Address);
+  const review =
+    toText(properties.review_text_published) ??
+    toText(properties['Review Comment']);
+  const isReviewed = [
+    review,
+    properties.five_star_rating_published,
+    properties['Star Rating'],
+  ].some(isPresent);
+  return {
+    rowNumber,
+    name:
+      toText(place.name) ??
+      toText(oldPlace['Business Name']) ??
+      toText(properties.Title) ??
+      address,
+    address,
+    location: parseAngles(
+      toText(oldAngles.Latitude) ?? '',
+      toText(oldAngles.Longitude) ?? '',
+    ),
+    url:
+      toText(properties.google_maps_url) ??
+      toText(properties['Google Maps URL']),
+    notes: [review],
+    status: isReviewed ? 'been' : null,
+    savedDate: toText(properties.date) ?? toText(properties.Published),
+  };
+}
+
+/** Reads Mapstr's keys, and those that other GeoJSON files commonly use. */
+function readNamedRow(properties: JsonObject, rowNumber: number): PlaceRow {
+  return {
+    rowNumber,
+    name:
+      toText(properties.name) ??
+      toText(properties.Name) ??
+      toText(properties.title),
+    address: toText(properties.address),
+    notes: [toText(properties.userComment), toText(properties.description)],
+    placeTypes: [toText(properties.icon), toText(properties.amenity)].filter(
+      isPresent,
+    ),
+    cuisines: toText(properties.cuisine)
+      ?.split(';')
+      .map(toCuisine)
+      .filter(isPresent),
+    tags: toArray(properties.tags)
+      .map(tag => toText(tag) ?? toText(toObject(tag).name))
+      .filter(isPresent),
+  };
+}
+
+function readLocation(geometry: JsonObject): Coordinates | null {
+  const position = toArray(geometry.coordinates);
   return toCoordinates(toDegrees(position[1]), toDegrees(position[0]));
+}
+
+function isOtherShape(geometry: JsonObject): boolean {
+  const type = toText(geometry.type);
+  return type !== undefined && type.trim().toLowerCase() !== 'point';
 }
 
 function detectFormat(features: Feature[]): TextFormat {
   const hasProperty = (...keys: string[]) =>
-    features.some(
-      ({ properties }) =>
-        typeof properties === 'object' &&
-        properties !== null &&
-        keys.some(key => key in properties),
-    );
+    keys.some(key => features.some(({ properties }) => key in properties));
   if (hasProperty('google_maps_url', 'Google Maps URL')) {
     return 'takeout-geojson';
   }
@@ -152,28 +124,25 @@ export function parseGeoJson(
   json: string,
   maxRowCount: number,
 ): Result<ParsedFile, ImportError> {
-  let content: unknown;
+  let collection: JsonObject;
   try {
-    content = JSON.parse(json);
+    collection = toObject(JSON.parse(json));
   } catch {
     return fail('damagedFile');
   }
-  const collection = collectionSchema.safeParse(content).data;
-  if (!collection) {
+  if (!Array.isArray(collection.features)) {
     return fail('unsupportedFormat');
   }
   if (collection.features.length > maxRowCount) {
     return fail('tooManyRows');
   }
-  const features = collection.features.map(feature =>
-    featureSchema.parse(feature),
-  );
+  const features = collection.features.map(toFeature);
   const format = detectFormat(features);
   const readRow = format === 'takeout-geojson' ? readTakeoutRow : readNamedRow;
-  const rows = features.map((feature, index) => {
-    const row = readRow(feature.properties, index + 1);
-    row.location = readLocation(feature) ?? row.location;
-    if (feature.geometry && toTermKey(feature.geometry.type) !== 'point') {
+  const rows = features.map(({ geometry, properties }, index) => {
+    const row = readRow(properties, index + 1);
+    row.location = readLocation(geometry) ?? row.location;
+    if (isOtherShape(geometry)) {
       row.skipReason = 'notAPoint';
     }
     return row;

@@ -63,10 +63,7 @@ export function joinNotes(notes: (string | null | undefined)[]): string | null {
 }
 
 function toDistinctNames(names: (string | null)[]): string[] {
-  const presentNames = names.filter(isPresent);
-  return presentNames.length > 1
-    ? removeDuplicateNames(presentNames)
-    : presentNames;
+  return removeDuplicateNames(names.filter(isPresent));
 }
 
 const toListName = memoizeByText(name =>
