@@ -1,10 +1,6 @@
 import Papa from 'papaparse';
 import { appendToGroup } from './collections';
-import {
-  addFormulaGuard,
-  CSV_VALUE_SEPARATOR,
-  PLACES_CSV_HEADER,
-} from './csvCells';
+import { addFormulaGuard, joinCellValues, PLACES_CSV_HEADER } from './csvCells';
 import type { Person } from './person';
 import type { Place } from './place';
 import type { PlaceList } from './placeList';
@@ -67,7 +63,7 @@ function formatCsv<Column extends string>(
 }
 
 function joinNames(items: readonly ({ name: string } | undefined)[]): string {
-  return items.flatMap(item => item?.name ?? []).join(CSV_VALUE_SEPARATOR);
+  return joinCellValues(items.flatMap(item => item?.name ?? []));
 }
 
 function toDegreesCell(degrees: number): number {
@@ -97,7 +93,7 @@ export function formatPlacesCsv({
         Rank: rank,
         Score: rank && getScore(rank, ranking.length)?.toFixed(1),
         Category: CATEGORY_CELLS[place.category],
-        Cuisines: place.cuisines.join(CSV_VALUE_SEPARATOR),
+        Cuisines: joinCellValues(place.cuisines),
         Price: place.price,
         Area: place.areaName,
         Latitude: place.location && toDegreesCell(place.location.lat),

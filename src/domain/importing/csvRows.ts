@@ -1,5 +1,5 @@
 import { isPresent } from '../collections';
-import { CSV_VALUE_SEPARATOR, removeFormulaGuard } from '../csvCells';
+import { removeFormulaGuard, splitCellValues } from '../csvCells';
 import { MAX_CUISINE_LENGTH } from '../place';
 import { parseAngles, parseCoordinateText } from '../sharing/coordinateText';
 import { toSingleLine } from '../shortenText';
@@ -102,14 +102,17 @@ function readPlatemarkRow(
   { rowNumber, cells }: CsvRecord,
   header: Header,
 ): PlaceRow {
-  const record = { rowNumber, cells: cells.map(removeFormulaGuard) };
+  const record = {
+    rowNumber,
+    cells: cells.map(cell => removeFormulaGuard(cell.trimStart())),
+  };
   const readCell = (column: Column) => getCell(record, header, column);
   const platemarkId = readCell('platemarkId');
   return Object.assign(readCommonColumns(record, header, 'platemark-csv'), {
-    cuisines: splitValues(readCell('cuisines'), CSV_VALUE_SEPARATOR)
+    cuisines: splitCellValues(readCell('cuisines') ?? '')
       .map(cuisine => toSingleLine(cuisine, MAX_CUISINE_LENGTH))
       .filter(isPresent),
-    listNames: splitValues(readCell('lists'), CSV_VALUE_SEPARATOR),
+    listNames: splitCellValues(readCell('lists') ?? ''),
     sourceRef:
       readCell('sourceRef') ?? (platemarkId && `platemark:${platemarkId}`),
     platemarkId,

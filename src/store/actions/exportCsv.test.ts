@@ -8,6 +8,7 @@ import { PLACES_CSV_HEADER } from '../../domain/csvCells';
 import { parseImportFile } from '../../domain/parseImportFile';
 import { getAllPlaces } from '../selectors';
 import { exportCsv, type CsvSubject } from './exportCsv';
+import { createList } from './lists';
 
 let diary: TestDiary;
 
@@ -87,6 +88,20 @@ describe('places', () => {
     );
     expect(parsed.places).toHaveLength(4);
     expect(parsed.places).toEqual(expect.arrayContaining(expected));
+  });
+
+  it('is read back with a cuisine and a list name that contain the separator', async () => {
+    const cuisines = ['Wine; cheese', 'Thai'];
+    const placeId = await seedPlace(diary, 'Oak', { cuisines });
+    await createList(diary, 'Lunch; quick', [placeId]);
+    const { name, path } = await exportCsv(diary, 'places');
+
+    const parsed = requireValue(parseImportFile(name, fs.readFileSync(path)));
+
+    expect(parsed.places.find(place => place.name === 'Oak')).toMatchObject({
+      cuisines,
+      listNames: ['Lunch; quick'],
+    });
   });
 });
 
