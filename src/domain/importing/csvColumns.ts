@@ -19,8 +19,8 @@ const HEADER_SYNONYMS = {
   city: 'city, town, ville, stadt, ort, ciudad, città, cidade, город',
   url: 'url, link, source url, google maps, google maps url, google maps link, maps link, map link, maps url, lien, enlace, ссылка',
   website: 'website, site web, webseite',
-  note: `note, notes, note text, comment, comments, usercomment, description, review, remarks, memo, dish, dishes, dish name,
-    commentaire, commentaires, remarque, notiz, notizen, kommentar, nota, notas, comentario, comentarios, commento,
+  note: `note, notes, note text, comment, comments, usercomment, user comment, description, review, remarks, memo,
+    dish, dishes, dish name, commentaire, commentaires, remarque, notiz, notizen, kommentar, nota, notas, comentario, comentarios, commento,
     заметка, комментарий, メモ`,
   category:
     'category, type, kind, amenity, icon, catégorie, kategorie, typ, categoría, tipo, категория',

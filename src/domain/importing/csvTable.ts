@@ -24,6 +24,13 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_ROW_COUNT = 30;
 const HEADER_SEARCH_LENGTH = 20_000;
 
+/** A table that is copied from Markdown can have a code fence, and dashes below its header. */
+const BLANK_OR_MARKDOWN = /^\s*(?:(?:```+\w*|:?-+:?)\s*)?$/;
+
+function hasContent(cell: string): boolean {
+  return !BLANK_OR_MARKDOWN.test(cell);
+}
+
 /** Finds the delimiter and the row that give the most recognized columns, which skips title and `sep=` rows. */
 function findLayout(text: string): Layout | null {
   let best: Layout | null = null;
@@ -62,10 +69,7 @@ export function parseCsvTable(
     newline: '\n',
     step: ({ data: cells, errors }, parser) => {
       rowNumber += 1;
-      if (
-        rowNumber > headerRowNumber &&
-        cells.some(cell => cell.trim() !== '')
-      ) {
+      if (rowNumber > headerRowNumber && cells.some(hasContent)) {
         records.push({ rowNumber, cells });
       }
       // After a stray quote, a cell with a line break holds the rows that follow it.

@@ -19,6 +19,12 @@ describe("a spreadsheet's CSV", () => {
     ['CRLF', CLEAN_CSV.replaceAll('\n', '\r\n')],
     ['a title row', `Restaurant\n\n${CLEAN_CSV}`],
     ['a sep= row', `sep=,\n${CLEAN_CSV}`],
+    ['a Markdown fence', `\`\`\`csv\n${CLEAN_CSV}\`\`\`\n`],
+    [
+      'a Markdown table',
+      '| Name | Lat | Lng | Note |\n| --- | ---: | :-: | --- |\n| Fig | 48.5 | -2.25 | Good, cheap |\n| Oak | | | |',
+    ],
+    ['a User Comment column', CLEAN_CSV.replace('Note', 'User Comment')],
     ['empty rows', CLEAN_CSV.replaceAll('\n', '\n,,,\n\n')],
     [
       'headers in another case and order',
@@ -48,6 +54,12 @@ describe("a spreadsheet's CSV", () => {
       );
     },
   );
+
+  it('removes the formula guard of our own export after a space', () => {
+    expect(
+      parseValidFile("Name, Note, Platemark ID\nFig, '=best, 1").places,
+    ).toMatchObject([{ note: '=best' }]);
+  });
 
   it('shortens a long name without splitting a character', () => {
     expect(parseValidFile(`Name\n${'a'.repeat(79)}🇫🇷`).places[0]?.name).toBe(

@@ -4,7 +4,7 @@ import { fail, succeed, type Result } from '../result';
 import { parseAngles } from '../sharing/coordinateText';
 import { createParsedFile, type PlaceRow } from './placeRows';
 import type { ImportError, ParsedFile, TextFormat } from './types';
-import { toCuisine } from './vocabulary';
+import { createTermLookup, toCuisine } from './vocabulary';
 
 type JsonObject = Partial<Record<string, unknown>>;
 
@@ -103,9 +103,11 @@ function readLocation(geometry: JsonObject): Coordinates | null {
   return toCoordinates(toDegrees(position[1]), toDegrees(position[0]));
 }
 
+const findPointType = createTermLookup({ Point: 'point' });
+
 function isOtherShape(geometry: JsonObject): boolean {
   const type = toText(geometry.type);
-  return type !== undefined && type.trim().toLowerCase() !== 'point';
+  return type !== undefined && findPointType(type) === null;
 }
 
 function detectFormat(features: Feature[]): TextFormat {
