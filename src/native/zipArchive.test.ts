@@ -88,3 +88,30 @@ it('extracts the stored files', async () => {
 
   expect(fs.readFileSync(`${targetDirectory}/a.jpg`, 'utf8')).toBe('photo');
 });
+
+it.each([
+  [
+    'zipFiles',
+    (signal: AbortSignal) =>
+      zipArchive.create([dumpPath], archivePath, jest.fn(), signal),
+  ],
+  [
+    'unzip',
+    (signal: AbortSignal) =>
+      zipArchive.extract(archivePath, targetDirectory, jest.fn(), signal),
+  ],
+] as const)(
+  'cancels %s when the signal is aborted',
+  async (method, runOperation) => {
+    const controller = new AbortController();
+    zipArchiveModule.cancel.mockClear();
+    zipArchiveModule[method].mockImplementationOnce(() => {
+      controller.abort();
+      return Promise.reject(new Error('Operation cancelled'));
+    });
+
+    await Promise.allSettled([runOperation(controller.signal)]);
+
+    expect(zipArchiveModule.cancel).toHaveBeenCalledTimes(1);
+  },
+);

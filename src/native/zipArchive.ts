@@ -1,5 +1,6 @@
 import { stat } from '@dr.pogodin/react-native-fs';
 import {
+  cancel,
   listContents,
   NO_COMPRESSION,
   subscribe,
@@ -9,6 +10,7 @@ import {
 import { assertCompleteEntries } from '../domain/backup/archiveEntries';
 import type { ProgressListener, ZipArchive, ZipEntry } from '../services/files';
 import { getFileName } from '../services/paths';
+import { throwIfAborted } from '../services/throwIfAborted';
 import { fileSystem } from './fileSystem';
 
 interface Source {
@@ -35,7 +37,9 @@ async function listEntries(archivePath: string): Promise<ZipEntry[]> {
 async function runWithProgress(
   operation: () => Promise<unknown>,
   onProgress: ProgressListener,
+  signal: AbortSignal | undefined,
 ): Promise<void> {
+  throwIfAborted(signal);
   let fraction = 0;
   const subscription = subscribe(({ progress }) => {
     if (progress > fraction) {
@@ -43,15 +47,19 @@ async function runWithProgress(
       onProgress(fraction);
     }
   });
+  // The library's own `signal` option rejects while the native code is still writing files.
+  const cancelOperation = () => void Promise.allSettled([cancel()]);
+  signal?.addEventListener('abort', cancelOperation);
   try {
     await operation();
   } finally {
+    signal?.removeEventListener('abort', cancelOperation);
     subscription.remove();
   }
 }
 
 export const zipArchive: ZipArchive = {
-  async create(sourcePaths, archivePath, onProgress) {
+  async create(sourcePaths, archivePath, onProgress, signal) {
     const sources = await Promise.all(sourcePaths.map(readSource));
     // Android counts only the sources that it has reached, so a leading file would report 100%.
     const orderedPaths = [
@@ -65,6 +73,7 @@ export const zipArchive: ZipArchive = {
       await runWithProgress(
         () => zip(orderedPaths, archivePath, NO_COMPRESSION),
         onProgress,
+        signal,
       );
       // iOS ignores write errors, so a resolved `zip` does not prove that the archive is complete.
       assertCompleteEntries(
@@ -80,6 +89,10 @@ export const zipArchive: ZipArchive = {
 
   listEntries,
 
-  extract: (archivePath, targetDirectory, onProgress) =>
-    runWithProgress(() => unzip(archivePath, targetDirectory), onProgress),
+  extract: (archivePath, targetDirectory, onProgress, signal) =>
+    runWithProgress(
+      () => unzip(archivePath, targetDirectory),
+      onProgress,
+      signal,
+    ),
 };

@@ -44,6 +44,7 @@ async function zipFiles(sourcePaths: string[], archivePath: string) {
 /** The native module of react-native-zip-archive, over real zip files. */
 export const zipArchiveModule = registerNativeModule('RNZipArchive', {
   zipFiles: jest.fn(zipFiles),
+  cancel: jest.fn(() => Promise.resolve()),
   async listContents(archivePath: string) {
     const files = Object.entries(await readArchive(archivePath));
     return files.map(([name, bytes]) => ({ path: name, size: bytes.length }));
