@@ -8,4 +8,12 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: false, inlineRequires: true },
 });
 
+// Without `module`, the CommonJS build of @hookform/resolvers adds a second copy of react-hook-form.
+config.resolver.resolverMainFields = [
+  'react-native',
+  'browser',
+  'module',
+  'main',
+];
+
 module.exports = config;
