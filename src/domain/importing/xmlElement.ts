@@ -1,5 +1,5 @@
 import type { TNode } from 'txml/txml';
-import { appendToGroup } from '../collections';
+import { groupByKey } from '../collections';
 
 const ELEMENT_NODE = 1;
 
@@ -20,6 +20,7 @@ export class XmlElement {
   readonly children: XmlElement[] = [];
   private readonly node: TNode;
   private descendantsByTagName?: Map<string, XmlElement[]>;
+  private descendantsByNamespace?: Map<string | null, XmlElement[]>;
 
   constructor(node: TNode, parentNode: XmlElement | null) {
     this.node = node;
@@ -73,12 +74,10 @@ export class XmlElement {
 
   /** The descendants named `tagName`, in document order. */
   getElementsByTagName(tagName: string): readonly XmlElement[] {
-    if (!this.descendantsByTagName) {
-      this.descendantsByTagName = new Map();
-      for (const element of this.collectDescendants([])) {
-        appendToGroup(this.descendantsByTagName, element.tagName, element);
-      }
-    }
+    this.descendantsByTagName ??= groupByKey(
+      this.collectDescendants([]),
+      element => element.tagName,
+    );
     return this.descendantsByTagName.get(tagName) ?? [];
   }
 
@@ -87,11 +86,17 @@ export class XmlElement {
     namespaceURI: string,
     localName: string,
   ): readonly XmlElement[] {
-    return this.collectDescendants([]).filter(
-      element =>
-        (localName === '*' || element.localName === localName) &&
-        (namespaceURI === '*' || element.namespaceURI === namespaceURI),
+    this.descendantsByNamespace ??= groupByKey(
+      this.collectDescendants([]),
+      element => element.namespaceURI,
     );
+    const elements =
+      namespaceURI === '*'
+        ? this.collectDescendants([])
+        : (this.descendantsByNamespace.get(namespaceURI) ?? []);
+    return localName === '*'
+      ? elements
+      : elements.filter(element => element.localName === localName);
   }
 
   normalize(): void {
