@@ -1,16 +1,18 @@
 import fc from 'fast-check';
 import { createPlace } from '../../test/createPlace';
 import { createViewport } from '../../test/createViewport';
+import type { Cluster, PlacePoint } from './clusterCells';
 import {
   clusterPlaces,
   MAX_CLUSTER_COUNT,
   projectPlaces,
-  type Cluster,
 } from './clusterPlaces';
-import type { Coordinates } from './geo';
+import type { Coordinates, Viewport } from './geo';
 import { isWithinBounds } from './mapCamera';
+import { getWorldSize, projectLatitude, unprojectPoint } from './mercator';
 
 const SEED = 7;
+const MARKER_SIZE = 44;
 const CHICAGO = { lat: 41.9, lng: -87.66 };
 const ANTIMERIDIAN = { lat: -16.8, lng: 180 };
 
@@ -35,6 +37,29 @@ function scatterPoints(center: Coordinates) {
   );
 }
 
+function listClusters(points: readonly PlacePoint[], viewport: Viewport) {
+  return clusterPlaces(points, viewport).flat();
+}
+
+/** The smallest distance in dp between the centres of the markers as the map views draw them. */
+function getMinMarkerDistance(clusters: readonly Cluster[], zoom: number) {
+  const worldSize = getWorldSize(zoom);
+  const centers = clusters.map(({ x, y, places }) => ({
+    x: x * worldSize,
+    y:
+      places.length === 1
+        ? projectLatitude(places[0].location.lat) * worldSize - MARKER_SIZE / 2
+        : y * worldSize,
+  }));
+  return Math.min(
+    ...centers.flatMap((first, index) =>
+      centers
+        .slice(0, index)
+        .map(second => Math.hypot(first.x - second.x, first.y - second.y)),
+    ),
+  );
+}
+
 function getPlaceIds(clusters: readonly Cluster[]): string[] {
   return clusters.flatMap(({ places }) => places.map(place => place.id));
 }
@@ -50,7 +75,7 @@ it.each([
   const points = createPoints([CHICAGO, { ...CHICAGO, lat: 41.9018 }]);
   const viewport = createViewport({ center: CHICAGO, zoom });
 
-  expect(clusterPlaces(points, viewport)).toHaveLength(expected);
+  expect(listClusters(points, viewport)).toHaveLength(expected);
 });
 
 it('merges two close places on either side of a cell boundary', () => {
@@ -60,7 +85,37 @@ it('merges two close places on either side of a cell boundary', () => {
   ]);
   const viewport = createViewport({ center: { lat: 0, lng: 10 }, zoom: 4 });
 
-  expect(clusterPlaces(points, viewport)).toHaveLength(1);
+  expect(listClusters(points, viewport)).toHaveLength(1);
+});
+
+it('clusters a long chain of overlapping pins without overflowing the stack', () => {
+  const zoom = 17;
+  const spacing = (MARKER_SIZE - 0.001) / getWorldSize(zoom);
+  const getLocation = (index: number) =>
+    unprojectPoint({ x: 0.6, y: 0.5 + (index + 0.9) * spacing });
+  const points = createPoints(
+    Array.from({ length: 20_000 }, (_, index) => getLocation(index)),
+  );
+  const viewport = createViewport({ center: getLocation(0), zoom });
+
+  expect(getPlaceIds(listClusters(points, viewport))).toContain('0');
+});
+
+describe('with dense places', () => {
+  const points = scatterPoints(CHICAGO);
+
+  it.each([11, 12, 12.4, 13, 13.5, 14, 15])(
+    'draws no marker over another at zoom %d',
+    zoom => {
+      const viewport = createViewport({ center: CHICAGO, zoom });
+
+      const clusters = listClusters(points, viewport);
+
+      expect(getMinMarkerDistance(clusters, zoom)).toBeGreaterThan(
+        MARKER_SIZE - 0.5,
+      );
+    },
+  );
 });
 
 describe.each([
@@ -76,7 +131,7 @@ describe.each([
         const size = { width: side, height: side };
         const viewport = createViewport({ center, zoom }, size);
 
-        expect(clusterPlaces(points, viewport).length).toBeLessThanOrEqual(
+        expect(listClusters(points, viewport).length).toBeLessThanOrEqual(
           MAX_CLUSTER_COUNT,
         );
       }),
@@ -96,7 +151,7 @@ describe.each([
             .map(({ place }) => place.id),
         );
 
-        const clusteredIds = getPlaceIds(clusterPlaces(points, viewport));
+        const clusteredIds = getPlaceIds(listClusters(points, viewport));
 
         expect(clusteredIds.filter(id => visibleIds.has(id)).sort()).toEqual(
           [...visibleIds].sort(),
@@ -112,12 +167,13 @@ describe.each([
       center: { lat: center.lat + 0.021, lng: center.lng - 0.013 },
       zoom: 13,
     });
-    const isInBoth = ({ location }: Cluster) =>
-      isWithinBounds(location, before.bounds) &&
-      isWithinBounds(location, after.bounds);
-    const expected = clusterPlaces(points, before).filter(isInBoth);
+    const isInBoth = (cluster: Cluster) =>
+      isWithinBounds(unprojectPoint(cluster), before.bounds) &&
+      isWithinBounds(unprojectPoint(cluster), after.bounds);
+    const expected = listClusters(points, before).filter(isInBoth);
 
-    const actual = clusterPlaces(points, after).filter(isInBoth);
+    // A copy shares no cached tiles with `points`.
+    const actual = listClusters([...points], after).filter(isInBoth);
 
     expect(expected.length).toBeGreaterThan(20);
     expect(actual).toEqual(expected);

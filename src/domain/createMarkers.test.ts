@@ -1,5 +1,11 @@
 import { createPlace } from '../../test/createPlace';
-import { createPinMarker, type MarkerStyle } from './createMarkers';
+import { createViewport } from '../../test/createViewport';
+import { clusterPlaces, projectPlaces } from './clusterPlaces';
+import {
+  createMarkers,
+  createPinMarker,
+  type MarkerStyle,
+} from './createMarkers';
 import type { Place } from './place';
 
 const STYLE: MarkerStyle = {
@@ -41,4 +47,29 @@ it('shows a photo avatar', () => {
   const pin = createPin({ avatar: { kind: 'photo', fileName: 'a.jpg' } });
 
   expect(pin.imageUri).toBe('file:///media/a.jpg');
+});
+
+describe('createMarkers', () => {
+  const location = { lat: 41.9, lng: -87.66 };
+  const points = projectPlaces([createPlace('Osteria', { location })]);
+  const getMarker = (lng: number, style = STYLE) => {
+    const viewport = createViewport({ center: { ...location, lng }, zoom: 14 });
+    return createMarkers(clusterPlaces(points, viewport), style)[0];
+  };
+
+  it('reuses a marker that stays in view during a pan', () => {
+    const expected = getMarker(-87.66);
+
+    expect(expected).toBeDefined();
+    expect(getMarker(-87.65)).toBe(expected);
+  });
+
+  it('does not reuse a marker of another style', () => {
+    const statusColors = { been: '#000000', want: '#000000' };
+    getMarker(-87.66);
+
+    expect(getMarker(-87.66, { ...STYLE, statusColors })?.color).toBe(
+      '#000000',
+    );
+  });
 });

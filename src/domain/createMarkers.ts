@@ -1,6 +1,9 @@
-import type { Cluster, PinnedPlace } from './clusterPlaces';
+import type { Cluster, PinnedPlace } from './clusterCells';
+import type { ClusterGroups } from './clusterPlaces';
 import { getPlaceEmoji } from './cuisines';
 import type { MapMarker } from './mapMarker';
+import { memoizeByIdentity } from './memoize';
+import { unprojectPoint } from './mercator';
 import type { PlaceStatus } from './place';
 
 /** Labels are translated once and joined per marker, because 300 translations take longer than a frame. */
@@ -45,7 +48,7 @@ function createClusterMarker(cluster: Cluster, style: MarkerStyle): MapMarker {
   return {
     id: getMarkerId(cluster),
     kind: 'cluster',
-    location: cluster.location,
+    location: unprojectPoint(cluster),
     label: placeCount < 1000 ? `${placeCount}` : '999+',
     color: style.clusterColor,
     labelColor: style.clusterLabelColor,
@@ -56,13 +59,21 @@ function createClusterMarker(cluster: Cluster, style: MarkerStyle): MapMarker {
   };
 }
 
+const getGroupMarkers = memoizeByIdentity((style: MarkerStyle) =>
+  memoizeByIdentity((clusters: readonly Cluster[]) =>
+    clusters.map(cluster =>
+      cluster.places.length === 1
+        ? createPinMarker(cluster.places[0], style, false)
+        : createClusterMarker(cluster, style),
+    ),
+  ),
+);
+
+/** Reuses the markers of each group that an earlier call with the same `style` had. */
 export function createMarkers(
-  clusters: readonly Cluster[],
+  groups: ClusterGroups,
   style: MarkerStyle,
 ): MapMarker[] {
-  return clusters.map(cluster =>
-    cluster.places.length === 1
-      ? createPinMarker(cluster.places[0], style, false)
-      : createClusterMarker(cluster, style),
-  );
+  // Unlike `flatMap`, `concat` copies a whole array at once.
+  return ([] as MapMarker[]).concat(...groups.map(getGroupMarkers(style)));
 }

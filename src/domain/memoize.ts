@@ -33,3 +33,18 @@ export function memoizeByIdentity<
     return value;
   };
 }
+
+/** Caches the result of `compute` for each number, for as long as the returned function lives. */
+export function memoizeByNumber<Value extends object>(
+  compute: (key: number) => Value,
+): (key: number) => Value {
+  const cache = new Map<number, Value>();
+  return key => {
+    let value = cache.get(key);
+    if (!value) {
+      value = compute(key);
+      cache.set(key, value);
+    }
+    return value;
+  };
+}

@@ -1,7 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getMarkerId } from '../../domain/createMarkers';
 import type { Coordinates } from '../../domain/geo';
 import { isAnyPlaceInView } from '../../domain/mapCamera';
 import type { Place } from '../../domain/place';
@@ -54,7 +53,7 @@ export function MapScreen({ navigation, route }: TabScreenProps<'Map'>) {
   const camera = useMapCamera(position);
   const { viewport } = camera;
   const { filter, setFilter, matchingPlaces } = useMapFilter();
-  const { clusters, markers } = useMarkers(
+  const { markers, findCluster } = useMarkers(
     matchingPlaces,
     selectedPlace,
     viewport,
@@ -89,7 +88,7 @@ export function MapScreen({ navigation, route }: TabScreenProps<'Map'>) {
   }
 
   function handleMarkerPress(markerId: string) {
-    const cluster = clusters.find(item => getMarkerId(item) === markerId);
+    const cluster = findCluster(markerId);
     if (cluster?.places.length === 1) {
       selectPin(cluster.places[0]);
     } else if (cluster) {

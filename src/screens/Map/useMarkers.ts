@@ -8,6 +8,7 @@ import {
 import {
   createMarkers,
   createPinMarker,
+  getMarkerId,
   type MarkerStyle,
 } from '../../domain/createMarkers';
 import type { Viewport } from '../../domain/geo';
@@ -35,7 +36,7 @@ function useMarkerStyle(): MarkerStyle {
   );
 }
 
-/** The clusters of `places` around `viewport`, and their markers. `selectedPlace` always has its own pin. */
+/** The markers of `places` around `viewport`. `selectedPlace` always has its own pin. */
 export function useMarkers(
   places: readonly Place[],
   selectedPlace: Place | undefined,
@@ -50,16 +51,19 @@ export function useMarkers(
         : allPoints,
     [allPoints, selectedPlace],
   );
-  const clusters = useMemo(
+  const clusterGroups = useMemo(
     () => (viewport ? clusterPlaces(points, viewport) : []),
     [points, viewport],
   );
   const markers = useMemo(() => {
-    const clusterMarkers = createMarkers(clusters, style);
+    const clusterMarkers = createMarkers(clusterGroups, style);
     return selectedPlace && hasPin(selectedPlace)
       ? [...clusterMarkers, createPinMarker(selectedPlace, style, true)]
       : clusterMarkers;
-  }, [clusters, selectedPlace, style]);
+  }, [clusterGroups, selectedPlace, style]);
 
-  return { clusters, markers };
+  const findCluster = (markerId: string) =>
+    clusterGroups.flat().find(cluster => getMarkerId(cluster) === markerId);
+
+  return { markers, findCluster };
 }
