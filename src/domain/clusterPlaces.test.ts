@@ -4,6 +4,7 @@ import { createViewport } from '../../test/createViewport';
 import type { Cluster, PlacePoint } from './clusterCells';
 import {
   clusterPlaces,
+  createClusterIndex,
   MAX_CLUSTER_COUNT,
   projectPlaces,
 } from './clusterPlaces';
@@ -38,7 +39,7 @@ function scatterPoints(center: Coordinates) {
 }
 
 function listClusters(points: readonly PlacePoint[], viewport: Viewport) {
-  return clusterPlaces(points, viewport).flat();
+  return clusterPlaces(createClusterIndex(points), viewport).flat();
 }
 
 /** The smallest distance in dp between the centres of the markers as the map views draw them. */
@@ -161,6 +162,22 @@ describe.each([
     );
   });
 
+  it('gives the same clusters whatever viewports came before', () => {
+    const index = createClusterIndex(points);
+    const latOffsets = fc.integer({ min: -100, max: 100 });
+    fc.assert(
+      fc.property(zooms, latOffsets, (zoom, latOffset) => {
+        const lat = center.lat + latOffset / 1000;
+        const viewport = createViewport({ center: { ...center, lat }, zoom });
+
+        expect(getPlaceIds(clusterPlaces(index, viewport).flat())).toEqual(
+          getPlaceIds(listClusters(points, viewport)),
+        );
+      }),
+      { seed: SEED },
+    );
+  });
+
   it('keeps the clusters that stay in view during a pan', () => {
     const before = createViewport({ center, zoom: 13 });
     const after = createViewport({
@@ -172,8 +189,7 @@ describe.each([
       isWithinBounds(unprojectPoint(cluster), after.bounds);
     const expected = listClusters(points, before).filter(isInBoth);
 
-    // A copy shares no cached tiles with `points`.
-    const actual = listClusters([...points], after).filter(isInBoth);
+    const actual = listClusters(points, after).filter(isInBoth);
 
     expect(expected.length).toBeGreaterThan(20);
     expect(actual).toEqual(expected);

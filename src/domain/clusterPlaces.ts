@@ -1,8 +1,8 @@
 import type { Cluster, PinnedPlace, PlacePoint } from './clusterCells';
 import { createClusterGrid, projectViewport } from './clusterGrid';
-import { createClusterLayer } from './clusterLayer';
+import { createClusterLayer, type ClusterLayer } from './clusterLayer';
 import type { Viewport } from './geo';
-import { memoizeByIdentity, memoizeByNumber } from './memoize';
+import { memoizeByNumber } from './memoize';
 import { projectLatitude, projectLongitude } from './mercator';
 import type { Place } from './place';
 
@@ -11,6 +11,10 @@ export const MAX_CLUSTER_COUNT = 299;
 
 /** Clusters by tile. A tile keeps its array from one viewport to the next, so its markers can be cached. */
 export type ClusterGroups = readonly (readonly Cluster[])[];
+
+export interface ClusterIndex {
+  getLayer: (tilesPerWorldSide: number) => ClusterLayer;
+}
 
 export function hasPin(place: Place): place is PinnedPlace {
   return place.location !== null;
@@ -25,11 +29,16 @@ export function projectPlaces(places: readonly Place[]): PlacePoint[] {
   }));
 }
 
-const getLayers = memoizeByIdentity((points: readonly PlacePoint[]) =>
-  memoizeByNumber(tilesPerWorldSide =>
-    createClusterLayer(points, tilesPerWorldSide),
-  ),
-);
+/** Does no work until a viewport needs it, and then keeps the clusters of each zoom and tile. */
+export function createClusterIndex(
+  points: readonly PlacePoint[],
+): ClusterIndex {
+  return {
+    getLayer: memoizeByNumber(tilesPerWorldSide =>
+      createClusterLayer(points, tilesPerWorldSide),
+    ),
+  };
+}
 
 /** The `MAX_CLUSTER_COUNT` clusters nearest to `viewport`, which include every visible one. */
 function findNearestClusters(
@@ -51,16 +60,13 @@ function findNearestClusters(
     .map(({ cluster }) => cluster);
 }
 
-/**
- * Groups the `points` in and around `viewport` into at most `MAX_CLUSTER_COUNT` clusters.
- * Pass the same array for each viewport, so that no tile is clustered twice at one zoom.
- */
+/** Groups the places of `index` in and around `viewport` into at most `MAX_CLUSTER_COUNT` clusters. */
 export function clusterPlaces(
-  points: readonly PlacePoint[],
+  index: ClusterIndex,
   viewport: Viewport,
 ): ClusterGroups {
   const grid = createClusterGrid(viewport, MAX_CLUSTER_COUNT);
-  const getTileClusters = getLayers(points)(grid.tilesPerWorldSide);
+  const getTileClusters = index.getLayer(grid.tilesPerWorldSide);
   const groups = grid.tileIndexes.map(getTileClusters);
   const clusterCount = groups.reduce((sum, group) => sum + group.length, 0);
   return clusterCount <= MAX_CLUSTER_COUNT

@@ -1,6 +1,10 @@
 import { createPlace } from '../../test/createPlace';
 import { createViewport } from '../../test/createViewport';
-import { clusterPlaces, projectPlaces } from './clusterPlaces';
+import {
+  clusterPlaces,
+  createClusterIndex,
+  projectPlaces,
+} from './clusterPlaces';
 import {
   createMarkers,
   createPinMarker,
@@ -51,10 +55,12 @@ it('shows a photo avatar', () => {
 
 describe('createMarkers', () => {
   const location = { lat: 41.9, lng: -87.66 };
-  const points = projectPlaces([createPlace('Osteria', { location })]);
+  const index = createClusterIndex(
+    projectPlaces([createPlace('Osteria', { location })]),
+  );
   const getMarker = (lng: number, style = STYLE) => {
     const viewport = createViewport({ center: { ...location, lng }, zoom: 14 });
-    return createMarkers(clusterPlaces(points, viewport), style)[0];
+    return createMarkers(clusterPlaces(index, viewport), style)[0];
   };
 
   it('reuses a marker that stays in view during a pan', () => {

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   clusterPlaces,
+  createClusterIndex,
   hasPin,
   projectPlaces,
 } from '../../domain/clusterPlaces';
@@ -44,16 +45,18 @@ export function useMarkers(
 ) {
   const style = useMarkerStyle();
   const allPoints = useMemo(() => projectPlaces(places), [places]);
-  const points = useMemo(
+  const index = useMemo(
     () =>
-      selectedPlace
-        ? allPoints.filter(point => point.place !== selectedPlace)
-        : allPoints,
+      createClusterIndex(
+        selectedPlace
+          ? allPoints.filter(point => point.place !== selectedPlace)
+          : allPoints,
+      ),
     [allPoints, selectedPlace],
   );
   const clusterGroups = useMemo(
-    () => (viewport ? clusterPlaces(points, viewport) : []),
-    [points, viewport],
+    () => (viewport ? clusterPlaces(index, viewport) : []),
+    [index, viewport],
   );
   const markers = useMemo(() => {
     const clusterMarkers = createMarkers(clusterGroups, style);
