@@ -2,6 +2,7 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import { requireValue } from '../dev/requireValue';
+import type { SqlRow } from '../src/services/database';
 import { COMPUTE_PLACE_SUMMARIES } from '../src/storage/repositories/placeSummaries';
 import type { Diary, DiaryData } from '../src/store/diary';
 import { loadDiaryData } from '../src/store/loadDiaryData';
@@ -34,12 +35,24 @@ export async function openTestDiary(
   return { ...requireValue(await openDiary(services)), services };
 }
 
+/** Sorts the comma-separated `person_ids`, which are in no particular order. */
+function serializeSummary(row: SqlRow): string {
+  return Object.values(row)
+    .map(value => String(value).split(',').sort().join())
+    .join(' ');
+}
+
 /** What the next launch would load from the database. Rejects if a stored place summary is stale. */
 export function loadStoredData(diary: Diary): Promise<DiaryData> {
   return diary.database.runExclusive(async connection => {
-    const staleRows = await connection.execute(
-      `${COMPUTE_PLACE_SUMMARIES} EXCEPT SELECT * FROM place_summaries`,
+    const storedSummaries = new Set(
+      (await connection.execute('SELECT * FROM place_summaries')).map(
+        serializeSummary,
+      ),
     );
+    const staleRows = (await connection.execute(COMPUTE_PLACE_SUMMARIES))
+      .map(serializeSummary)
+      .filter(summary => !storedSummaries.has(summary));
     if (staleRows.length > 0) {
       throw new Error(`place_summaries lacks ${JSON.stringify(staleRows)}.`);
     }

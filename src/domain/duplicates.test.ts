@@ -1,5 +1,9 @@
 import fc from 'fast-check';
-import { createDuplicateIndex, isDuplicate } from './duplicates';
+import {
+  createDuplicateIndex,
+  filterPlacesInDuplicateRadius,
+  isDuplicate,
+} from './duplicates';
 import { METERS_PER_LATITUDE_DEGREE } from './geo';
 
 function createIdentity(
@@ -63,4 +67,23 @@ describe('createDuplicateIndex', () => {
       { seed: 1, numRuns: 500 },
     );
   });
+});
+
+describe('filterPlacesInDuplicateRadius', () => {
+  it.each([-30, 0, 30])(
+    'keeps the places within 50 m of a location %d m from a band boundary',
+    offset => {
+      const places = [-51, -49, 49, 51].map(meters =>
+        createIdentity(`${meters}`, offset + meters),
+      );
+      const location = {
+        lat: 41.9 + offset / METERS_PER_LATITUDE_DEGREE,
+        lng: -87.6,
+      };
+
+      const nearby = filterPlacesInDuplicateRadius(places, [location]);
+
+      expect(nearby.map(place => place.name)).toEqual(['-49', '49']);
+    },
+  );
 });

@@ -33,6 +33,28 @@ function getBandIndex({ lat }: Coordinates): number {
   return Math.floor(lat * LATITUDE_BANDS_PER_DEGREE);
 }
 
+/** The `places` that are close enough to one of a few `locations` to be its duplicate. Compares no names. */
+export function filterPlacesInDuplicateRadius<Filtered extends PlaceIdentity>(
+  places: readonly Filtered[],
+  locations: readonly Coordinates[],
+): Filtered[] {
+  const locationsByBand = new Map<number, Coordinates[]>();
+  for (const location of locations) {
+    for (const offset of [-1, 0, 1]) {
+      appendToGroup(locationsByBand, getBandIndex(location) + offset, location);
+    }
+  }
+  return places.filter(
+    ({ location }) =>
+      location &&
+      locationsByBand
+        .get(getBandIndex(location))
+        ?.some(other =>
+          isWithinRadius(location, other, DUPLICATE_RADIUS_METERS),
+        ),
+  );
+}
+
 interface DuplicateIndex<Indexed> {
   add(place: Indexed): void;
   findDuplicate(candidate: PlaceIdentity): Indexed | null;

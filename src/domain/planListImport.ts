@@ -1,4 +1,7 @@
-import { createDuplicateIndex } from './duplicates';
+import {
+  createDuplicateIndex,
+  filterPlacesInDuplicateRadius,
+} from './duplicates';
 import type { SharedList } from './listLink';
 import { createPlaceDraft, type Place, type PlaceDraft } from './place';
 import {
@@ -27,7 +30,13 @@ function createEntries(
   sharedList: SharedList,
   places: readonly Place[],
 ): ListImportEntry[] {
-  const savedIndex = createDuplicateIndex(places);
+  // A link's places have a pin and no `sourceRef`, so only nearby places can match.
+  const savedIndex = createDuplicateIndex(
+    filterPlacesInDuplicateRadius(
+      places,
+      sharedList.places.map(place => place.location),
+    ),
+  );
   const draftIndex = createDuplicateIndex<PlaceDraft>([]);
   const entries: ListImportEntry[] = [];
   for (const draft of sharedList.places.map(createPlaceDraft)) {

@@ -40,7 +40,7 @@ export interface Change {
   entitlement?: boolean;
   everything?: boolean;
   /** State that the action already knows, which spares reading thousands of rows back. */
-  knownState?: Partial<Pick<DiaryState, 'ranking' | 'lists'>>;
+  knownState?: Partial<Pick<DiaryState, 'places' | 'ranking' | 'lists'>>;
   /** Media files that are deleted after the commit. */
   removedFileNames?: readonly string[];
 }

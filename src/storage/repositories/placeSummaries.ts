@@ -11,6 +11,7 @@ export interface PlaceSummaryRow {
   place_id: string;
   visit_count: number;
   last_visit_date: string | null;
+  /** Joined by commas, in no particular order. */
   person_ids: string | null;
   /** The cover's file name and its thumbnail's, joined by a slash. */
   cover_file_names: string | null;
@@ -74,4 +75,24 @@ export async function updatePlaceSummaries(
       chunk,
     );
   }
+}
+
+/**
+ * Removes `personId` from every summary, and puts `replacementId` in its place where that is absent.
+ * A frequent companion is in thousands of summaries, too many to recompute within a frame.
+ */
+export async function replaceSummaryPerson(
+  connection: SqlConnection,
+  personId: string,
+  replacementId: string | null,
+): Promise<void> {
+  const delimitedIds = `',' || person_ids || ','`;
+  const replacement = replacementId === null ? ',' : `,${replacementId},`;
+  await connection.execute(
+    `UPDATE place_summaries
+     SET person_ids = nullif(trim(replace(${delimitedIds}, ?,
+       CASE WHEN instr(${delimitedIds}, ?) THEN ',' ELSE ? END), ','), '')
+     WHERE instr(person_ids, ?)`,
+    [`,${personId},`, replacement, replacement, personId],
+  );
 }

@@ -140,6 +140,23 @@ describe('importList', () => {
     expect(await loadStoredLists()).toEqual([EXPECTED_LIST]);
   });
 
+  it('lists a saved place once if two places of the link match it', async () => {
+    const placeId = await seedRankedPlace(diary, TACOS.name, {
+      location: WICKER_PARK,
+    });
+    // Each is 44 m from the saved place, and 89 m from the other.
+    const places = [-0.0004, 0.0004].map(offset => ({
+      ...TACOS,
+      location: { ...WICKER_PARK, lat: WICKER_PARK.lat + offset },
+    }));
+
+    await importList(diary, { name: 'Crawl', places });
+
+    expect(diary.store.getState().lists).toMatchObject([
+      { placeIds: [placeId] },
+    ]);
+  });
+
   it('adds nothing the second time', async () => {
     const firstListId = await importList(diary, SHARED_LIST);
 

@@ -128,14 +128,15 @@ export async function importList(
       const list = {
         id: createId(),
         name: plan.name,
-        placeIds: places.map(place => place.id),
+        // Two of the link's places can match one saved place.
+        placeIds: [...new Set(places.map(place => place.id))],
         createdAt: timestamp,
       };
       await insertPlaces(connection, newPlaces);
       await insertLists(connection, [list]);
       return {
         listId: list.id,
-        lists: true,
+        knownState: { lists: [...state.lists, list] },
         placeIds: newPlaces.map(place => place.id),
       };
     },

@@ -1,5 +1,9 @@
 import { getPlace, seedPlace, seedVisit } from '../../../test/seed';
-import { openTestDiary, type TestDiary } from '../../../test/testDiary';
+import {
+  loadStoredData,
+  openTestDiary,
+  type TestDiary,
+} from '../../../test/testDiary';
 import { getPersonVisitCounts } from '../queries/counts';
 import { deletePerson, mergePeople, renamePerson } from './people';
 
@@ -49,12 +53,30 @@ describe('mergePeople', () => {
     expect(getPlace(diary, placeId).personIds).toEqual([theoId]);
   });
 
+  it('replaces the source at a place that the target has not visited', async () => {
+    const otherPlaceId = await seedPlace(diary, 'Trattoria');
+    await seedVisit(diary, otherPlaceId, { companionNames: ['Maya'] });
+
+    await mergePeople(diary, mayaId, theoId);
+
+    expect(getPlace(diary, otherPlaceId).personIds).toEqual([theoId]);
+    expect(diary.store.getState()).toMatchObject(await loadStoredData(diary));
+  });
+
   it('rejects merging a person into themselves', async () => {
     await expect(mergePeople(diary, mayaId, mayaId)).rejects.toThrow('both');
   });
 });
 
 describe('deletePerson', () => {
+  it('stores no companion for a place that loses its last one', async () => {
+    await deletePerson(diary, mayaId);
+    await deletePerson(diary, theoId);
+
+    const { places } = await loadStoredData(diary);
+    expect(places.get(placeId)?.personIds).toEqual([]);
+  });
+
   it('keeps the visits and the other companions', async () => {
     await deletePerson(diary, mayaId);
 

@@ -6,6 +6,7 @@ import {
   reassignPersonVisits,
   updatePersonName,
 } from '../../storage/repositories/people';
+import { replaceSummaryPerson } from '../../storage/repositories/placeSummaries';
 import { commitChange, type Change, type Transaction } from '../commitChange';
 import type { Diary, DiaryData } from '../diary';
 import { getAllPlaces } from '../selectors';
@@ -30,15 +31,42 @@ function assertPersonExists(state: DiaryData, personId: string): void {
   }
 }
 
+/** The effect of `replaceSummaryPerson` on the places in the store. */
+function replacePlacePerson(
+  state: DiaryData,
+  personId: string,
+  replacementId: string | null,
+): DiaryData['places'] {
+  const places = new Map(state.places);
+  getAllPlaces(state).forEach(place => {
+    const index = place.personIds.indexOf(personId);
+    if (index === -1) {
+      return;
+    }
+    const personIds = place.personIds.slice();
+    if (replacementId === null || personIds.includes(replacementId)) {
+      personIds.splice(index, 1);
+    } else {
+      personIds[index] = replacementId;
+    }
+    places.set(place.id, { ...place, personIds });
+  });
+  return places;
+}
+
+/** `replacementId` is the person who has taken over the visits, if any. */
 async function removePerson(
   { connection, state }: Transaction,
   personId: string,
+  replacementId: string | null,
 ): Promise<Change> {
   await deletePersonRow(connection, personId);
-  const placeIds = getAllPlaces(state)
-    .filter(place => place.personIds.includes(personId))
-    .map(place => place.id);
-  return { placeIds, people: true, visits: true };
+  await replaceSummaryPerson(connection, personId, replacementId);
+  return {
+    people: true,
+    visits: true,
+    knownState: { places: replacePlacePerson(state, personId, replacementId) },
+  };
 }
 
 /** Rejects a name that another person has. */
@@ -76,7 +104,7 @@ export async function mergePeople(
       sourcePersonId,
       targetPersonId,
     );
-    return removePerson(transaction, sourcePersonId);
+    return removePerson(transaction, sourcePersonId, targetPersonId);
   });
 }
 
@@ -85,5 +113,7 @@ export async function deletePerson(
   diary: Diary,
   personId: string,
 ): Promise<void> {
-  await commitChange(diary, transaction => removePerson(transaction, personId));
+  await commitChange(diary, transaction =>
+    removePerson(transaction, personId, null),
+  );
 }

@@ -120,10 +120,12 @@ export async function updatePlace(
       updatedAt: timestamp,
     });
     const losesRank = place.status === 'been' && draft.status === 'want';
-    if (losesRank) {
-      await deleteRank(connection, placeId);
+    if (!losesRank) {
+      return { placeIds: [placeId] };
     }
-    return { placeIds: [placeId], ranking: losesRank };
+    await deleteRank(connection, placeId);
+    const ranking = state.ranking.filter(id => id !== placeId);
+    return { placeIds: [placeId], knownState: { ranking } };
   });
 }
 
@@ -170,14 +172,16 @@ export async function mergeSavedPlaces(
     const removedRank = getPlaceRank(state, removedId);
     const needsRank =
       merged.status === 'been' && getPlaceRank(state, keptId) === null;
+    const ranking = state.ranking.filter(id => id !== removedId);
     if (needsRank && removedRank !== null) {
       await insertRanks(connection, [keptId], removedRank - 1);
+      ranking.splice(removedRank - 1, 0, keptId);
     }
     await deletePlaceRow(connection, removedId);
     return {
       placeIds: [keptId, removedId],
       visits: true,
-      ranking: true,
+      knownState: { ranking },
       lists: isInAnyList(state, removedId),
       removedFileNames: kept.avatar ? getAvatarFileNames(removed) : [],
     };
