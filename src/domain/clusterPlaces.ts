@@ -2,7 +2,7 @@ import type { Cluster, PinnedPlace, PlacePoint } from './clusterCells';
 import { createClusterGrid, projectViewport } from './clusterGrid';
 import { createClusterLayer, type ClusterLayer } from './clusterLayer';
 import type { Viewport } from './geo';
-import { memoizeByNumber } from './memoize';
+import { memoizeByIdentity, memoizeByNumber } from './memoize';
 import { projectLatitude, projectLongitude } from './mercator';
 import type { Place } from './place';
 
@@ -20,13 +20,16 @@ export function hasPin(place: Place): place is PinnedPlace {
   return place.location !== null;
 }
 
-/** Projects the places that have a pin, once for any number of viewports. */
+/** An edit replaces the `Place` object, so a point is never stale. */
+const projectPlace = memoizeByIdentity((place: PinnedPlace): PlacePoint => ({
+  place,
+  x: projectLongitude(place.location.lng),
+  y: projectLatitude(place.location.lat),
+}));
+
+/** Projects the places that have a pin, each once for any number of filters and viewports. */
 export function projectPlaces(places: readonly Place[]): PlacePoint[] {
-  return places.filter(hasPin).map(place => ({
-    place,
-    x: projectLongitude(place.location.lng),
-    y: projectLatitude(place.location.lat),
-  }));
+  return places.filter(hasPin).map(projectPlace);
 }
 
 /** Does no work until a viewport needs it, and then keeps the clusters of each zoom and tile. */
