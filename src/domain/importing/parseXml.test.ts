@@ -121,12 +121,30 @@ describe('GPX', () => {
   });
 });
 
+describe('markup that holds no data', () => {
+  it.each([
+    ['a quote in a processing instruction', '<?editor mode="?>'],
+    ['a tag in a processing instruction', '<?editor <a> ?>'],
+    ['a DTD with brackets', '<!DOCTYPE kml [<!-- [1] --><!ENTITY a "<b>">]>'],
+    ['a comment that starts with >', '<!--></a>-->'],
+  ])('ignores %s', (_case, prolog) => {
+    expect(parseValidFile(prolog + createKml('')).places).toMatchObject([
+      { name: 'Fig' },
+    ]);
+  });
+});
+
 describe('malformed XML', () => {
   it.each([
     ['an end tag with a longer name', createKml('<Poin></Point>')],
     ['a missing end tag', createKml('<Point>')],
     ['unclosed CDATA', createDescribedKml('<![CDATA[Cash')],
     ['an unclosed comment', createKml('<!-- Cash')],
+    [
+      'more than 100 levels of nesting',
+      createKml('<a>'.repeat(99) + '</a>'.repeat(99)),
+    ],
+    ['more than a million elements', createKml('<a/>'.repeat(1_000_000))],
     [
       'nesting deeper than the call stack',
       createKml('<a>'.repeat(100_000) + '</a>'.repeat(100_000)),
