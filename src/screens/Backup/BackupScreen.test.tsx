@@ -166,6 +166,19 @@ describe('Cancel', () => {
     expect(await screen.findByText('Your backup is ready')).toBeOnTheScreen();
   });
 
+  it('hides its message when the next backup starts', async () => {
+    const diary = await openFullDiary();
+    const { user } = await renderBackupScreen(diary);
+    const resume = suspendNextCall(diary.services.zipArchive, 'create');
+    await pressButton(user, 'Back up now');
+    await pressButton(user, 'Cancel');
+    await resume();
+
+    await pressButton(user, 'Back up now');
+
+    expect(screen.queryByText('Backup cancelled')).toBeNull();
+  });
+
   it('stops the check of a backup file, without an error', async () => {
     const diary = await openProDiary();
     const resume = suspendNextCall(diary.services.zipArchive, 'extract');

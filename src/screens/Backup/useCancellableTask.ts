@@ -11,7 +11,7 @@ export interface TaskProgress {
 
 /** Runs one task at a time. A task that the user cancels shows `cancelledMessage` and resolves to null. */
 export function useCancellableTask(cancelledMessage: string) {
-  const { showToast } = useToast();
+  const { showToast, hideToast } = useToast();
   const [percent, setPercent] = useState(0);
   const [isCancelling, setIsCancelling] = useState(false);
   const controller = useRef<AbortController | null>(null);
@@ -21,6 +21,7 @@ export function useCancellableTask(cancelledMessage: string) {
   ): Promise<Value | null> {
     controller.current = new AbortController();
     const { signal } = controller.current;
+    hideToast(cancelledMessage);
     setPercent(0);
     setIsCancelling(false);
     try {
