@@ -2,6 +2,7 @@ import path from 'node:path';
 import { PHONE_OPTIONS } from '../support/browser';
 import { environment } from '../support/environment';
 import { declareSceneTests, type RecordedState } from './catalogue';
+import { scrollToText } from './steps';
 import { waitUntilSettled } from './waitUntilSettled';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../out/screenshots');
@@ -28,13 +29,17 @@ const VARIANTS = DISPLAYS.flatMap(display =>
 ).filter(({ name }) => new RegExp(environment.SCREENSHOT_VARIANTS).test(name));
 
 async function applyVariant(
-  { phone, page }: RecordedState,
+  { phone, page, topText }: RecordedState,
   { viewport, textScale, colorScheme }: (typeof VARIANTS)[number],
 ): Promise<void> {
   await page.setViewportSize(viewport);
   await page.emulateMedia({ colorScheme });
   await phone.updateDevice({ textScale });
   await waitUntilSettled(page);
+  if (topText) {
+    await scrollToText(page, topText);
+    await waitUntilSettled(page);
+  }
 }
 
 declareSceneTests(async state => {

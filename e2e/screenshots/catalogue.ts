@@ -1,5 +1,5 @@
 import { test } from '../support/fixtures';
-import type { SceneContext, Scenes } from './scene';
+import type { SceneContext, Scenes, StateOptions } from './scene';
 import { importPlacesScenes } from './scenes/importPlaces';
 import { backupScenes } from './scenes/backup';
 import { appearanceScenes } from './scenes/appearance';
@@ -17,6 +17,7 @@ import { onboardingScenes } from './scenes/onboarding';
 import { placeDetailScenes } from './scenes/placeDetail';
 import { placeScenes } from './scenes/places';
 import { visitScenes } from './scenes/visits';
+import { scrollToText } from './steps';
 
 const SCENES_BY_FEATURE: Record<string, Scenes> = {
   onboarding: onboardingScenes,
@@ -38,7 +39,8 @@ const SCENES_BY_FEATURE: Record<string, Scenes> = {
   importPlaces: importPlacesScenes,
 };
 
-export interface RecordedState extends Omit<SceneContext, 'recordState'> {
+export interface RecordedState
+  extends Omit<SceneContext, 'recordState'>, StateOptions {
   feature: string;
   stateName: string;
 }
@@ -53,10 +55,13 @@ export function declareSceneTests(
         playScene({
           phone,
           page,
-          recordState: stateName =>
-            test.step(stateName, () =>
-              handleState({ phone, page, feature, stateName }),
-            ),
+          recordState: (stateName, { topText } = {}) =>
+            test.step(stateName, async () => {
+              if (topText) {
+                await scrollToText(page, topText);
+              }
+              await handleState({ phone, page, feature, stateName, topText });
+            }),
         }),
       );
     }

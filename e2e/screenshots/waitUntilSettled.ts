@@ -5,14 +5,16 @@ const IDLE_FRAME_COUNT = 8;
 /** A looping animation never becomes idle. */
 const MAX_FRAME_COUNT = 90;
 
-/** Resolves once the fonts and images have loaded and the document has stopped changing. */
+/** Resolves once the fonts and images have loaded and the document has stopped changing and scrolling. */
 export function waitUntilSettled(page: Page): Promise<void> {
   return page.evaluate(
     async limits => {
       let idleFrameCount = 0;
-      const observer = new MutationObserver(() => {
+      const resetIdleCount = () => {
         idleFrameCount = 0;
-      });
+      };
+      document.addEventListener('scroll', resetIdleCount, { capture: true });
+      const observer = new MutationObserver(resetIdleCount);
       observer.observe(document.body, {
         attributes: true,
         childList: true,
@@ -28,6 +30,7 @@ export function waitUntilSettled(page: Page): Promise<void> {
         idleFrameCount += 1;
       }
       observer.disconnect();
+      document.removeEventListener('scroll', resetIdleCount, { capture: true });
       await document.fonts.ready;
       await Promise.allSettled(
         [...document.images]

@@ -43,6 +43,7 @@ export const diaryScenes: Scenes = {
     await recordState('comparison-without-photos');
     await phone.updateDevice({ isDiskFull: true });
     await pressButtons(page, 'Too close to call');
+    await waitForText(page, 'Couldn’t save the rank');
     await recordState('comparison-save-failed');
     await phone.updateDevice({ isDiskFull: false });
     await pressButtons(page, 'Try again');

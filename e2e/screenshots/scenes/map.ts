@@ -35,7 +35,9 @@ export const mapScenes: Scenes = {
     await recordState('offline');
     await pressButtons(page, 'Show my location');
     await recordState('location-denied');
-    await pressButtons(page, 'Not now', `${LONG_NAME}, Been`);
+    await pressButtons(page, 'Not now');
+    // In a short window the banners cover this pin, so a pointer cannot reach it.
+    await getButton(page, `${LONG_NAME}, Been`).dispatchEvent('click');
     await recordState('preview-long-name');
     await pressButtons(page, 'Close preview', '2 places');
     await waitForText(page, '2 places here');

@@ -14,8 +14,7 @@ export const paywallScenes: Scenes = {
     await openPaywall(page);
     await waitForText(page, '$19.99');
     await recordState('offer');
-    await scrollToText(page, 'Everything in Pro');
-    await recordState('benefits');
+    await recordState('benefits', { topText: 'Everything in Pro' });
     await scrollToText(page, 'Savour every meal');
     await phone.updateDevice({ billingMode: 'refuse' });
     await pressButtons(page, /^Subscribe/);

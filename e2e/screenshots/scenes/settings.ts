@@ -1,7 +1,7 @@
 import { openSettings, pressButtons } from '../../support/steps';
 import { LONG_NAME_DIARY, LONG_PERSON_NAME } from '../longNameDiary';
 import type { Scenes } from '../scene';
-import { scrollToText, waitForText } from '../steps';
+import { waitForText } from '../steps';
 
 export const settingsScenes: Scenes = {
   async 'the free tier'({ phone, page, recordState }) {
@@ -13,14 +13,12 @@ export const settingsScenes: Scenes = {
     await pressButtons(page, 'Close', /^People/);
     await recordState('people-empty');
     await pressButtons(page, 'Back');
-    await scrollToText(page, 'Purchases');
-    await recordState('free-end');
+    await recordState('free-end', { topText: 'Purchases' });
     await pressButtons(page, 'Delete all data', 'Delete everything');
     await recordState('delete-dialog');
     await pressButtons(page, 'Cancel', 'Privacy');
     await recordState('privacy');
-    await scrollToText(page, 'Photos and videos');
-    await recordState('privacy-end');
+    await recordState('privacy-end', { topText: 'Photos and videos' });
     await pressButtons(page, 'Back', 'Credits');
     await recordState('credits');
   },

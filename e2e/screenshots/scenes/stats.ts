@@ -1,7 +1,7 @@
 import { openTab, pickOption, pressButtons } from '../../support/steps';
 import { LONG_NAME_DIARY } from '../longNameDiary';
 import type { Scenes } from '../scene';
-import { scrollToText, waitForText } from '../steps';
+import { waitForText } from '../steps';
 
 export const statsScenes: Scenes = {
   async 'no visits'({ phone, page, recordState }) {
@@ -30,8 +30,7 @@ export const statsScenes: Scenes = {
     await openTab(page, 'Stats');
     await waitForText(page, 'Top cuisines');
     await recordState('one-visit');
-    await scrollToText(page, 'Areas explored');
-    await recordState('one-visit-end');
+    await recordState('one-visit-end', { topText: 'Areas explored' });
   },
 
   async 'a full diary'({ phone, page, recordState }) {
@@ -45,17 +44,15 @@ export const statsScenes: Scenes = {
     await pressButtons(page, /^Top cuisines: show all/);
     await recordState('cuisines-sheet');
     await pressButtons(page, 'Close');
-    await scrollToText(page, 'Eating-out calendar');
-    await recordState('calendar');
+    await recordState('calendar', { topText: 'Eating-out calendar' });
     await pressButtons(page, /^December 2026:/);
     await recordState('day-sheet');
     await pressButtons(page, 'Close');
-    await scrollToText(page, 'Who you eat with');
-    await recordState('spending-locked');
+    await recordState('companions', { topText: 'Who you eat with' });
+    await recordState('spending-locked', { topText: 'Spending by month' });
     await phone.grantPurchase('yearly');
     await waitForText(page, 'Average visit');
-    await scrollToText(page, 'Spending by month');
-    await recordState('spending');
+    await recordState('spending', { topText: 'Spending by month' });
   },
 
   async 'long names'({ phone, page, recordState }) {
@@ -63,7 +60,6 @@ export const statsScenes: Scenes = {
     await openTab(page, 'Stats');
     await waitForText(page, 'Average visit');
     await recordState('long-names');
-    await scrollToText(page, 'Areas explored');
-    await recordState('long-names-end');
+    await recordState('long-names-end', { topText: 'Areas explored' });
   },
 };

@@ -31,7 +31,7 @@ export const visitScenes: Scenes = {
     await recordState('editor-filled');
     await page.getByLabel('Spent').fill('12.345');
     await pressButtons(page, 'Save visit');
-    await recordState('editor-error');
+    await recordState('editor-error', { topText: 'Spent' });
     await pressButtons(page, /^Currency/);
     await recordState('currency-sheet');
   },
