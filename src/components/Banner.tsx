@@ -10,7 +10,7 @@ import { TONES } from '../theme/colors';
 import { useTheme } from '../theme/ThemeProvider';
 import { MIN_TOUCH_SIZE, RADII, SHADOWS, SPACING } from '../theme/tokens';
 import type { ButtonAction } from './Button';
-import { Icon } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
 import { Touchable } from './Touchable';
@@ -61,13 +61,12 @@ export function Banner({
   ];
   const content = (
     <>
-      <View style={message || action ? styles.topIcon : null}>
-        <Icon
-          icon={icon ?? defaultIcon}
-          size={isPill ? 14 : 18}
-          color={foreground}
-        />
-      </View>
+      <InlineIcon
+        icon={icon ?? defaultIcon}
+        size={isPill ? 14 : 18}
+        color={foreground}
+        firstLineVariant={message || action ? 'label' : undefined}
+      />
       <View style={isPill ? styles.pillText : styles.text}>
         <Text
           variant={isPill ? 'caption' : 'label'}
@@ -95,7 +94,7 @@ export function Banner({
   return (
     <Touchable onPress={onPress} style={bannerStyle}>
       {content}
-      <Icon icon={faChevronRight} size={13} color={foreground} />
+      <InlineIcon icon={faChevronRight} size={13} color={foreground} />
     </Touchable>
   );
 }
@@ -119,7 +118,6 @@ const styles = StyleSheet.create({
     borderRadius: MIN_TOUCH_SIZE / 2,
   },
   pillText: { flexShrink: 1 },
-  topIcon: { alignSelf: 'flex-start', paddingTop: 1 },
   text: { flex: 1, gap: 2 },
   action: { alignSelf: 'flex-start', marginBottom: -SPACING.sm },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../theme/ThemeProvider';
 import { RADII, SHADOWS, SPACING } from '../theme/tokens';
 import { Emoji } from './Emoji';
-import { Icon } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -63,7 +63,7 @@ export function Chip({
         ]}
       >
         {emoji ? <Emoji emoji={emoji} size={14} /> : null}
-        {icon && <Icon icon={icon} size={12} color={foreground} />}
+        {icon && <InlineIcon icon={icon} size={12} color={foreground} />}
         <Text
           variant="caption"
           weight="semibold"
@@ -74,7 +74,7 @@ export function Chip({
           {label}
         </Text>
         {trailingIcon && (
-          <Icon icon={trailingIcon} size={11} color={foreground} />
+          <InlineIcon icon={trailingIcon} size={11} color={foreground} />
         )}
       </View>
     </Touchable>

@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLargeText } from '../hooks/useLargeText';
 import { SPACING } from '../theme/tokens';
 import { Button, type ButtonAction } from './Button';
 import { EmojiCards, type EmojiTriple } from './EmojiCards';
 import { Text } from './Text';
+
+const MAX_CONTENT_WIDTH = 320;
 
 interface EmptyStateProps {
   title: string;
@@ -24,6 +27,7 @@ export function EmptyState({
   action,
   secondaryAction,
 }: EmptyStateProps) {
+  const isLargeText = useLargeText();
   return (
     <View style={styles.container}>
       {illustration}
@@ -43,7 +47,7 @@ export function EmptyState({
         ) : null}
       </View>
       {(action ?? secondaryAction) && (
-        <View style={styles.actions}>
+        <View style={[styles.actions, isLargeText && styles.wideActions]}>
           {action && <Button {...action} />}
           {secondaryAction && (
             <Button {...secondaryAction} variant="plain" isCompact />
@@ -63,7 +67,8 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xl,
     paddingHorizontal: SPACING.lg,
   },
-  text: { width: '100%', maxWidth: 320, gap: SPACING.sm },
+  text: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, gap: SPACING.sm },
   title: { fontSize: 20 },
   actions: { minWidth: 220, maxWidth: '100%', gap: SPACING.sm },
+  wideActions: { width: MAX_CONTENT_WIDTH },
 });

@@ -1,7 +1,7 @@
 import { faCircleExclamation } from '@fortawesome/free-solid-svg-icons/faCircleExclamation';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
-import { Icon } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { Text } from './Text';
 
 interface FieldErrorProps {
@@ -16,7 +16,12 @@ export function FieldError({ message }: FieldErrorProps) {
   }
   return (
     <View style={styles.error}>
-      <Icon icon={faCircleExclamation} size={13} color="error" />
+      <InlineIcon
+        icon={faCircleExclamation}
+        size={13}
+        color="error"
+        firstLineVariant="caption"
+      />
       <Text role="alert" variant="caption" color="error" style={styles.message}>
         {message}
       </Text>
@@ -25,6 +30,6 @@ export function FieldError({ message }: FieldErrorProps) {
 }
 
 const styles = StyleSheet.create({
-  error: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  error: { flexDirection: 'row', gap: 6 },
   message: { flex: 1 },
 });

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { ColorName } from '../theme/colors';
 import { useTheme } from '../theme/ThemeProvider';
 
-interface IconProps {
+export interface IconProps {
   icon: IconDefinition;
   size?: number;
   color?: ColorName;

@@ -11,7 +11,7 @@ interface TabStripProps<Value> {
   onChange: (value: Value) => void;
 }
 
-/** Underlined tabs of equal width, on an opaque background so that they can be sticky. */
+/** Underlined tabs of equal width. */
 export function TabStrip<Value extends string>({
   tabs,
   value,
@@ -19,15 +19,7 @@ export function TabStrip<Value extends string>({
 }: TabStripProps<Value>) {
   const { colors } = useTheme();
   return (
-    <TabList
-      style={[
-        styles.strip,
-        {
-          backgroundColor: colors.background,
-          borderBottomColor: colors.border,
-        },
-      ]}
-    >
+    <TabList style={[styles.strip, { borderBottomColor: colors.border }]}>
       {tabs.map(tab => {
         const isSelected = tab.value === value;
         return (

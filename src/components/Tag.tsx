@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { TONES, type Tone } from '../theme/colors';
 import { useTheme } from '../theme/ThemeProvider';
 import { RADII, SPACING } from '../theme/tokens';
-import { Icon } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { Text } from './Text';
 
 interface TagProps {
@@ -31,7 +31,9 @@ export function Tag({
         { backgroundColor: colors[fill] },
       ]}
     >
-      {icon && <Icon icon={icon} size={isPill ? 10 : 12} color={foreground} />}
+      {icon && (
+        <InlineIcon icon={icon} size={isPill ? 10 : 12} color={foreground} />
+      )}
       <Text
         variant={isPill ? 'footnote' : 'caption'}
         weight={isPill ? 'semibold' : 'medium'}

@@ -3,7 +3,7 @@ import type { ColorName } from '../theme/colors';
 import { SPACING } from '../theme/tokens';
 import type { FontWeight } from '../theme/typography';
 import type { ButtonAction } from './Button';
-import { Icon } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -35,7 +35,7 @@ export function TextButton({
       isDisabled={isDisabled}
       style={[styles.button, align === 'end' && styles.end]}
     >
-      {icon && <Icon icon={icon} size={15} color={color} />}
+      {icon && <InlineIcon icon={icon} size={15} color={color} />}
       <Text
         variant="callout"
         color={color}

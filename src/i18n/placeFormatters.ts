@@ -13,6 +13,11 @@ export function joinDetails(
   return parts.filter(Boolean).join(' · ');
 }
 
+/** Replaces the spaces of `text` with no-break spaces. */
+export function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00A0');
+}
+
 /** Joins the non-empty `parts` with commas, at which a screen reader pauses. */
 export function joinWithCommas(
   parts: readonly (string | false | null | undefined)[],

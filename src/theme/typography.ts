@@ -14,6 +14,9 @@ export type FontWeight = keyof typeof FONT_FAMILIES;
 
 export const MAX_FONT_SCALE = 2;
 
+/** Keeps the title of a dialog or sheet as large as its fully scaled body text, and no larger. */
+export const MAX_OVERLAY_TITLE_SCALE = 1.75;
+
 function createTextStyle(
   weight: FontWeight,
   fontSize: number,

@@ -5,8 +5,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLargeText } from '../../hooks/useLargeText';
+import { useNarrowWindow } from '../../hooks/useNarrowWindow';
 import { useTheme } from '../../theme/ThemeProvider';
-import { RADII, SHADOWS, SPACING } from '../../theme/tokens';
+import { GUTTER, RADII, SHADOWS, SPACING } from '../../theme/tokens';
+import { MAX_OVERLAY_TITLE_SCALE } from '../../theme/typography';
 import { Button, type ButtonAction, type ButtonVariant } from '../Button';
 import { Text } from '../Text';
 
@@ -35,6 +37,7 @@ export function DialogCard({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isLargeText = useLargeText();
+  const isCompact = useNarrowWindow() || isLargeText;
   const scale = useAnimatedNumber(1, 0.94);
   const scaleStyle = useAnimatedStyle(() => ({
     transform: [{ scale: scale.get() }],
@@ -49,6 +52,7 @@ export function DialogCard({
     <View
       style={[
         styles.container,
+        isCompact && styles.compactContainer,
         { marginTop: insets.top, marginBottom: insets.bottom },
       ]}
     >
@@ -60,10 +64,17 @@ export function DialogCard({
         <ScrollView
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
+          contentContainerStyle={[
+            styles.content,
+            isCompact && styles.compactContent,
+          ]}
         >
           <View style={styles.text}>
-            <Text role="heading" variant="section" maxFontSizeMultiplier={1.5}>
+            <Text
+              role="heading"
+              variant="section"
+              maxFontSizeMultiplier={MAX_OVERLAY_TITLE_SCALE}
+            >
               {title}
             </Text>
             {message ? (
@@ -99,6 +110,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xl,
     pointerEvents: 'box-none',
   },
+  compactContainer: { paddingHorizontal: GUTTER },
   card: {
     width: '100%',
     maxWidth: 400,
@@ -107,6 +119,7 @@ const styles = StyleSheet.create({
     boxShadow: SHADOWS.overlay,
   },
   content: { gap: 20, padding: SPACING.xl },
+  compactContent: { gap: SPACING.lg, padding: 20 },
   text: { gap: SPACING.sm },
   actions: { gap: SPACING.sm },
   inlineActions: { flexDirection: 'row-reverse', gap: SPACING.md },

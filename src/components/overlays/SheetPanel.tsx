@@ -23,12 +23,16 @@ import {
   SHADOWS,
   SPACING,
 } from '../../theme/tokens';
+import { MAX_OVERLAY_TITLE_SCALE } from '../../theme/typography';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 
 /** A drag further or faster than these closes the sheet. */
 const CLOSE_DISTANCE = 96;
 const CLOSE_VELOCITY = 800;
+
+/** The distance from the edge of the close button's touch target to its circle. */
+const CLOSE_BUTTON_INSET = 6;
 
 export interface SheetPanelProps {
   title: string;
@@ -98,7 +102,7 @@ export function SheetPanel({
                 role="heading"
                 variant="section"
                 numberOfLines={2}
-                maxFontSizeMultiplier={1.5}
+                maxFontSizeMultiplier={MAX_OVERLAY_TITLE_SCALE}
                 style={styles.title}
               >
                 {title}
@@ -148,7 +152,7 @@ const styles = StyleSheet.create({
     boxShadow: SHADOWS.overlay,
   },
   fullHeight: { flexGrow: 1 },
-  header: { paddingLeft: GUTTER, paddingRight: GUTTER - 6 },
+  header: { paddingLeft: GUTTER, paddingRight: GUTTER - CLOSE_BUTTON_INSET },
   handle: {
     width: 36,
     height: 5,
@@ -162,7 +166,7 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.xs,
   },
   title: { flex: 1, marginVertical: SPACING.sm },
-  message: { paddingBottom: SPACING.md },
+  message: { paddingRight: CLOSE_BUTTON_INSET, paddingBottom: SPACING.md },
   scrollContent: { paddingHorizontal: GUTTER, paddingBottom: SPACING.sm },
   footer: {
     gap: SPACING.sm,

@@ -12,7 +12,7 @@ export const diary = {
       'Pick the one you preferred a few times, and your places fall into order.',
     start: 'Start ranking',
     noMatchesTitle: 'Nothing like that yet',
-    noMatchesMessage: 'None of your ranked places match these filters.',
+    noMatchesMessage: 'No ranked place matches these filters.',
     clearFilters: 'Clear filters',
   },
   want: {

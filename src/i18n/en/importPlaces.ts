@@ -18,7 +18,7 @@ export const importPlaces = {
       name: 'Google Maps',
       description: 'Saved lists, starred places and reviews',
       heading: 'From Google Maps',
-      first: 'Go to takeout.google.com and tap “Deselect all”.',
+      first: 'Open Google Takeout and tap “Deselect all”.',
       second:
         'Tick “Maps (your places)” and “Saved”, then create the export as a .zip.',
       third: 'Google emails you a link. Download the ZIP and choose it here.',

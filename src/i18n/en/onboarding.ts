@@ -5,12 +5,12 @@ export const onboarding = {
   map: {
     title: 'Your own food map',
     message:
-      'Pin the places you’ve been and the ones you want to try, straight from your maps app.',
+      'Pin the places you’ve been and the ones you want to try, straight from your maps\u00A0app.',
   },
   ranking: {
     title: 'Rank, don’t rate',
     message:
-      'No stars to agonise over. Say which of two places you preferred, and your ranking takes shape.',
+      'No stars to agonise over. Say which of two places you preferred, and your ranking takes\u00A0shape.',
   },
   journal: {
     title: 'Remember every meal',

@@ -21,7 +21,7 @@ export const people = {
     title: 'Merge {{source}} into {{target}}?',
     duplicateTitle: '{{target}} is already in your diary',
     message:
-      'Merging gives every visit with {{source}} to {{target}}, and leaves one person. It can’t be undone.',
+      'Visits with {{source}} become visits with {{target}}. This can’t be undone.',
     confirm: 'Merge',
     done: 'Merged into {{target}}',
   },

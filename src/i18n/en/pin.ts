@@ -18,7 +18,7 @@ export const pin = {
   openSourceFailed: 'No app on this phone can open that link.',
   locationDenied: {
     title: 'Location is off',
-    message: 'Allow it in Settings, or search an area instead.',
+    message: 'Allow it in Settings, or search an area.',
   },
   locationFailed: {
     title: 'Couldn’t find you',

@@ -54,7 +54,7 @@ export const placeDetail = {
   dishes: {
     orderAgain: 'Order again',
     history_one: 'Ordered once · {{date}}',
-    history_other: 'Ordered {{count, number}} times · latest {{date}}',
+    history_other: 'Ordered {{count, number}} times · latest\u00A0{{date}}',
     emptyTitle: 'No dishes yet',
     emptyMessage:
       'Add dishes to a visit, and you’ll always know what to order here.',

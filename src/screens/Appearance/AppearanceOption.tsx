@@ -3,7 +3,7 @@ import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '../../components/Icon';
+import { InlineIcon } from '../../components/InlineIcon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import type { AppIconName, ThemeName } from '../../domain/appearance';
@@ -57,8 +57,8 @@ export function AppearanceOption({
         {children}
       </View>
       <View style={styles.caption}>
-        {isSelected && <Icon icon={faCheck} size={11} color="primary" />}
-        {isLocked && <Icon icon={faLock} size={10} color="pro" />}
+        {isSelected && <InlineIcon icon={faCheck} size={11} color="primary" />}
+        {isLocked && <InlineIcon icon={faLock} size={10} color="pro" />}
         <Text
           variant="caption"
           weight={isSelected ? 'semibold' : 'medium'}

@@ -1,3 +1,4 @@
+import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
@@ -30,6 +31,7 @@ export function DecideScreen({ navigation }: TabScreenProps<'Decide'>) {
           emojis={['🍕', '🍣', '🌮']}
           action={{
             label: t('common.addPlace'),
+            icon: faPlus,
             onPress: () => navigation.navigate('AddPlace'),
           }}
         />

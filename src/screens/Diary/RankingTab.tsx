@@ -12,6 +12,7 @@ import { PlaceRow } from '../../components/PlaceRow';
 import { filterPlaces } from '../../domain/filterPlaces';
 import { CATEGORIES, type Category } from '../../domain/place';
 import { getScore } from '../../domain/score';
+import { useShortWindow } from '../../hooks/useShortWindow';
 import { useDiaryState } from '../../store/DiaryContext';
 import {
   getRankedPlaces,
@@ -41,6 +42,7 @@ interface RankingTabProps {
 
 export function RankingTab({ filter, onFilterChange }: RankingTabProps) {
   const { t } = useTranslation();
+  const isShortWindow = useShortWindow();
   const navigation = useNavigation();
   const { openPlace } = useOpenPlace();
   const rankedPlaces = useDiaryState(getRankedPlaces);
@@ -123,6 +125,7 @@ export function RankingTab({ filter, onFilterChange }: RankingTabProps) {
       ListHeaderComponent={header}
       ListEmptyComponent={
         <EmptyState
+          illustration={isShortWindow ? null : undefined}
           title={t('diary.ranking.noMatchesTitle')}
           message={t('diary.ranking.noMatchesMessage')}
           action={{

@@ -15,7 +15,7 @@ import { NavigationHeader } from '../../components/NavigationHeader';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { joinDetails } from '../../i18n/placeFormatters';
+import { joinDetails, preventLineBreaks } from '../../i18n/placeFormatters';
 import type { RootScreenProps } from '../../navigation/types';
 import type { ImportSummary } from '../../store/actions/importPlaces';
 import { useDiaryState } from '../../store/DiaryContext';
@@ -80,7 +80,9 @@ export function SummaryStep({ summary, onImportMore }: SummaryStepProps) {
         illustration={<IconCircle icon={faCheck} tone="been" size={88} />}
         title={title}
         message={joinDetails(
-          counts.map(([key, count]) => (count > 0 ? t(key, { count }) : null)),
+          counts.map(([key, count]) =>
+            count > 0 ? preventLineBreaks(t(key, { count })) : null,
+          ),
         )}
       />
       <SectionHeader title={t('importPlaces.summary.nextSteps')} size="small" />

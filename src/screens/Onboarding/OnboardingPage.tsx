@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
+import { useNarrowWindow } from '../../hooks/useNarrowWindow';
 import { GUTTER, SPACING } from '../../theme/tokens';
 
 interface OnboardingPageProps {
@@ -12,6 +13,7 @@ interface OnboardingPageProps {
 
 export function OnboardingPage({ topic, children }: OnboardingPageProps) {
   const { t } = useTranslation();
+  const isNarrowWindow = useNarrowWindow();
   return (
     <ScrollView
       alwaysBounceVertical={false}
@@ -19,10 +21,18 @@ export function OnboardingPage({ topic, children }: OnboardingPageProps) {
     >
       {children}
       <View style={styles.text}>
-        <Text role="heading" variant="pageTitle" align="center">
+        <Text
+          role="heading"
+          variant={isNarrowWindow ? 'title' : 'pageTitle'}
+          align="center"
+        >
           {t(`onboarding.${topic}.title`)}
         </Text>
-        <Text color="muted" align="center">
+        <Text
+          variant={isNarrowWindow ? 'callout' : 'body'}
+          color="muted"
+          align="center"
+        >
           {t(`onboarding.${topic}.message`)}
         </Text>
       </View>

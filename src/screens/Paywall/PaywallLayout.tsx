@@ -6,6 +6,8 @@ import { Gradient } from '../../components/Gradient';
 import { NavigationHeader } from '../../components/NavigationHeader';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { useLargeText } from '../../hooks/useLargeText';
+import { useShortWindow } from '../../hooks/useShortWindow';
 import { getColors } from '../../theme/colors';
 import { SPACING } from '../../theme/tokens';
 import {
@@ -34,6 +36,8 @@ export function PaywallLayout({
 }: PaywallLayoutProps) {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
+  const isLargeText = useLargeText();
+  const isShortWindow = useShortWindow();
   return (
     <Screen
       header={
@@ -51,7 +55,12 @@ export function PaywallLayout({
     >
       {isFocused && <StatusBar barStyle="light-content" />}
       <View style={styles.hero}>
-        <FeatureIllustration name={illustration} />
+        {/* The plans and their renewal terms take priority over the illustration. */}
+        {!isLargeText && (
+          <View style={isShortWindow && styles.smallIllustration}>
+            <FeatureIllustration name={illustration} />
+          </View>
+        )}
         <Text
           variant="footnote"
           weight="semibold"
@@ -63,7 +72,7 @@ export function PaywallLayout({
         <Text role="heading" variant="pageTitle" align="center">
           {headline}
         </Text>
-        <Text variant="callout" align="center">
+        <Text variant="callout" align="center" style={styles.subtitle}>
           {subtitle}
         </Text>
       </View>
@@ -75,6 +84,8 @@ export function PaywallLayout({
 const styles = StyleSheet.create({
   glow: { position: 'absolute', top: 0, left: 0, right: 0, height: '68%' },
   hero: { gap: SPACING.sm, paddingBottom: SPACING.xs },
+  smallIllustration: { marginVertical: -20, transform: [{ scale: 0.7 }] },
+  subtitle: { width: '100%', maxWidth: 360, alignSelf: 'center' },
   eyebrow: {
     marginBottom: -SPACING.xs,
     letterSpacing: 1.2,

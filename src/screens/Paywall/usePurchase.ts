@@ -26,6 +26,8 @@ export function usePurchase(activePlan: ProPlan | null) {
       title: t('paywall.lifetimeWarning.title'),
       message: t('paywall.lifetimeWarning.message', { storeName }),
       confirmLabel: t('common.continue'),
+      // "Cancel" would read as cancelling the subscription.
+      cancelLabel: t('common.notNow'),
     });
   }
 

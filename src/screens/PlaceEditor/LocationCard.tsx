@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
+import { InlineIcon } from '../../components/InlineIcon';
 import type { PinnedPlace } from '../../components/pin/CenterPin';
 import { PinMap } from '../../components/pin/PinMap';
 import { Text } from '../../components/Text';
@@ -12,6 +12,7 @@ import { TextButton } from '../../components/TextButton';
 import { Touchable } from '../../components/Touchable';
 import type { Camera, Coordinates } from '../../domain/geo';
 import { getPinLocation } from '../../domain/pinCamera';
+import { useLargeText } from '../../hooks/useLargeText';
 import { joinDetails } from '../../i18n/placeFormatters';
 import { RADII, SPACING } from '../../theme/tokens';
 
@@ -34,6 +35,7 @@ export function LocationCard({
   onOpenMap,
 }: LocationCardProps) {
   const { t } = useTranslation();
+  const isLargeText = useLargeText();
   const suggestedLocation = getPinLocation(camera);
   return (
     <Card padding="none">
@@ -46,11 +48,13 @@ export function LocationCard({
         </View>
       </Touchable>
       {isPinned ? (
-        <View style={styles.pinnedRow}>
-          <Icon icon={faCircleCheck} color="been" />
-          <Text variant="subhead" numberOfLines={2} style={styles.caption}>
-            {joinDetails([t('placeEditor.location.pinned'), areaName])}
-          </Text>
+        <View style={[styles.pinned, !isLargeText && styles.row]}>
+          <View style={[styles.row, !isLargeText && styles.fill]}>
+            <InlineIcon icon={faCircleCheck} size={16} color="been" />
+            <Text variant="subhead" style={styles.fill}>
+              {joinDetails([t('placeEditor.location.pinned'), areaName])}
+            </Text>
+          </View>
           <TextButton
             label={t('placeEditor.location.move')}
             onPress={onOpenMap}
@@ -93,14 +97,9 @@ const styles = StyleSheet.create({
     borderTopRightRadius: RADII.md - 1,
     pointerEvents: 'none',
   },
-  pinnedRow: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingVertical: SPACING.sm,
-    paddingHorizontal: SPACING.md,
-  },
-  caption: { flex: 1 },
+  pinned: { paddingVertical: SPACING.sm, paddingHorizontal: SPACING.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  fill: { flex: 1 },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

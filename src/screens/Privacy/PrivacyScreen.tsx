@@ -51,16 +51,18 @@ export function PrivacyScreen() {
         title={t('settings.privacy.map.title')}
         message={t('settings.privacy.map.message')}
       >
-        <Divider />
-        <ExternalLinkRow
-          label={t('settings.privacy.map.terms')}
-          url={MAP_TERMS_URL}
-        />
-        <Divider />
-        <ExternalLinkRow
-          label={t('settings.privacy.map.policy')}
-          url={MAP_PRIVACY_POLICY_URL}
-        />
+        <View style={styles.links}>
+          <Divider />
+          <ExternalLinkRow
+            label={t('settings.privacy.map.terms')}
+            url={MAP_TERMS_URL}
+          />
+          <Divider />
+          <ExternalLinkRow
+            label={t('settings.privacy.map.policy')}
+            url={MAP_PRIVACY_POLICY_URL}
+          />
+        </View>
       </TopicCard>
       <TopicCard
         icon={faCloud}
@@ -81,4 +83,5 @@ export function PrivacyScreen() {
 
 const styles = StyleSheet.create({
   hero: { alignItems: 'center', gap: SPACING.sm, paddingVertical: SPACING.sm },
+  links: { marginTop: SPACING.sm },
 });

@@ -13,6 +13,7 @@ import type { Place } from '../../domain/place';
 import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useLargeText } from '../../hooks/useLargeText';
+import { useShortWindow } from '../../hooks/useShortWindow';
 import {
   formatPlaceSummary,
   joinDetails,
@@ -24,7 +25,6 @@ import { useVisitQuery } from '../../store/useVisitQuery';
 import { useTheme } from '../../theme/ThemeProvider';
 import { DURATIONS_MS, RADII, SPACING } from '../../theme/tokens';
 import { CoverCard } from './CoverCard';
-import { useShortWindow } from './useShortWindow';
 
 const EMPHASIS = { rejected: -1, undecided: 0, chosen: 1 };
 

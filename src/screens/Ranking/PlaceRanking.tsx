@@ -8,6 +8,7 @@ import { LoadingState } from '../../components/LoadingState';
 import { Screen } from '../../components/Screen';
 import type { Place } from '../../domain/place';
 import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
+import { useShortWindow } from '../../hooks/useShortWindow';
 import { useDiaryState } from '../../store/DiaryContext';
 import { getPlaceRank } from '../../store/selectors';
 import { DURATIONS_MS, SPACING } from '../../theme/tokens';
@@ -17,7 +18,6 @@ import { RankResult } from './RankResult';
 import { Reveal } from './Reveal';
 import { useRankingFlow } from './useRankingFlow';
 import type { RankingQueue } from './useRankingQueue';
-import { useShortWindow } from './useShortWindow';
 
 interface PlaceRankingProps {
   place: Place;

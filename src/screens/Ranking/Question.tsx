@@ -7,12 +7,12 @@ import { Text } from '../../components/Text';
 import type { Place } from '../../domain/place';
 import type { RankingChoice } from '../../domain/ranking';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useShortWindow } from '../../hooks/useShortWindow';
 import { useDiaryState } from '../../store/DiaryContext';
 import { getPlaceRank, getPlaceScore } from '../../store/selectors';
 import { SPACING } from '../../theme/tokens';
 import { ComparisonCard, type CardOutcome } from './ComparisonCard';
 import { Reveal } from './Reveal';
-import { useShortWindow } from './useShortWindow';
 
 interface QuestionProps {
   place: Place;

@@ -53,7 +53,15 @@ export function RankCard({ place, rank, previousRank }: RankCardProps) {
               { backgroundColor: colors.primary, borderColor: colors.card },
             ]}
           >
-            <Text variant="display" color="onPrimary" align="center" isTabular>
+            <Text
+              variant="display"
+              color="onPrimary"
+              align="center"
+              isTabular
+              numberOfLines={1}
+              maxFontSizeMultiplier={1}
+              style={styles.rank}
+            >
               {t('ranking.result.rank', { rank })}
               <Text
                 variant="section"
@@ -132,6 +140,7 @@ const styles = StyleSheet.create({
     borderWidth: 4,
     borderRadius: RADII.pill,
   },
+  rank: { height: TEXT_STYLES.display.lineHeight },
   // On a phone, a nested Text's line height applies to the whole line.
   total: { lineHeight: TEXT_STYLES.display.lineHeight },
   tags: {

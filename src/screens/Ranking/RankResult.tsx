@@ -6,13 +6,13 @@ import { Text } from '../../components/Text';
 import type { Place } from '../../domain/place';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLargeText } from '../../hooks/useLargeText';
+import { useShortWindow } from '../../hooks/useShortWindow';
 import { useDiaryState } from '../../store/DiaryContext';
 import { DURATIONS_MS, SPACING } from '../../theme/tokens';
 import { RankCard } from './RankCard';
 import { RankNeighbours } from './RankNeighbours';
 import { Reveal } from './Reveal';
 import type { RankingQueue } from './useRankingQueue';
-import { useShortWindow } from './useShortWindow';
 
 const TOP_RANK_COUNT = 10;
 

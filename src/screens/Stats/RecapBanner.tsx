@@ -6,6 +6,7 @@ import { Gradient } from '../../components/Gradient';
 import { IconCircle } from '../../components/IconCircle';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useLargeText } from '../../hooks/useLargeText';
 import { GRADIENT_START_COLORS } from '../../theme/colors';
 import { ThemeProvider, useTheme } from '../../theme/ThemeProvider';
 import { RADII, SPACING } from '../../theme/tokens';
@@ -18,6 +19,7 @@ function BannerButton({ year }: RecapBannerProps) {
   const { t } = useTranslation();
   const { colors, name: themeName } = useTheme();
   const navigation = useNavigation();
+  const isLargeText = useLargeText();
   const title = t('stats.recapTitle', { year });
   return (
     <Touchable
@@ -38,7 +40,7 @@ function BannerButton({ year }: RecapBannerProps) {
             {t('stats.recapMessage')}
           </Text>
         </View>
-        <IconCircle icon={faPlay} />
+        {!isLargeText && <IconCircle icon={faPlay} />}
       </View>
     </Touchable>
   );

@@ -5,13 +5,13 @@ import { ErrorState } from '../../components/ErrorState';
 import { PageHeader } from '../../components/PageHeader';
 import { Screen } from '../../components/Screen';
 import { SettingsButton } from '../../components/SettingsButton';
-import { SkeletonRows } from '../../components/SkeletonRows';
 import { YearChip } from '../../components/YearChip';
 import type { Diary } from '../../store/diary';
 import { useDiaryState } from '../../store/DiaryContext';
 import { getStats, getVisitYears } from '../../store/queries/stats';
 import { useVisitQuery } from '../../store/useVisitQuery';
 import { StatsContent } from './StatsContent';
+import { StatsSkeleton } from './StatsSkeleton';
 
 function useStatsQuery(selectedYear: number | null) {
   const places = useDiaryState(state => state.places);
@@ -50,7 +50,7 @@ export function StatsScreen() {
         </PageHeader>
       }
     >
-      {result.status === 'loading' && <SkeletonRows rowCount={5} />}
+      {result.status === 'loading' && <StatsSkeleton />}
       {result.status === 'error' && <ErrorState onRetry={result.retry} />}
       {data && <StatsContent {...data} />}
     </Screen>

@@ -31,17 +31,17 @@ export function Totals({ stats }: TotalsProps) {
   return (
     <View style={styles.tiles}>
       <MetricTile
-        name={t('stats.totals.visits')}
+        name={t('stats.totals.visits', { count: stats.visitCount })}
         value={formatCount(stats.visitCount)}
         style={tileStyle}
       />
       <MetricTile
-        name={t('stats.totals.places')}
+        name={t('stats.totals.places', { count: stats.placeCount })}
         value={formatCount(stats.placeCount)}
         style={tileStyle}
       />
       <MetricTile
-        name={t('stats.totals.areas')}
+        name={t('stats.totals.areas', { count: stats.areas.length })}
         value={formatCount(stats.areas.length)}
         style={tileStyle}
       />

@@ -15,6 +15,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { getMediaLimit } from '../../domain/mediaLimits';
 import { useIsPro } from '../../store/useIsPro';
+import { MaxFontScaleContext } from '../../theme/MaxFontScaleContext';
 import { useTheme } from '../../theme/ThemeProvider';
 import { GUTTER, RADII, SPACING } from '../../theme/tokens';
 import { MediaTile } from './MediaTile';
@@ -30,6 +31,9 @@ function getTileSize(windowWidth: number): number {
     Math.floor((windowWidth - spacingWidth) / COLUMN_COUNT),
   );
 }
+
+/** A larger Pro badge is wider than its tile. */
+const MAX_BADGE_FONT_SCALE = 1.3;
 
 interface MediaFieldProps {
   media: VisitMedia;
@@ -115,7 +119,11 @@ export function MediaField({ media }: MediaFieldProps) {
                 {addLabel}
               </Text>
             )}
-            {!isPro && items.length >= limit && <ProBadge />}
+            {!isPro && items.length >= limit && (
+              <MaxFontScaleContext value={MAX_BADGE_FONT_SCALE}>
+                <ProBadge />
+              </MaxFontScaleContext>
+            )}
           </Touchable>
         )}
       </View>

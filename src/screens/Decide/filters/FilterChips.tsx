@@ -5,7 +5,6 @@ import { faUserGroup } from '@fortawesome/free-solid-svg-icons/faUserGroup';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { ChipRow } from '../../../components/ChipRow';
 import { IconCircle } from '../../../components/IconCircle';
 import { PersonAvatar } from '../../../components/PersonAvatar';
 import { Text } from '../../../components/Text';
@@ -20,6 +19,7 @@ import { getAllPlaces } from '../../../store/selectors';
 import { SPACING } from '../../../theme/tokens';
 import { useFilterLabels } from '../hooks/useFilterLabels';
 import { ChoiceChip } from './ChoiceChip';
+import { FilterRow } from './FilterRow';
 
 const MIN_SEARCHABLE_AREA_COUNT = 8;
 
@@ -74,7 +74,7 @@ export function FilterChips({ filters, onChange }: FilterChipsProps) {
 
   return (
     <>
-      <ChipRow layout="wrap">
+      <FilterRow>
         <ChoiceChip
           title={t('decide.price.title')}
           message={t('decide.price.message')}
@@ -107,7 +107,7 @@ export function FilterChips({ filters, onChange }: FilterChipsProps) {
           options={personOptions}
           onChange={personId => onChange({ personId })}
         />
-      </ChipRow>
+      </FilterRow>
       {person && filters.mode === 'new' && (
         <Text variant="caption" color="muted" style={styles.explanation}>
           {t('decide.person.newExplanation', { name: person.name })}

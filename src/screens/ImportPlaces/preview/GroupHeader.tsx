@@ -68,7 +68,7 @@ export function GroupHeader({
           );
         })}
       </View>
-      <View style={!isLargeText && styles.hintRow}>
+      <View style={isLargeText ? styles.hintColumn : styles.hintRow}>
         <Text
           variant="caption"
           color="muted"
@@ -114,5 +114,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.md,
   },
+  hintColumn: { marginTop: SPACING.sm },
   hint: { flex: 1 },
 });

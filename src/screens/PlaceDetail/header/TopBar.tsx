@@ -91,7 +91,7 @@ export function TopBar({
           onPress={onMenuPress}
         />
       </View>
-      {children}
+      <View style={{ backgroundColor: colors.background }}>{children}</View>
     </View>
   );
 }

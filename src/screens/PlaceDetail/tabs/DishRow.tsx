@@ -7,6 +7,7 @@ import { Text } from '../../../components/Text';
 import type { DishSummary } from '../../../domain/summarizeDishes';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useLargeText } from '../../../hooks/useLargeText';
+import { preventLineBreaks } from '../../../i18n/placeFormatters';
 import { GUTTER, SPACING } from '../../../theme/tokens';
 
 interface DishRowProps {
@@ -25,7 +26,7 @@ export function DishRow({ dish }: DishRowProps) {
           <Text variant="caption" color="muted">
             {t('placeDetail.dishes.history', {
               count: dish.orderCount,
-              date: formatShortDate(dish.lastVisitDate),
+              date: preventLineBreaks(formatShortDate(dish.lastVisitDate)),
             })}
           </Text>
         </View>
