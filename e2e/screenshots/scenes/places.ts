@@ -51,7 +51,10 @@ export const placeScenes: Scenes = {
       .fill('Logan');
     await waitForText(page, /^Logan Square/);
     await recordState('pin-search');
-    await pressButtons(page, /^Logan Square/, 'Confirm pin');
+    await pressButtons(page, /^Logan Square/);
+    // Confirm is disabled while the map moves, which starts a frame after the press.
+    await recordState('pin-at-area');
+    await pressButtons(page, 'Confirm pin');
     await waitForText(page, 'Everything’s on the map');
     await recordState('pin-finished');
   },
