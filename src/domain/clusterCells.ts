@@ -1,6 +1,5 @@
 import { appendToGroup } from './collections';
 import type { Coordinates } from './geo';
-import { memoizeByNumber } from './memoize';
 import type { WorldPoint } from './mercator';
 import type { Place } from './place';
 
@@ -35,7 +34,15 @@ export interface CellIndex {
   listOverlappingCells: (cell: Cell) => readonly Cell[];
 }
 
-const { floor } = Math;
+const EMPTY_ROW_CELLS: ReadonlyMap<number, Cell> = new Map();
+
+const { abs, floor, min } = Math;
+
+/** The shorter way around the world between two `x` values, in world widths. */
+export function getWrappedDistanceX(firstX: number, secondX: number): number {
+  const distance = abs(firstX - secondX);
+  return min(distance, 1 - distance);
+}
 
 function assignToCells(
   rowPoints: readonly PlacePoint[],
@@ -79,22 +86,36 @@ export function createCellIndex(
   points.forEach(point =>
     appendToGroup(pointsByRow, floor(point.y * cellsPerWorldSide), point),
   );
-  const getRowCells = memoizeByNumber(row =>
-    assignToCells(pointsByRow.get(row) ?? [], row, cellsPerWorldSide),
-  );
+  /** Holds only occupied rows, and evicts none, because cells are compared by identity. */
+  const cellsByRow = new Map<number, Map<number, Cell>>();
+
+  function getRowCells(row: number): ReadonlyMap<number, Cell> {
+    let cells = cellsByRow.get(row);
+    if (!cells) {
+      const rowPoints = pointsByRow.get(row);
+      if (!rowPoints) {
+        return EMPTY_ROW_CELLS;
+      }
+      cells = assignToCells(rowPoints, row, cellsPerWorldSide);
+      cellsByRow.set(row, cells);
+    }
+    return cells;
+  }
 
   function findOverlappingCells(cell: Cell): Cell[] {
     const { x, y } = cell;
     const firstRow = floor(y * cellsPerWorldSide - 1);
     const lastRow = floor(y * cellsPerWorldSide + 1 + PIN_CENTER_OFFSET);
-    const lastColumn = cell.column + 1;
+    // Columns start one world to the east, so that they wrap around the antimeridian.
+    const firstColumn = cell.column - 1 + cellsPerWorldSide;
+    const lastColumn = firstColumn + 2;
     const overlappingCells: Cell[] = [];
     for (let row = firstRow; row <= lastRow; row += 1) {
       const rowCells = getRowCells(row);
-      for (let column = cell.column - 1; column <= lastColumn; column += 1) {
-        const other = rowCells.get(column);
+      for (let column = firstColumn; column <= lastColumn; column += 1) {
+        const other = rowCells.get(column % cellsPerWorldSide);
         if (other && other !== cell) {
-          const deltaX = other.x - x;
+          const deltaX = getWrappedDistanceX(other.x, x);
           const deltaY = other.y - y;
           if (deltaX * deltaX + deltaY * deltaY < squaredCellSize) {
             overlappingCells.push(other);

@@ -5,7 +5,7 @@ import {
   type PlacePoint,
 } from './clusterCells';
 import { CELLS_PER_TILE_SIDE } from './clusterGrid';
-import { memoizeByNumber } from './memoize';
+import { memoizeByValue } from './memoize';
 
 /** Returns the clusters of the tile with the row-major `tileIndex`. */
 export type ClusterLayer = (tileIndex: number) => readonly Cluster[];
@@ -52,7 +52,7 @@ export function createClusterLayer(
     return { x: owner.x, y: owner.y, places };
   }
 
-  return memoizeByNumber(tileIndex => {
+  return memoizeByValue(tileIndex => {
     const firstRow =
       Math.floor(tileIndex / tilesPerWorldSide) * CELLS_PER_TILE_SIDE;
     const firstColumn = (tileIndex % tilesPerWorldSide) * CELLS_PER_TILE_SIDE;

@@ -89,6 +89,44 @@ it('merges two close places on either side of a cell boundary', () => {
   expect(listClusters(points, viewport)).toHaveLength(1);
 });
 
+it('merges two close places on either side of the antimeridian', () => {
+  const points = createPoints([
+    { ...ANTIMERIDIAN, lng: 179.999 },
+    { ...ANTIMERIDIAN, lng: -179.999 },
+  ]);
+  const viewport = createViewport({ center: ANTIMERIDIAN, zoom: 10 });
+
+  expect(listClusters(points, viewport)).toHaveLength(1);
+});
+
+it.each([
+  [90, 0],
+  [90, 21],
+  [-90, 0],
+  [-90, 21],
+])('draws a place at latitude %d at zoom %d', (lat, zoom) => {
+  const center = { lat, lng: 180 };
+  const viewport = createViewport({ center, zoom });
+
+  expect(listClusters(createPoints([center]), viewport)).toHaveLength(1);
+});
+
+it('evicts a cached tile during a long pan', () => {
+  const index = createClusterIndex(createPoints([CHICAGO]));
+  const findClusterAt = (lat: number) => {
+    const viewport = createViewport({ center: { ...CHICAGO, lat }, zoom: 17 });
+    return clusterPlaces(index, viewport).flat()[0];
+  };
+  const cachedCluster = findClusterAt(CHICAGO.lat);
+
+  for (let step = 1; step <= 100; step += 1) {
+    findClusterAt(CHICAGO.lat + step / 100);
+  }
+
+  expect(findClusterAt(CHICAGO.lat)).not.toBe(cachedCluster);
+  expect(findClusterAt(CHICAGO.lat)).toEqual(cachedCluster);
+});
+
 it('clusters a long chain of overlapping pins without overflowing the stack', () => {
   const zoom = 17;
   const spacing = (MARKER_SIZE - 0.001) / getWorldSize(zoom);

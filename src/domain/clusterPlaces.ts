@@ -1,8 +1,13 @@
-import type { Cluster, PinnedPlace, PlacePoint } from './clusterCells';
+import {
+  getWrappedDistanceX,
+  type Cluster,
+  type PinnedPlace,
+  type PlacePoint,
+} from './clusterCells';
 import { createClusterGrid, projectViewport } from './clusterGrid';
 import { createClusterLayer, type ClusterLayer } from './clusterLayer';
 import type { Viewport } from './geo';
-import { memoizeByIdentity, memoizeByNumber } from './memoize';
+import { memoizeByIdentity, memoizeByValue } from './memoize';
 import { projectLatitude, projectLongitude } from './mercator';
 import type { Place } from './place';
 
@@ -32,12 +37,12 @@ export function projectPlaces(places: readonly Place[]): PlacePoint[] {
   return places.filter(hasPin).map(projectPlace);
 }
 
-/** Does no work until a viewport needs it, and then keeps the clusters of each zoom and tile. */
+/** Does no work until a viewport needs it, and then caches the clusters by zoom and tile. */
 export function createClusterIndex(
   points: readonly PlacePoint[],
 ): ClusterIndex {
   return {
-    getLayer: memoizeByNumber(tilesPerWorldSide =>
+    getLayer: memoizeByValue(tilesPerWorldSide =>
       createClusterLayer(points, tilesPerWorldSide),
     ),
   };
@@ -53,8 +58,7 @@ function findNearestClusters(
   return clusters
     .map(cluster => {
       const { x, y } = cluster;
-      const deltaX = Math.abs(x - centerX);
-      const distanceX = Math.min(deltaX, 1 - deltaX) - width / 2;
+      const distanceX = getWrappedDistanceX(x, centerX) - width / 2;
       const distance = Math.max(0, distanceX, top - y, y - top - height);
       return { cluster, distance };
     })

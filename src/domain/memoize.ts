@@ -1,21 +1,29 @@
 const MAX_CACHE_SIZE = 1000;
 
-/** Caches the result of `compute` for texts that repeat, such as the terms of an imported file. */
-export function memoizeByText<Value extends string | null>(
-  compute: (text: string) => Value,
-): (text: string) => Value {
-  const cache = new Map<string, Value>();
-  return text => {
-    let value = cache.get(text);
+/** Caches the result of `compute` for up to `MAX_CACHE_SIZE` keys. A full cache is cleared. */
+export function memoizeByValue<
+  Key extends string | number,
+  Value extends object | string | null,
+>(compute: (key: Key) => Value): (key: Key) => Value {
+  const cache = new Map<Key, Value>();
+  return key => {
+    let value = cache.get(key);
     if (value === undefined) {
       if (cache.size === MAX_CACHE_SIZE) {
         cache.clear();
       }
-      value = compute(text);
-      cache.set(text, value);
+      value = compute(key);
+      cache.set(key, value);
     }
     return value;
   };
+}
+
+/** `memoizeByValue` for texts that repeat, such as the terms of an imported file. */
+export function memoizeByText<Value extends string | null>(
+  compute: (text: string) => Value,
+): (text: string) => Value {
+  return memoizeByValue(compute);
 }
 
 /** Caches the result of `compute` for each immutable argument, for as long as the argument lives. */
@@ -29,21 +37,6 @@ export function memoizeByIdentity<
     if (!value) {
       value = compute(argument);
       cache.set(argument, value);
-    }
-    return value;
-  };
-}
-
-/** Caches the result of `compute` for each number, for as long as the returned function lives. */
-export function memoizeByNumber<Value extends object>(
-  compute: (key: number) => Value,
-): (key: number) => Value {
-  const cache = new Map<number, Value>();
-  return key => {
-    let value = cache.get(key);
-    if (!value) {
-      value = compute(key);
-      cache.set(key, value);
     }
     return value;
   };

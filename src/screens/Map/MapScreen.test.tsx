@@ -6,7 +6,7 @@ import { renderNavigator } from '../../../test/renderNavigator';
 import { seedPlace, seedRankedPlace, seedVisit } from '../../../test/seed';
 import { openTestDiary, type TestDiary } from '../../../test/testDiary';
 import { createList } from '../../store/actions/lists';
-import { deletePlace } from '../../store/actions/places';
+import { deletePlace, updatePlace } from '../../store/actions/places';
 import { updateSettings } from '../../store/actions/settings';
 
 const NEARBY = { lat: 41.9025, lng: -87.6615 };
@@ -48,6 +48,16 @@ describe('pins', () => {
     await renderNavigator(diary);
 
     expect(getPinLabels()).toEqual(['Osteria, Been', 'Taqueria, Want']);
+  });
+
+  it('updates a pin when its place is edited', async () => {
+    await renderNavigator(diary);
+
+    await act(() =>
+      updatePlace(diary, osteriaId, { name: 'Enoteca', status: 'want' }),
+    );
+
+    expect(getPinLabels()).toEqual(['Enoteca, Want', 'Taqueria, Want']);
   });
 
   it('lists the places on one spot', async () => {
