@@ -1,4 +1,4 @@
-import { memoizeByText } from './memoize';
+import { memoizeByValue } from './memoize';
 import type { PlaceDraft } from './place';
 import { removeDuplicateNames, toMatchKey } from './text';
 
@@ -77,7 +77,7 @@ const builtInCuisinesByKey = new Map(
 );
 
 /** The match key of a cuisine, cached because filters compare it for every place. */
-export const getCuisineKey = memoizeByText(toMatchKey);
+export const getCuisineKey = memoizeByValue(toMatchKey);
 
 /** Returns a predicate for the cuisines that equal one of `cuisines` in any spelling. */
 export function createCuisinePredicate(

@@ -19,13 +19,6 @@ export function memoizeByValue<
   };
 }
 
-/** `memoizeByValue` for texts that repeat, such as the terms of an imported file. */
-export function memoizeByText<Value extends string | null>(
-  compute: (text: string) => Value,
-): (text: string) => Value {
-  return memoizeByValue(compute);
-}
-
 /** Caches the result of `compute` for each immutable argument, for as long as the argument lives. */
 export function memoizeByIdentity<
   Argument extends object,

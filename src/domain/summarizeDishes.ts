@@ -1,4 +1,4 @@
-import { memoizeByText } from './memoize';
+import { memoizeByValue } from './memoize';
 import { toMatchKey } from './text';
 import type { Visit } from './visit';
 
@@ -21,7 +21,7 @@ export function summarizeDishes(
 ): DishSummary[] {
   const summariesByKey = new Map<string, DishSummary>();
   // Names repeat across visits, and computing a key is the slowest step.
-  const getMatchKey = memoizeByText(toMatchKey);
+  const getMatchKey = memoizeByValue(toMatchKey);
   for (const visit of visits) {
     for (const dish of visit.dishes) {
       const matchKey = getMatchKey(dish.name);

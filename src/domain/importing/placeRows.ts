@@ -1,6 +1,6 @@
 import { isPresent } from '../collections';
 import type { Coordinates } from '../geo';
-import { memoizeByText } from '../memoize';
+import { memoizeByValue } from '../memoize';
 import {
   MAX_AREA_NAME_LENGTH,
   MAX_PLACE_NAME_LENGTH,
@@ -66,7 +66,7 @@ function toDistinctNames(names: (string | null)[]): string[] {
   return removeDuplicateNames(names.filter(isPresent));
 }
 
-const toListName = memoizeByText(name =>
+const toListName = memoizeByValue((name: string) =>
   toSingleLine(name, MAX_LIST_NAME_LENGTH),
 );
 

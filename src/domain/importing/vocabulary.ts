@@ -1,5 +1,5 @@
 import { findBuiltInCuisine } from '../cuisines';
-import { memoizeByText } from '../memoize';
+import { memoizeByValue } from '../memoize';
 import {
   MAX_CUISINE_LENGTH,
   PRICES,
@@ -25,7 +25,7 @@ export function createTermLookup<Value extends string>(
       valuesByKey.set(toTermKey(synonym), value);
     }
   }
-  return memoizeByText(term => valuesByKey.get(toTermKey(term)) ?? null);
+  return memoizeByValue(term => valuesByKey.get(toTermKey(term)) ?? null);
 }
 
 /** Includes OpenStreetMap's amenity values and Beli's category codes. */
@@ -76,13 +76,13 @@ export function findStatus(cell: string): PlaceStatus | null {
 }
 
 /** Returns the built-in cuisine that a tag such as `coffee_shop` or "🍕 Pizza" stands for. */
-export const findCuisine = memoizeByText(tag => {
+export const findCuisine = memoizeByValue((tag: string) => {
   const words = tag.replace(/[\p{Extended_Pictographic}\ufe0f_-]/gu, ' ');
   return findBuiltInCuisine(words) ?? findCuisineBySynonym(words);
 });
 
 /** Returns the built-in spelling of `tag`, else `tag` as the user's own cuisine: `sri_lankan` becomes "Sri lankan". */
-export const toCuisine = memoizeByText(tag => {
+export const toCuisine = memoizeByValue((tag: string) => {
   const words = tag.replaceAll('_', ' ').trim();
   return (
     findCuisine(tag) ??
