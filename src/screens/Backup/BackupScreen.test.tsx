@@ -140,26 +140,25 @@ describe('Cancel', () => {
     };
   }
 
-  it('stops a running backup', async () => {
+  async function startAndCancelBackup() {
     const diary = await openFullDiary();
     const { user } = await renderBackupScreen(diary);
     const resume = suspendNextCall(diary.services.zipArchive, 'create');
     await pressButton(user, 'Back up now');
-
     await pressButton(user, 'Cancel');
     await resume();
+    return user;
+  }
+
+  it('stops a running backup', async () => {
+    await startAndCancelBackup();
 
     expect(screen.getByText('Backup cancelled')).toBeOnTheScreen();
     expect(screen.queryByText('Your backup is ready')).toBeNull();
   });
 
   it('does not affect the next backup', async () => {
-    const diary = await openFullDiary();
-    const { user } = await renderBackupScreen(diary);
-    const resume = suspendNextCall(diary.services.zipArchive, 'create');
-    await pressButton(user, 'Back up now');
-    await pressButton(user, 'Cancel');
-    await resume();
+    const user = await startAndCancelBackup();
 
     await pressButton(user, 'Back up now');
 
@@ -167,12 +166,7 @@ describe('Cancel', () => {
   });
 
   it('hides its message when the next backup starts', async () => {
-    const diary = await openFullDiary();
-    const { user } = await renderBackupScreen(diary);
-    const resume = suspendNextCall(diary.services.zipArchive, 'create');
-    await pressButton(user, 'Back up now');
-    await pressButton(user, 'Cancel');
-    await resume();
+    const user = await startAndCancelBackup();
 
     await pressButton(user, 'Back up now');
 

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { encodeListLink } from '../../../src/domain/encodeListLink';
 import { createPlaceDraft } from '../../../src/domain/place';
-import { seedPlace, WICKER_PARK } from '../../seed';
+import { WICKER_PARK } from '../../seed';
 import { advanceTime, renderLinkedDiary, type AppDriver } from './appDriver';
+import { openPinScreen } from './writeControls';
 
 const OAK = { name: 'Oak', location: WICKER_PARK };
 const LIST_LINK = encodeListLink('Trip', [createPlaceDraft(OAK)]).url;
@@ -79,12 +80,7 @@ const CLOSING_WRITES: ClosingWrite[] = [
   },
   {
     name: 'a pin',
-    async open(app) {
-      const placeId = await app.seed(diary =>
-        seedPlace(diary, 'Oak', { locationHint: WICKER_PARK }),
-      );
-      await app.navigate('Pin', { placeId });
-    },
+    open: openPinScreen,
     label: 'Confirm pin',
     expectedRouteNames: ['Tabs'],
   },

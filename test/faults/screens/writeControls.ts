@@ -35,6 +35,13 @@ async function openPersonMenu(app: AppDriver, label: string | RegExp) {
   await app.press(/Maya/, label);
 }
 
+export async function openPinScreen(app: AppDriver) {
+  const placeId = await app.seed(diary =>
+    seedPlace(diary, 'Oak', { locationHint: WICKER_PARK }),
+  );
+  await app.navigate('Pin', { placeId });
+}
+
 export const WRITE_CONTROLS: WriteControl[] = [
   {
     name: 'Saving a new place',
@@ -61,12 +68,7 @@ export const WRITE_CONTROLS: WriteControl[] = [
   },
   {
     name: 'Confirming a pin',
-    async open(app) {
-      const placeId = await app.seed(diary =>
-        seedPlace(diary, 'Oak', { locationHint: WICKER_PARK }),
-      );
-      await app.navigate('Pin', { placeId });
-    },
+    open: openPinScreen,
     label: 'Confirm pin',
   },
   {
